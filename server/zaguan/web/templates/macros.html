@@ -1,0 +1,2 @@
+{# An inline Ionicons glyph from icons/, hidden from screen readers. #}
+{% macro icon(name) %}{% include "icons/" ~ name ~ ".svg" %}{% endmacro %}

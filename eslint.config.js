@@ -14,7 +14,7 @@ const LAYERS = [
   ['constants'],
 ];
 const PRODUCT_FILES = ['index.ts', 'AppRoot.tsx', '{app,components,constants,lib}/**'];
-const TEST_FILES = ['__tests__/**', 'e2e/**', 'dev/screenshots/*.screenshots.ts'];
+const TEST_FILES = ['__tests__/**', 'e2e/**', 'dev/screenshots/**'];
 
 const upwardImportZones = LAYERS.flatMap((layer, layerIndex) =>
   LAYERS.slice(0, layerIndex)

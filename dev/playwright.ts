@@ -1,0 +1,82 @@
+/** The Playwright configuration that end-to-end tests and screenshots share. */
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import type { PlaywrightTestConfig } from '@playwright/test';
+
+import { buildApiCommand, buildWorkerCommand, LOOPBACK_HOST, PORTS, PYTHON_PATH } from './commands';
+import {
+  API_URL,
+  PREVIEW_COMMAND,
+  PREVIEW_URL,
+  SERVER_ENVIRONMENT,
+  TEST_DIRECTORY,
+} from './testEnvironment';
+
+const STARTUP_TIMEOUT_MS = 300_000;
+const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const CHROMIUM_ARGUMENTS = [
+  '--disable-gpu',
+  '--disable-quic',
+  // The meeting page holds a call on loopback with generated audio and video.
+  '--use-fake-device-for-media-stream',
+  '--use-fake-ui-for-media-stream',
+  '--allow-loopback-in-peer-connection',
+  '--disable-features=WebRtcHideLocalIpsWithMdns',
+];
+
+function findChromium(): string {
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    CHROMIUM_NAMES.flatMap((name) =>
+      directories.map((directory) => path.join(directory, name)),
+    ).find(existsSync);
+  if (!executablePath) {
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+  }
+  return executablePath;
+}
+
+/** Each run starts from an empty database, with the sample agencies when `isSeeded` is true. */
+export function buildPlaywrightConfig({ isSeeded }: { isSeeded: boolean }): PlaywrightTestConfig {
+  const api = buildApiCommand(LOOPBACK_HOST, PORTS.testApi, SERVER_ENVIRONMENT);
+  const resetFiles = 'rm -rf "$STORAGE_DIRECTORY" "$MAIL_DIRECTORY"';
+  const resetDatabase = `${PYTHON_PATH} -m dev.server.database --reset ${isSeeded ? '' : '--no-seed'}`;
+  return {
+    globalSetup: path.join(__dirname, 'buildPreviewBundle.ts'),
+    outputDir: path.join(TEST_DIRECTORY, 'results'),
+    reporter: 'list',
+    workers: 1,
+    forbidOnly: Boolean(process.env.CI),
+    timeout: 240_000,
+    expect: { timeout: 30_000 },
+    use: {
+      baseURL: PREVIEW_URL,
+      viewport: { width: 390, height: 844 },
+      hasTouch: true,
+      locale: 'es-MX',
+      timezoneId: 'America/Mexico_City',
+      contextOptions: { reducedMotion: 'reduce' },
+      actionTimeout: 30_000,
+      screenshot: 'only-on-failure',
+      launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
+    },
+    webServer: [
+      {
+        ...api,
+        command: `${resetFiles} && ${resetDatabase} && ${api.command} --log-level warning`,
+        url: `${API_URL}/health`,
+        timeout: STARTUP_TIMEOUT_MS,
+      },
+      // Nothing waits for the worker: the outbox holds its work until it is up.
+      buildWorkerCommand(SERVER_ENVIRONMENT),
+      {
+        ...PREVIEW_COMMAND,
+        url: `${PREVIEW_URL}/status`,
+        reuseExistingServer: true,
+        timeout: STARTUP_TIMEOUT_MS,
+      },
+    ],
+  };
+}

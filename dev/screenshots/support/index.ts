@@ -1,0 +1,17 @@
+import { logInUser, test as baseTest, type TestUser } from '../../../e2e/support';
+import testLogins from '../../testLogins.json';
+
+export * from '../../../e2e/support';
+export { captureScreen } from './captureScreen';
+
+/** Adds the sample agency's users. Tests that change data use the empty `agency` instead. */
+export const test = baseTest.extend<object, { sampleAdmin: TestUser; sampleBroker: TestUser }>({
+  sampleAdmin: [
+    async ({}, use) => use(await logInUser(testLogins.admin, testLogins.password)),
+    { scope: 'worker' },
+  ],
+  sampleBroker: [
+    async ({}, use) => use(await logInUser(testLogins.broker, testLogins.password)),
+    { scope: 'worker' },
+  ],
+});

@@ -1,0 +1,72 @@
+"""Loads one visible row by identifier, or raises `NotFoundError`.
+
+Writers take row locks in one order, to avoid deadlocks: agency, then client, then credit. The
+credit's lock also guards the rows under it.
+"""
+
+from typing import TypeVar
+from uuid import UUID
+
+from sqlalchemy import Select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from zaguan.access import scopes
+from zaguan.access.current_user import CurrentUser
+from zaguan.core.errors import ConflictError, NotFoundError
+from zaguan.core.tables import Base
+from zaguan.models.agencies import Bank
+from zaguan.models.clients import Client
+from zaguan.models.credits import FINAL_STAGES, STAGE_LABELS, Credit
+from zaguan.models.users import User
+
+ModelT = TypeVar("ModelT", bound=Base)
+
+
+async def get_one(
+    session: AsyncSession, statement: Select[ModelT], *, for_update: bool = False
+) -> ModelT:
+    """Return the single entity that `statement` selects, with its row locked if `for_update`."""
+    model = statement.column_descriptions[0]["entity"]
+    if for_update:
+        # FOR NO KEY UPDATE, which does not block inserts that reference the row.
+        statement = statement.with_for_update(of=model, key_share=True).execution_options(
+            populate_existing=True
+        )
+    entity = await session.scalar(statement)
+    if entity is None:
+        raise NotFoundError(f"no visible {model.__name__} matches the request")
+    return entity
+
+
+async def get_visible_user(session: AsyncSession, user: CurrentUser, user_id: UUID) -> User:
+    return await get_one(session, scopes.select_visible_users(user).where(User.id == user_id))
+
+
+async def get_visible_bank(session: AsyncSession, user: CurrentUser, bank_id: UUID) -> Bank:
+    return await get_one(session, scopes.select_visible_banks(user).where(Bank.id == bank_id))
+
+
+async def get_visible_client(
+    session: AsyncSession, user: CurrentUser, client_id: UUID, *, for_update: bool = False
+) -> Client:
+    statement = scopes.select_visible_clients(user).where(Client.id == client_id)
+    return await get_one(session, statement, for_update=for_update)
+
+
+async def get_visible_credit(
+    session: AsyncSession, user: CurrentUser, credit_id: UUID, *, for_update: bool = False
+) -> Credit:
+    statement = scopes.select_visible_credits(user).where(Credit.id == credit_id)
+    return await get_one(session, statement, for_update=for_update)
+
+
+def require_editable_credit(credit: Credit) -> None:
+    """Refuse form edits, uploads and new portal links on a signed or cancelled credit."""
+    if credit.stage in FINAL_STAGES:
+        raise ConflictError(
+            f"credit_id={credit.id} is in the final stage {credit.stage}",
+            code="credit_closed",
+            user_message=(
+                f"Este crédito está {STAGE_LABELS[credit.stage].lower()} y ya no admite cambios."
+            ),
+        )

@@ -1,0 +1,61 @@
+"""The API's entry point: `uvicorn zaguan.main:create_production_app --factory`."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.staticfiles import StaticFiles
+
+from zaguan.adapters.container import Adapters, create_adapters
+from zaguan.core.body_limit import BodyLimitMiddleware
+from zaguan.core.database import create_database_engine, create_session_factory
+from zaguan.core.error_handlers import register_error_handlers
+from zaguan.core.request_logging import RequestLoggingMiddleware, configure_logging
+from zaguan.core.schemas import ErrorResponse
+from zaguan.core.settings import Settings
+from zaguan.routers import ROUTERS
+from zaguan.web.pages import STATIC_DIRECTORY
+
+
+@asynccontextmanager
+async def release_resources_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    app.state.adapters.document_renderer.close()
+    await app.state.engine.dispose()
+
+
+def build_api() -> FastAPI:
+    """Return the routes and middleware, not yet bound to settings or a database."""
+    app = FastAPI(
+        title="Zaguán",
+        version="1",
+        lifespan=release_resources_on_shutdown,
+        # The schema is published as openapi.json in the repository, not served.
+        openapi_url=None,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"default": {"model": ErrorResponse, "description": "Error"}},
+        # Traces would record paths and bodies, which hold tokens and personal data.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
+    )
+    register_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLoggingMiddleware)
+    for router in ROUTERS:
+        app.include_router(router)
+    app.mount("/static", StaticFiles(directory=STATIC_DIRECTORY), name="static")
+    return app
+
+
+def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    app = build_api()
+    app.state.settings = settings
+    app.state.adapters = adapters
+    app.state.engine = create_database_engine(settings.database_url)
+    app.state.session_factory = create_session_factory(app.state.engine)
+    return app
+
+
+def create_production_app() -> FastAPI:
+    configure_logging()
+    settings = Settings()
+    return create_app(settings, create_adapters(settings))

@@ -1,0 +1,53 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths, UploadType } from 'expo-file-system';
+
+import type { FileTransferAdapter } from '../types';
+
+const DOWNLOADS_DIRECTORY_NAME = 'Downloads';
+/** Where expo-image-picker and expo-document-picker leave their copies, inside the cache. */
+const PICKER_DIRECTORY_NAMES = ['ImagePicker', 'DocumentPicker'];
+
+export const fileTransfer: FileTransferAdapter = {
+  upload({ url, headers, file, fields, onProgress, signal }) {
+    return new File(file.uri).upload(url, {
+      uploadType: UploadType.MULTIPART,
+      fieldName: 'file',
+      mimeType: file.mimeType ?? undefined,
+      parameters: fields,
+      headers,
+      signal,
+      // A background session on iOS waits for a lost connection instead of failing.
+      sessionType: 'foreground',
+      onProgress: ({ bytesSent, totalBytes }) => {
+        if (totalBytes > 0) {
+          onProgress(Math.min(bytesSent / totalBytes, 1));
+        }
+      },
+    });
+  },
+
+  async saveDownload(response, fileName) {
+    // A directory per download keeps a file that is still being shared from being overwritten.
+    const directory = new Directory(Paths.cache, DOWNLOADS_DIRECTORY_NAME, randomUUID());
+    directory.create({ intermediates: true });
+    const file = new File(directory, fileName);
+    try {
+      file.create();
+      await response.body?.pipeTo(file.writableStream());
+    } catch (error) {
+      directory.delete();
+      throw error;
+    }
+    const mimeType = response.headers.get('Content-Type')?.split(';')[0] ?? null;
+    return { uri: file.uri, name: fileName, mimeType, sizeBytes: file.size };
+  },
+
+  async clearLocalFiles() {
+    for (const name of [DOWNLOADS_DIRECTORY_NAME, ...PICKER_DIRECTORY_NAMES]) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) {
+        directory.delete();
+      }
+    }
+  },
+};

@@ -1,0 +1,13 @@
+import type { InfiniteData } from '@tanstack/react-query';
+
+/** Completes the generated `…InfiniteOptions` of any list that replies `{items, nextCursor}`. */
+export const cursorPagination = {
+  // The generated query function reads an object as extra request options, and `null` breaks it.
+  initialPageParam: {} as never,
+  getNextPageParam: (page: { nextCursor?: string | null }): string | undefined =>
+    page.nextCursor ?? undefined,
+};
+
+export function flattenPages<TItem>(data: InfiniteData<{ items: TItem[] }> | undefined): TItem[] {
+  return data?.pages.flatMap((page) => page.items) ?? [];
+}

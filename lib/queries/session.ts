@@ -1,0 +1,48 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { signIn, signOut, type SignInData } from '@/lib/api/generated';
+import { getProfileOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
+import { useDevice } from '@/lib/device/DeviceContext';
+import { endSession, startSession, updateSessionUser } from '@/lib/session/lifecycle';
+import { useSession } from '@/lib/session/useSession';
+
+import { READ_ONLY } from './meta';
+
+const SIGN_OUT_TIMEOUT_MS = 3_000;
+
+export function useSignIn() {
+  const device = useDevice();
+  return useMutation({
+    mutationFn: async ({ body }: Pick<SignInData, 'body'>) => {
+      const { data } = await signIn({ body, throwOnError: true });
+      await startSession(device, data);
+    },
+    meta: READ_ONLY,
+  });
+}
+
+/** Ends the session on the phone even when the server cannot be told. */
+export function useSignOut() {
+  const device = useDevice();
+  return useMutation({
+    mutationFn: async () => {
+      await signOut({ signal: AbortSignal.timeout(SIGN_OUT_TIMEOUT_MS), throwOnError: false });
+      await endSession(device);
+    },
+    meta: READ_ONLY,
+  });
+}
+
+/** Keeps the session's user in step with the server, where an admin may change the role. */
+export function useSessionUserSync(): void {
+  const device = useDevice();
+  const isSignedIn = useSession((state) => state.user !== null);
+  const { data: profile } = useQuery({ ...getProfileOptions(), enabled: isSignedIn });
+
+  useEffect(() => {
+    if (profile !== undefined) {
+      void updateSessionUser(device, profile);
+    }
+  }, [device, profile]);
+}

@@ -1,0 +1,151 @@
+/** Entry point of the portal page: connects its controls to uploads, dialogs and the server. */
+
+import { getElement } from '../shared/dom.js';
+import { PortalApi, RequestError } from './api.js';
+import { content, renderBatch, replaceContent, scrollToItem, toggleFileList } from './checklist.js';
+import { askPassword, confirmRequest } from './dialogs.js';
+import { announceMessage, hideToast, showToast } from './messages.js';
+import { UploadBatch } from './upload-batch.js';
+
+/** @typedef {{ requirementId: string, label: string }} Requirement */
+
+const consentDialog = getElement(document, '#consent-dialog', HTMLDialogElement);
+const sourceDialog = getElement(document, '#source-dialog', HTMLDialogElement);
+const removeDialog = getElement(document, '#remove-dialog', HTMLDialogElement);
+const cameraInput = getElement(document, '#camera-input', HTMLInputElement);
+const filesInput = getElement(document, '#files-input', HTMLInputElement);
+
+const api = new PortalApi(String(content.dataset.portalPath));
+const maxFileBytes = Number(content.dataset.maxFileBytes);
+let hasConsent = content.dataset.hasConsent === 'true';
+
+/** @type {Map<string, UploadBatch>} The latest batch of each requirement, by its identifier. */
+const batches = new Map();
+/** @type {Requirement | undefined} The requirement that the file inputs upload to. */
+let selectedRequirement;
+let latestRefreshNumber = 0;
+
+/**
+ * For background requests, whose failure needs no message: the next refresh makes up for it.
+ *
+ * @param {unknown} error
+ */
+function ignoreRequestError(error) {
+  if (!(error instanceof RequestError)) throw error;
+}
+
+async function refreshContent() {
+  const refreshNumber = ++latestRefreshNumber;
+  const page = await api.fetchPage().catch(ignoreRequestError);
+  if (page && refreshNumber === latestRefreshNumber) replaceContent(page);
+  batches.forEach(renderBatch);
+}
+
+/**
+ * @param {HTMLElement} control
+ * @returns {Requirement} The requirement of the row or toast that contains `control`.
+ */
+function getRequirement(control) {
+  const { dataset } = /** @type {HTMLElement} */ (control.closest('[data-requirement-id]'));
+  return { requirementId: String(dataset.requirementId), label: String(dataset.label) };
+}
+
+/** @param {Requirement} requirement */
+async function chooseSource(requirement) {
+  hideToast();
+  hasConsent ||= await confirmRequest(consentDialog, () => api.recordConsent());
+  if (!hasConsent) return;
+  selectedRequirement = requirement;
+  getElement(sourceDialog, 'h2', HTMLElement).textContent = requirement.label;
+  sourceDialog.showModal();
+}
+
+/**
+ * @param {Requirement} requirement
+ * @param {UploadBatch} batch
+ */
+async function showBatchResult(requirement, batch) {
+  await refreshContent();
+  if (batch.refusalMessages.length > 0) {
+    scrollToItem(requirement.requirementId);
+  } else if (batch.storedCount > 0) {
+    const files = batch.storedCount === 1 ? '1 archivo' : `${batch.storedCount} archivos`;
+    showToast(`Recibimos ${files} de ${requirement.label}`, requirement);
+  }
+}
+
+/** @param {HTMLInputElement} input */
+function startBatch(input) {
+  const requirement = selectedRequirement;
+  const files = Array.from(input.files ?? []);
+  // Otherwise choosing the same file again fires no change event.
+  input.value = '';
+  if (!requirement || files.length === 0) return;
+
+  const { requirementId, label } = requirement;
+  const batch = new UploadBatch({
+    api,
+    requirementId,
+    maxFileBytes,
+    askPassword,
+    onChange: renderBatch,
+    onFinish: () => showBatchResult(requirement, batch),
+  });
+  batches.set(requirementId, batch);
+  sourceDialog.close();
+  scrollToItem(requirementId);
+  announceMessage(`Subiendo ${label}`);
+  void batch.start(files);
+}
+
+/** @param {HTMLElement} control */
+async function removeFile(control) {
+  const { fileId, description } = control.dataset;
+  const { label } = getRequirement(control);
+  hideToast();
+  getElement(removeDialog, '.dialog-subject', HTMLElement).textContent = `${label}: ${description}`;
+  const isRemoved = await confirmRequest(removeDialog, () => api.removeFile(String(fileId)));
+  await refreshContent();
+  if (isRemoved) showToast(`Quitamos el archivo de ${label}`);
+}
+
+/** @type {Record<string, (control: HTMLElement) => unknown>} Keyed by `data-action`. */
+const clickHandlers = {
+  upload: (control) => chooseSource(getRequirement(control)),
+  cancel: (control) => batches.get(getRequirement(control).requirementId)?.cancel(),
+  retry: (control) => batches.get(getRequirement(control).requirementId)?.run(),
+  remove: removeFile,
+  'toggle-files': toggleFileList,
+  'open-camera': () => cameraInput.click(),
+  'open-files': () => filesInput.click(),
+  'close-dialog': (control) => control.closest('dialog')?.close(),
+  'close-toast': hideToast,
+};
+
+document.addEventListener('click', ({ target }) => {
+  const control = target instanceof Element && target.closest('[data-action]');
+  if (control instanceof HTMLElement) clickHandlers[String(control.dataset.action)]?.(control);
+});
+
+for (const input of [cameraInput, filesInput]) {
+  input.addEventListener('change', () => startBatch(input));
+}
+
+document.addEventListener('visibilitychange', () => {
+  if (document.visibilityState === 'visible') void refreshContent();
+});
+
+window.addEventListener('online', () => {
+  for (const batch of batches.values()) {
+    if (batch.status === 'paused') void batch.run();
+  }
+  void refreshContent();
+});
+
+window.addEventListener('beforeunload', (event) => {
+  if (Array.from(batches.values()).some((batch) => batch.status !== 'finished')) {
+    event.preventDefault();
+  }
+});
+
+api.recordOpening().catch(ignoreRequestError);

@@ -1,0 +1,73 @@
+"""Reads date cells. Text dates are day-first, as in Mexico."""
+
+import re
+from datetime import date, timedelta
+
+from openpyxl.utils.datetime import WINDOWS_EPOCH
+
+from zaguan.core.formatting import MONTH_NAMES
+from zaguan.core.text import fold_text
+from zaguan.core.validation import build_validation_error
+from zaguan.features.imports.cells import Cell, format_cell
+
+MONTH_COUNT = 12
+# Excel reads a two-digit year from this value up as 19xx.
+FIRST_TWO_DIGIT_YEAR_OF_1900S = 30
+
+# The patterns apply to folded text, in which hyphens, periods and commas have become spaces.
+TIME_SUFFIX = r"(?:[ t][0-9]{1,2}:[0-9]{2}.*)?"
+YEAR_FIRST_PATTERN = re.compile(r"([0-9]{4})[/ ]([0-9]{1,2})[/ ]([0-9]{1,2})" + TIME_SUFFIX)
+DAY_FIRST_PATTERN = re.compile(
+    r"(?:[a-z]+ )?([0-9]{1,2})(?: de |[/ ])([0-9]{1,2}|[a-z]{3,10})(?: del? |[/ ])"
+    r"([0-9]{4}|[0-9]{2})" + TIME_SUFFIX
+)
+# Excel's day numbers from 1982 to 2064, which show when a date cell loses its format.
+SERIAL_DATE_PATTERN = re.compile(r"([3-5][0-9]{4})(?: [0-9]+)?")
+
+
+def parse_date(cell: Cell) -> date:
+    if isinstance(cell, date):
+        return cell
+    text = fold_text(format_cell(cell))
+    try:
+        if match := SERIAL_DATE_PATTERN.fullmatch(text):
+            return WINDOWS_EPOCH.date() + timedelta(days=int(match[1]))
+        if match := YEAR_FIRST_PATTERN.fullmatch(text):
+            return date(int(match[1]), int(match[2]), int(match[3]))
+        if match := DAY_FIRST_PATTERN.fullmatch(text):
+            return date(_parse_year(match[3]), _parse_month(match[2]), int(match[1]))
+    except ValueError as error:
+        raise build_validation_error("Esa fecha no existe. Escríbela como día/mes/año.") from error
+    raise build_validation_error("Escribe la fecha como día/mes/año, por ejemplo 25/03/2026.")
+
+
+def is_month_first(cell: Cell) -> bool:
+    """Whether `cell` is a date only when read as month/day/year, such as 03/25/2026."""
+    numbers = _find_leading_numbers(cell)
+    return numbers is not None and numbers[0] <= MONTH_COUNT < numbers[1]
+
+
+def depends_on_order(cell: Cell) -> bool:
+    """Whether `cell` is one date day-first and another month-first, such as 03/04/2026."""
+    numbers = _find_leading_numbers(cell)
+    return numbers is not None and numbers[0] != numbers[1] and max(numbers) <= MONTH_COUNT
+
+
+def _find_leading_numbers(cell: Cell) -> tuple[int, int] | None:
+    match = DAY_FIRST_PATTERN.fullmatch(fold_text(cell)) if isinstance(cell, str) else None
+    return (int(match[1]), int(match[2])) if match and match[2].isdigit() else None
+
+
+def _parse_year(text: str) -> int:
+    year = int(text)
+    if len(text) == 4:
+        return year
+    return year + (1900 if year >= FIRST_TWO_DIGIT_YEAR_OF_1900S else 2000)
+
+
+def _parse_month(text: str) -> int:
+    """Return the month of a number, a Spanish name or its abbreviation."""
+    for number, name in enumerate(MONTH_NAMES, start=1):
+        if name.startswith(text):
+            return number
+    return int(text)

@@ -1,0 +1,96 @@
+"""A sheet of cells, whatever file it came from, and the search for its header row."""
+
+import re
+from collections.abc import Iterable
+from dataclasses import dataclass
+from datetime import date, datetime
+from decimal import Decimal
+from itertools import islice
+
+from zaguan.features.imports import errors
+from zaguan.features.imports.cells import Cell, format_cell
+from zaguan.features.imports.columns import match_columns
+
+MAX_ROW_COUNT = 20_000
+MAX_COLUMN_COUNT = 100
+# The header is among this many first rows that are not empty.
+HEADER_SEARCH_ROW_COUNT = 20
+
+INVISIBLE_CHARACTER_PATTERN = re.compile("[\x00\u00ad\u200b\u2060\ufeff]")
+# Spreadsheets keep a value as text with a leading apostrophe, or as the formula ="value".
+TEXT_MARKER_PATTERN = re.compile(r"""'(?=[=+\-@0-9])(.*)|="(.*)\"""")
+PHONE_DIGITS_PATTERN = re.compile(r"([0-9][ ().-]*){10}")
+
+
+@dataclass(frozen=True, slots=True)
+class SheetRow:
+    # As a spreadsheet program shows it.
+    number: int
+    cells: list[Cell]
+
+    def get_cell(self, column_index: int) -> Cell:
+        return self.cells[column_index] if column_index < len(self.cells) else ""
+
+
+@dataclass(frozen=True)
+class Sheet:
+    headers: list[str]
+    rows: list[SheetRow]
+    # A CSV file has no sheet names.
+    name: str | None = None
+    available_names: tuple[str, ...] = ()
+
+
+def collect_rows(records: Iterable[Iterable[object]]) -> list[SheetRow]:
+    """Return the rows that are not empty, stopping as soon as there are too many."""
+    rows: list[SheetRow] = []
+    for number, record in enumerate(records, start=1):
+        cells = [_convert_value(value) for value in islice(record, MAX_COLUMN_COUNT + 1)]
+        if all(cell == "" for cell in cells):
+            continue
+        if len(cells) > MAX_COLUMN_COUNT and cells.pop() != "":
+            raise errors.build_column_count_error(MAX_COLUMN_COUNT)
+        if len(rows) == MAX_ROW_COUNT + HEADER_SEARCH_ROW_COUNT:
+            raise errors.build_row_count_error(MAX_ROW_COUNT)
+        rows.append(SheetRow(number, cells))
+    return rows
+
+
+def score_header(cells: Iterable[object]) -> tuple[int, int]:
+    """Rank a row as the header: by recognized headers, then by cells that are not empty."""
+    values = [cell for cell in cells if cell != ""]
+    return len(match_columns(values)), len(values)
+
+
+def split_header(rows: list[SheetRow]) -> tuple[list[str], list[SheetRow]]:
+    """Return the headers and the data rows, without any title above or repeated header below."""
+    if len(rows) < 2:
+        raise errors.build_no_rows_error()
+    header_row = max(rows[:HEADER_SEARCH_ROW_COUNT], key=lambda row: score_header(row.cells))
+    headers = [format_cell(cell) for cell in header_row.cells]
+    if any(PHONE_DIGITS_PATTERN.search(header) for header in headers):
+        raise errors.build_no_header_error()
+
+    data_rows = [
+        row for row in rows if row.number > header_row.number and row.cells != header_row.cells
+    ]
+    if not data_rows:
+        raise errors.build_no_rows_error()
+    if len(data_rows) > MAX_ROW_COUNT:
+        raise errors.build_row_count_error(MAX_ROW_COUNT)
+    return headers, data_rows
+
+
+def _convert_value(value: object) -> Cell:
+    if value is None:
+        return ""
+    if isinstance(value, date):
+        return value.date() if isinstance(value, datetime) else value
+    if isinstance(value, int | float) and not isinstance(value, bool):
+        # Excel keeps 15 significant digits; the rest is binary noise.
+        return Decimal(f"{value:.15g}")
+    text = INVISIBLE_CHARACTER_PATTERN.sub("", str(value)).strip()
+    match = TEXT_MARKER_PATTERN.fullmatch(text)
+    return (match[1] or match[2] or "") if match else text
+
+

@@ -1,0 +1,80 @@
+import io
+import zipfile
+import zlib
+from collections.abc import Iterator
+from contextlib import closing
+from itertools import islice
+
+from openpyxl import load_workbook
+from openpyxl.worksheet.worksheet import Worksheet
+
+from zaguan.core.body_limit import MEGABYTE
+from zaguan.features.imports import errors
+from zaguan.features.imports.columns import match_columns
+from zaguan.features.imports.sheets import HEADER_SEARCH_ROW_COUNT, MAX_COLUMN_COUNT, Sheet, collect_rows, split_header
+
+# A full sheet of 20,000 rows and 40 columns unzips to about 35 MB.
+MAX_UNZIPPED_BYTES = 60 * MEGABYTE
+# What openpyxl lets through from a damaged file. XML parse errors are SyntaxErrors.
+DAMAGED_WORKBOOK_ERRORS = (
+    zipfile.BadZipFile,
+    zlib.error,
+    EOFError,
+    LookupError,
+    OSError,
+    RuntimeError,
+    SyntaxError,
+    TypeError,
+    ValueError,
+)
+
+
+def read_workbook(content: bytes, sheet_name: str | None) -> Sheet:
+    """Read the worksheet `sheet_name`, or else the one with the most recognized headers."""
+    try:
+        return _load_sheet(content, sheet_name)
+    except DAMAGED_WORKBOOK_ERRORS as error:
+        raise errors.build_format_error(f"unreadable workbook: {type(error).__name__}") from error
+
+
+def _load_sheet(content: bytes, sheet_name: str | None) -> Sheet:
+    with zipfile.ZipFile(io.BytesIO(content)) as archive:
+        if sum(member.file_size for member in archive.infolist()) > MAX_UNZIPPED_BYTES:
+            raise errors.build_unzipped_size_error(MAX_UNZIPPED_BYTES)
+
+    workbook = load_workbook(io.BytesIO(content), read_only=True, data_only=True, keep_links=False)
+    with closing(workbook):
+        worksheets = {
+            worksheet.title: worksheet
+            for worksheet in workbook.worksheets
+            if worksheet.sheet_state == "visible"
+        }
+        if sheet_name not in worksheets:
+            sheet_name = max(worksheets, key=lambda name: _score_worksheet(worksheets[name]))
+        rows = collect_rows(_iterate_worksheet(worksheets[sheet_name]))
+
+    # A CSV row wider than its header is misaligned, but a worksheet's is only a column of notes.
+    column_count = max((len(row.cells) for row in rows), default=0)
+    headers, data_rows = split_header(rows)
+    headers += [""] * (column_count - len(headers))
+    return Sheet(headers, data_rows, sheet_name, tuple(worksheets))
+
+
+def _score_worksheet(worksheet: Worksheet) -> int:
+    records = islice(_iterate_worksheet(worksheet), HEADER_SEARCH_ROW_COUNT)
+    return max((len(match_columns(record)) for record in records), default=0)
+
+
+def _iterate_worksheet(worksheet: Worksheet) -> Iterator[list[object]]:
+    # Some programs store a wrong range, which would hide rows and columns.
+    worksheet.reset_dimensions()  # type: ignore[attr-defined]  # Only read-only sheets have it.
+    for row in worksheet.iter_rows():
+        yield [
+            # Excel stores 1.15% as 0.0115.
+            f"{cell.value * 100:.10g}%"
+            if isinstance(cell.value, int | float) and "%" in cell.number_format
+            else cell.value
+            for cell in row[: MAX_COLUMN_COUNT + 1]
+        ]
+
+

@@ -28,3 +28,15 @@ class PortalLink(Base):
     revoked: Mapped[bool] = mapped_column(default=False)
     last_opened_at: Mapped[datetime | None]
     created_at: Mapped[Timestamp]
+
+
+class UploadBurst(Base):
+    """A client's consecutive uploads, kept until their broker has been sent one e-mail for all."""
+
+    __tablename__ = "upload_bursts"
+
+    credit_id: Mapped[UUID] = mapped_column(
+        ForeignKey("credits.id", ondelete="CASCADE"), primary_key=True
+    )
+    first_uploaded_at: Mapped[datetime]
+    last_uploaded_at: Mapped[datetime]

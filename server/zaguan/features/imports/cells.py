@@ -38,7 +38,6 @@ SCIENTIFIC_NOTATION_PATTERN = re.compile(r"[0-9][.,][0-9]+e\+?[0-9]+", re.IGNORE
 ZERO_FRACTION_PATTERN = re.compile(r"(?<=[0-9]{10})\.0+$")
 
 
-
 def _index_choices(names_by_choice: Mapping[ChoiceT, Iterable[str]]) -> dict[str, ChoiceT]:
     return {
         build_match_key(name): choice for choice, names in names_by_choice.items() for name in names

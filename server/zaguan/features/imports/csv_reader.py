@@ -6,7 +6,13 @@ from itertools import islice
 import charset_normalizer
 
 from zaguan.features.imports import errors
-from zaguan.features.imports.sheets import HEADER_SEARCH_ROW_COUNT, Sheet, collect_rows, score_header, split_header
+from zaguan.features.imports.sheets import (
+    HEADER_SEARCH_ROW_COUNT,
+    Sheet,
+    collect_rows,
+    score_header,
+    split_header,
+)
 
 DELIMITER_SAMPLE_LENGTH = 20_000
 DELIMITERS = (",", ";", "\t", "|")
@@ -42,5 +48,3 @@ def _iterate_csv(text: str, delimiter: str) -> Iterator[list[str]]:
             yield record
     except csv.Error as error:
         raise errors.build_quoting_error(row_number=row_count + 1) from error
-
-

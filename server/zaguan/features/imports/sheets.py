@@ -92,5 +92,3 @@ def _convert_value(value: object) -> Cell:
     text = INVISIBLE_CHARACTER_PATTERN.sub("", str(value)).strip()
     match = TEXT_MARKER_PATTERN.fullmatch(text)
     return (match[1] or match[2] or "") if match else text
-
-

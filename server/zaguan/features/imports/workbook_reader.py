@@ -11,7 +11,13 @@ from openpyxl.worksheet.worksheet import Worksheet
 from zaguan.core.body_limit import MEGABYTE
 from zaguan.features.imports import errors
 from zaguan.features.imports.columns import match_columns
-from zaguan.features.imports.sheets import HEADER_SEARCH_ROW_COUNT, MAX_COLUMN_COUNT, Sheet, collect_rows, split_header
+from zaguan.features.imports.sheets import (
+    HEADER_SEARCH_ROW_COUNT,
+    MAX_COLUMN_COUNT,
+    Sheet,
+    collect_rows,
+    split_header,
+)
 
 # A full sheet of 20,000 rows and 40 columns unzips to about 35 MB.
 MAX_UNZIPPED_BYTES = 60 * MEGABYTE
@@ -76,5 +82,3 @@ def _iterate_worksheet(worksheet: Worksheet) -> Iterator[list[object]]:
             else cell.value
             for cell in row[: MAX_COLUMN_COUNT + 1]
         ]
-
-

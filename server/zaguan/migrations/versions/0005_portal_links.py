@@ -1,4 +1,4 @@
-"""Create portal links."""
+"""Create portal links and upload bursts."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -35,7 +35,21 @@ def upgrade() -> None:
         postgresql_include=["expires_at"],
         postgresql_where=sa.text("NOT revoked"),
     )
+    op.create_table(
+        "upload_bursts",
+        sa.Column("credit_id", sa.Uuid(), nullable=False),
+        sa.Column("first_uploaded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_uploaded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["credit_id"],
+            ["credits.id"],
+            name=op.f("fk_upload_bursts_credit_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("credit_id", name=op.f("pk_upload_bursts")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("upload_bursts")
     op.drop_table("portal_links")

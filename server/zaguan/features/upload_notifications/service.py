@@ -1,0 +1,20 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from zaguan.models.portal_links import UploadBurst
+
+
+async def extend_upload_burst(
+    session: AsyncSession, *, credit_id: UUID, uploaded_at: datetime
+) -> None:
+    """Add a client's upload to the credit's open burst, or start one."""
+    await session.execute(
+        insert(UploadBurst)
+        .values(credit_id=credit_id, first_uploaded_at=uploaded_at, last_uploaded_at=uploaded_at)
+        .on_conflict_do_update(
+            index_elements=[UploadBurst.credit_id], set_={"last_uploaded_at": uploaded_at}
+        )
+    )

@@ -1,3 +1,5 @@
+import 'react-native-gesture-handler/jestSetup';
+
 // The Jest mocks that each native library ships. Factories are lazy, so a test of pure functions
 // loads none of them.
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -26,3 +28,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...containerLayout, height: 80 }),
   };
 });
+
+// React Native's own mock never calls `onDismiss`, which iOS does once a modal has closed.
+jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./FakeModal'));

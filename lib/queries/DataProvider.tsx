@@ -43,7 +43,7 @@ export function DataProvider({ baseUrl, fetch, children }: DataProviderProps) {
   );
 }
 
-export function ServerSync() {
+function ServerSync() {
   useAutomaticRefresh();
   useSessionUserSync();
   return null;

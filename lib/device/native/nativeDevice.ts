@@ -17,5 +17,19 @@ import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
 
 export const nativeDevice: DeviceAdapters = {
-  appState, appSwitcher, biometrics, calendar, clipboard, filePicker, fileTransfer, haptics, linking, network, notifications, secureStorage, sharing, createUuid: randomUUID, DateTimePicker,
+  appState,
+  appSwitcher,
+  biometrics,
+  calendar,
+  clipboard,
+  filePicker,
+  fileTransfer,
+  haptics,
+  linking,
+  network,
+  notifications,
+  secureStorage,
+  sharing,
+  createUuid: randomUUID,
+  DateTimePicker,
 };

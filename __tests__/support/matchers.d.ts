@@ -1,0 +1,7 @@
+/** The navigation matchers that `expo-router/testing-library` registers without declaring them. */
+declare namespace jest {
+  interface Matchers<R> {
+    toHavePathname(pathname: string): R;
+    toHavePathnameWithParams(pathnameWithParams: string): R;
+  }
+}

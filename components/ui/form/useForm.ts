@@ -1,0 +1,105 @@
+import { type FormikErrors, type FormikValues, getIn, setIn, useFormik } from 'formik';
+import { useEffect, useRef } from 'react';
+import { Keyboard } from 'react-native';
+import type { z } from 'zod';
+
+import { getFieldErrors } from '@/lib/api/errors';
+import { useDevice } from '@/lib/device/DeviceContext';
+
+/** The outcome of the last submission, kept in Formik's `status`. */
+export interface SubmitStatus {
+  isSaved?: boolean;
+  /** A failure that belongs to no field. */
+  error?: unknown;
+  fieldErrors?: Record<string, string>;
+  submittedValues?: FormikValues;
+}
+
+export type Form<Values extends FormikValues> = Omit<
+  ReturnType<typeof useFormik<Values>>,
+  'status'
+> & {
+  status: SubmitStatus | undefined;
+  submit: () => void;
+};
+
+interface FormOptions<Values, Output, Result> {
+  /** Takes the text of the inputs and outputs what `onSubmit` receives. */
+  schema: z.ZodType<Output, Values>;
+  initialValues: NoInfer<Values>;
+  /** Usually returns `mutateAsync(…)`. The form displays a rejection and keeps what was typed. */
+  onSubmit: (output: Output) => Promise<Result> | Result;
+  /** Navigate here. It is skipped when the user left the screen while the request was in flight. */
+  onSuccess?: (result: Result, output: Output) => void;
+}
+
+function validateValues<Values>(schema: z.ZodType, values: Values): FormikErrors<Values> {
+  let errors: FormikErrors<Values> = {};
+  for (const issue of schema.safeParse(values).error?.issues ?? []) {
+    const path = issue.path.join('.');
+    if (getIn(errors, path) === undefined) errors = setIn(errors, path, issue.message);
+  }
+  return errors;
+}
+
+function createFailureStatus(error: unknown, values: FormikValues): SubmitStatus {
+  const fieldErrors = getFieldErrors(error);
+  const names = Object.keys(fieldErrors);
+  const isDisplayedByFields =
+    names.length > 0 && names.every((name) => typeof getIn(values, name) === 'string');
+  return { error: isDisplayedByFields ? undefined : error, fieldErrors, submittedValues: values };
+}
+
+/** Formik with zod validation, the server's field errors, haptics, and no double submission. */
+export function useForm<Values extends FormikValues, Output, Result>({
+  schema,
+  initialValues,
+  onSubmit,
+  onSuccess,
+}: FormOptions<Values, Output, Result>): Form<Values> {
+  const { haptics } = useDevice();
+  const isInFlight = useRef(false);
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
+  const formik = useFormik<Values>({
+    initialValues,
+    validate: (values) => validateValues(schema, values),
+    onSubmit: async (values, helpers) => {
+      const output = schema.parse(values);
+      let result: Result;
+      try {
+        result = await onSubmit(output);
+      } catch (error) {
+        haptics.play('error');
+        helpers.setStatus(createFailureStatus(error, values));
+        return;
+      }
+      haptics.play('success');
+      helpers.resetForm({ values });
+      helpers.setStatus({ isSaved: true } satisfies SubmitStatus);
+      if (isMounted.current) onSuccess?.(result, output);
+    },
+  });
+  const status: SubmitStatus | undefined = formik.status;
+
+  function submit(): void {
+    // A saved form stays on screen, and pressable, until its closing animation ends.
+    if (isInFlight.current || (status?.isSaved && !formik.dirty)) return;
+    isInFlight.current = true;
+    Keyboard.dismiss();
+    formik.setStatus(undefined);
+    if (!schema.safeParse(formik.values).success) haptics.play('error');
+    void formik.submitForm().finally(() => {
+      isInFlight.current = false;
+    });
+  }
+
+  return { ...formik, status, submit };
+}

@@ -21,10 +21,12 @@ class Meeting(Base):
     client_id: Mapped[UUID] = mapped_column(
         ForeignKey("clients.id", ondelete="CASCADE"), index=True
     )
-    credit_id: Mapped[UUID | None] = mapped_column(ForeignKey("credits.id", ondelete="SET NULL"))
+    credit_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("credits.id", ondelete="SET NULL"), index=True
+    )
     starts_at: Mapped[datetime]
     duration_min: Mapped[int]
     join_url: Mapped[str]
-    external_event_id: Mapped[str] = mapped_column(index=True)
+    external_event_id: Mapped[str] = mapped_column(unique=True)
     cancelled_at: Mapped[datetime | None]
     created_at: Mapped[Timestamp]

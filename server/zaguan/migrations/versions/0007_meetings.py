@@ -1,7 +1,8 @@
-"""Create meetings."""
+"""Create meetings and call participants."""
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0007"
 down_revision = "0006"
@@ -29,11 +30,29 @@ def upgrade() -> None:
             ["credit_id"], ["credits.id"], name=op.f("fk_meetings_credit_id"), ondelete="SET NULL"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_meetings")),
+        sa.UniqueConstraint("external_event_id", name=op.f("uq_meetings_external_event_id")),
     )
     op.create_index(op.f("ix_meetings_agency_id_starts_at"), "meetings", ["agency_id", "starts_at"])
     op.create_index(op.f("ix_meetings_client_id"), "meetings", ["client_id"])
-    op.create_index(op.f("ix_meetings_external_event_id"), "meetings", ["external_event_id"])
+    op.create_index(op.f("ix_meetings_credit_id"), "meetings", ["credit_id"])
+
+    op.create_table(
+        "call_participants",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("meeting_id", sa.Uuid(), nullable=False),
+        sa.Column("state", postgresql.JSONB(), nullable=True),
+        sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["meeting_id"],
+            ["meetings.id"],
+            name=op.f("fk_call_participants_meeting_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_call_participants")),
+    )
+    op.create_index(op.f("ix_call_participants_meeting_id"), "call_participants", ["meeting_id"])
 
 
 def downgrade() -> None:
+    op.drop_table("call_participants")
     op.drop_table("meetings")

@@ -13,7 +13,7 @@
   <section class="page preview" data-screen="preview">
     <header>
       <p class="caption">{{ agency_name }}</p>
-      <h1 class="title" tabindex="-1">Sesión con {{ broker_name }}</h1>
+      <h1 class="title" tabindex="-1">Sesión con {{ host_name }}</h1>
       <p class="secondary">{{ date_text }} · {{ start_time_text }} a {{ end_time_text }}</p>
     </header>
     <div class="stage">

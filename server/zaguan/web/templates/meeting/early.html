@@ -11,7 +11,7 @@
 <main class="page" data-opens-in-seconds="{{ opens_in_seconds }}">
   <header>
     <p class="caption">{{ agency_name }}</p>
-    <h1 class="title">Tu sesión con {{ broker_name }}</h1>
+    <h1 class="title">Tu sesión con {{ host_name }}</h1>
   </header>
   <section class="hero">
     <p class="caption">Aún no empieza</p>

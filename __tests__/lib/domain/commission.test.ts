@@ -1,5 +1,5 @@
 import { calculateGrossCents, calculateShareCents, isSplitComplete } from '@/lib/domain/commission';
-import cases from '@/server/tests/commissions/commission_cases.json';
+import cases from '@/server/tests/features/commissions/commission_cases.json';
 
 describe('calculateGrossCents', () => {
   it.each(cases)('matches the server for $name', ({ amountCents, ratePct, grossCents }) => {

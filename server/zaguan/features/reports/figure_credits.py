@@ -1,0 +1,121 @@
+"""The paged list of the credits behind one figure."""
+
+from typing import Any
+
+from sqlalchemy import ColumnElement, Select, and_, case, func, select, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from zaguan.access.current_user import require_admin
+from zaguan.access.scopes import is_client_visible
+from zaguan.core.pagination import DATE_AND_ID_KEY, PAGE_QUERY_LIMIT, decode_cursor, split_page
+from zaguan.features.reports.periods import Period
+from zaguan.features.reports.schemas import (
+    ReportCredit,
+    ReportCreditPage,
+    ReportCreditTotal,
+    ReportFigure,
+)
+from zaguan.features.reports.scope import (
+    ReportScope,
+    is_rate_pending,
+    is_signed_in_period,
+    sum_cents,
+)
+from zaguan.models.agencies import Bank
+from zaguan.models.clients import Client
+from zaguan.models.commissions import CommissionShare
+from zaguan.models.credits import Credit
+from zaguan.models.users import User
+
+
+async def list_figure_credits(
+    session: AsyncSession,
+    *,
+    scope: ReportScope,
+    period: Period,
+    figure: ReportFigure,
+    party_label: str | None,
+    cursor: str | None,
+) -> ReportCreditPage:
+    """List newest first. `party_label` replaces the scope's participant in the share figure."""
+    amounts = _select_amounts(scope, figure, party_label).where(
+        is_signed_in_period(scope.user.agency_id, period)
+    )
+    total = None
+    if cursor is None:
+        total = await _sum_amounts(session, amounts)
+    else:
+        sort_key = decode_cursor(cursor, DATE_AND_ID_KEY)
+        amounts = amounts.where(tuple_(Credit.signed_at, Credit.id) < sort_key)
+
+    newest_first = (Credit.signed_at.desc(), Credit.id.desc())
+    page = amounts.order_by(*newest_first).limit(PAGE_QUERY_LIMIT).subquery()
+    result = await session.execute(
+        select(
+            Credit.id,
+            case((Client.id.is_not(None), Credit.id)).label("credit_id"),
+            Client.full_name.label("client_name"),
+            Bank.name.label("bank_name"),
+            User.name.label("broker_name"),
+            Credit.signed_at,
+            Credit.commission_collected_at.is_not(None).label("is_collected"),
+            page.c.amount_cents,
+        )
+        .join_from(page, Credit, Credit.id == page.c.id)
+        .join(Bank, Bank.id == Credit.bank_id)
+        .join(User, User.id == Credit.broker_user_id)
+        .outerjoin(Client, and_(Client.id == Credit.client_id, is_client_visible(scope.user)))
+        .order_by(*newest_first)
+    )
+    rows, next_cursor = split_page(result.all(), lambda row: (row.signed_at, row.id))
+    return ReportCreditPage(
+        items=[ReportCredit.model_validate(row) for row in rows],
+        next_cursor=next_cursor,
+        total=total,
+    )
+
+
+def _select_amounts(
+    scope: ReportScope, figure: ReportFigure, party_label: str | None
+) -> Select[Any, Any]:
+    """Select `id` and `amount_cents`, with one row for each credit that counts for `figure`."""
+    gross = select(Credit.id, Credit.commission_gross_cents.label("amount_cents"))
+    match figure:
+        case ReportFigure.SIGNED:
+            signed = select(Credit.id, Credit.signed_cents.label("amount_cents"))
+            return signed.where(scope.includes_broker())
+        case ReportFigure.GROSS:
+            return gross.where(scope.includes_broker())
+        case ReportFigure.RECEIVABLE:
+            return gross.where(scope.includes_broker(), Credit.commission_collected_at.is_(None))
+        case ReportFigure.PENDING_RATE:
+            return gross.where(is_rate_pending(scope))
+        case ReportFigure.SHARE:
+            # A user may hold two shares of one credit: as its broker, and by name.
+            return (
+                select(Credit.id, func.sum(CommissionShare.amount_cents).label("amount_cents"))
+                .join_from(Credit, CommissionShare)
+                .where(_is_participant_share(scope, party_label))
+                .group_by(Credit.signed_at, Credit.id)
+            )
+
+
+def _is_participant_share(scope: ReportScope, party_label: str | None) -> ColumnElement[bool]:
+    if party_label is None:
+        return CommissionShare.user_id == scope.participant_id
+    require_admin(scope.user)
+    return and_(
+        CommissionShare.user_id.is_(None),
+        func.lower(CommissionShare.party_label) == func.lower(party_label),
+        scope.includes_broker(),
+    )
+
+
+async def _sum_amounts(session: AsyncSession, amounts: Select[Any, Any]) -> ReportCreditTotal:
+    result = await session.execute(
+        select(
+            sum_cents(amounts.subquery().c.amount_cents).label("amount_cents"),
+            func.count().label("credit_count"),
+        )
+    )
+    return ReportCreditTotal.model_validate(result.one())

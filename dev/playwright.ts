@@ -4,7 +4,14 @@ import path from 'node:path';
 
 import type { PlaywrightTestConfig } from '@playwright/test';
 
-import { buildApiCommand, buildWorkerCommand, LOOPBACK_HOST, PORTS, PYTHON_PATH } from './commands';
+import {
+  buildApiCommand,
+  buildWorkerCommand,
+  LOOPBACK_HOST,
+  PORTS,
+  PYTHON_PATH,
+  ROOT_DIRECTORY,
+} from './commands';
 import {
   API_URL,
   PREVIEW_COMMAND,
@@ -13,6 +20,7 @@ import {
   TEST_DIRECTORY,
 } from './testEnvironment';
 
+const LOG_DIRECTORY = path.relative(ROOT_DIRECTORY, TEST_DIRECTORY);
 const STARTUP_TIMEOUT_MS = 300_000;
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const CHROMIUM_ARGUMENTS = [
@@ -41,7 +49,8 @@ function findChromium(): string {
 /** Each run starts from an empty database, with the sample agencies when `isSeeded` is true. */
 export function buildPlaywrightConfig({ isSeeded }: { isSeeded: boolean }): PlaywrightTestConfig {
   const api = buildApiCommand(LOOPBACK_HOST, PORTS.testApi, SERVER_ENVIRONMENT);
-  const resetFiles = 'rm -rf "$STORAGE_DIRECTORY" "$MAIL_DIRECTORY"';
+  const worker = buildWorkerCommand(SERVER_ENVIRONMENT);
+  const resetFiles = 'rm -rf "$STORAGE_DIRECTORY" "$MAIL_DIRECTORY" && mkdir -p "$MAIL_DIRECTORY"';
   const resetDatabase = `${PYTHON_PATH} -m dev.server.database --reset ${isSeeded ? '' : '--no-seed'}`;
   return {
     globalSetup: path.join(__dirname, 'buildPreviewBundle.ts'),
@@ -65,12 +74,12 @@ export function buildPlaywrightConfig({ isSeeded }: { isSeeded: boolean }): Play
     webServer: [
       {
         ...api,
-        command: `${resetFiles} && ${resetDatabase} && ${api.command} --log-level warning`,
+        command: `${resetFiles} && ${resetDatabase} && ${api.command} 2> ${LOG_DIRECTORY}/api.log`,
         url: `${API_URL}/health`,
         timeout: STARTUP_TIMEOUT_MS,
       },
       // Nothing waits for the worker: the outbox holds its work until it is up.
-      buildWorkerCommand(SERVER_ENVIRONMENT),
+      { ...worker, command: `${worker.command} 2> ${LOG_DIRECTORY}/worker.log` },
       {
         ...PREVIEW_COMMAND,
         url: `${PREVIEW_URL}/status`,

@@ -83,4 +83,4 @@ def build_calendar_file(invitation: Invitation) -> bytes:
     calendar.add("prodid", "-//Zaguan//Meetings//ES")
     calendar.add("version", "2.0")
     calendar.add_component(event)
-    return calendar.to_ical()
+    return bytes(calendar.to_ical())

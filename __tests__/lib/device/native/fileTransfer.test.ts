@@ -1,0 +1,120 @@
+import { buildLocalFile } from '@/__tests__/support/fixtures/localFiles';
+import { fileTransfer } from '@/lib/device/native/fileTransfer';
+
+const mockUpload = jest.fn();
+const mockDeleteDirectory = jest.fn();
+let mockChunks: Uint8Array[] = [];
+
+jest.mock('expo-crypto', () => ({ randomUUID: () => 'uuid' }));
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  UploadType: { MULTIPART: 1 },
+  Directory: class {
+    uri;
+    exists = true;
+    constructor(...segments) {
+      this.uri = segments.join('/');
+    }
+    create() {}
+    delete() {
+      mockDeleteDirectory(this.uri);
+    }
+  },
+  File: class {
+    uri;
+    upload = mockUpload;
+    constructor(parent, name) {
+      this.uri = name === undefined ? parent : `${parent.uri}/${name}`;
+    }
+    get size() {
+      return mockChunks.reduce((total, chunk) => total + chunk.length, 0);
+    }
+    create() {}
+    writableStream() {
+      return new WritableStream({ write: (chunk) => void mockChunks.push(chunk) });
+    }
+  },
+}));
+
+function buildUploadRequest() {
+  return {
+    url: 'http://api.test/file',
+    headers: { Authorization: 'Bearer token' },
+    file: buildLocalFile(),
+    fields: { password: 'secret' },
+    onProgress: jest.fn(),
+    signal: new AbortController().signal,
+  };
+}
+
+beforeEach(() => {
+  jest.resetAllMocks();
+  mockChunks = [];
+});
+
+describe('upload', () => {
+  it('sends a cancelable multipart request with the headers and fields', async () => {
+    const request = buildUploadRequest();
+
+    await fileTransfer.upload(request);
+
+    expect(mockUpload).toHaveBeenCalledWith(
+      request.url,
+      expect.objectContaining({
+        uploadType: 1,
+        fieldName: 'file',
+        headers: request.headers,
+        parameters: request.fields,
+        signal: request.signal,
+      }),
+    );
+  });
+
+  it('resolves with the status and body of a non-2xx response', async () => {
+    mockUpload.mockResolvedValue({ status: 413, body: '{}', headers: {} });
+
+    expect(await fileTransfer.upload(buildUploadRequest())).toMatchObject({ status: 413, body: '{}' });
+  });
+
+  it('reports progress as a fraction once the total is known', async () => {
+    const request = buildUploadRequest();
+    mockUpload.mockImplementation(async (_url, { onProgress }) => {
+      onProgress({ bytesSent: 0, totalBytes: -1 });
+      onProgress({ bytesSent: 25, totalBytes: 100 });
+    });
+
+    await fileTransfer.upload(request);
+
+    expect(request.onProgress.mock.calls).toEqual([[0.25]]);
+  });
+});
+
+describe('saveDownload', () => {
+  it('writes the body under the given name', async () => {
+    const response = new Response('a,b', { headers: { 'Content-Type': 'text/csv; charset=utf-8' } });
+
+    expect(await fileTransfer.saveDownload(response, 'report.csv')).toEqual({
+      uri: 'file:///cache/Downloads/uuid/report.csv',
+      name: 'report.csv',
+      mimeType: 'text/csv',
+      sizeBytes: 3,
+    });
+  });
+
+  it('leaves no partial file when the connection drops', async () => {
+    const body = new ReadableStream({ pull: (controller) => controller.error(new Error('Dropped')) });
+
+    await expect(fileTransfer.saveDownload({ body } as Response, 'report.csv')).rejects.toThrow('Dropped');
+    expect(mockDeleteDirectory).toHaveBeenCalledWith('file:///cache/Downloads/uuid');
+  });
+});
+
+it("clears the downloads and the pickers' copies", async () => {
+  await fileTransfer.clearLocalFiles();
+
+  expect(mockDeleteDirectory.mock.calls.flat()).toEqual([
+    'file:///cache/Downloads',
+    'file:///cache/ImagePicker',
+    'file:///cache/DocumentPicker',
+  ]);
+});

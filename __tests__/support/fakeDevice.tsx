@@ -47,6 +47,12 @@ export function createFakeDevice(server: InMemoryServer) {
         mimeType: response.headers.get('Content-Type'),
         sizeBytes: (await response.arrayBuffer()).byteLength,
       })),
+      saveTextFile: jest.fn(async ({ text, fileName, mimeType }) => ({
+        uri: `file:///downloads/${fileName}`,
+        name: fileName,
+        mimeType,
+        sizeBytes: Buffer.byteLength(text),
+      })),
       clearLocalFiles: jest.fn(async () => {}),
     },
     haptics: { play: jest.fn() },

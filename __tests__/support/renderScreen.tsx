@@ -3,8 +3,9 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { router, Stack } from 'expo-router';
 import { act, renderRouter } from 'expo-router/testing-library';
 import type { ReactElement, ReactNode } from 'react';
-import Toast from 'react-native-toast-message';
 
+import { useToastStore } from '@/components/ui/toast';
+import { ToastHost } from '@/components/ui/ToastHost';
 import { DeviceContext } from '@/lib/device/DeviceContext';
 import { createQueryClient } from '@/lib/queries/createQueryClient';
 import { useAutomaticRefresh } from '@/lib/queries/useAutomaticRefresh';
@@ -49,6 +50,7 @@ export function renderScreen(screenElement: ReactElement, options: RenderOptions
   useSession.setState(
     user ? { ...SIGNED_OUT_STATE, token: SESSION_TOKEN, user } : SIGNED_OUT_STATE,
   );
+  useToastStore.setState({ toast: null });
   useConnectivity.setState({ isDeviceConnected: !isOffline, isServerReachable: true });
 
   function Providers({ children }: { children: ReactNode }) {
@@ -77,7 +79,7 @@ function TestLayout() {
   return (
     <>
       <Stack screenOptions={{ headerShown: false }} />
-      <Toast />
+      <ToastHost />
     </>
   );
 }

@@ -79,6 +79,8 @@ export interface FileTransferAdapter {
   upload(request: UploadRequest): Promise<UploadResponse>;
   /** Streams the body of `response` into the downloads directory. */
   saveDownload(response: Response, fileName: string): Promise<LocalFile>;
+  /** Writes `text` as UTF-8 into the downloads directory. */
+  saveTextFile(options: { text: string; fileName: string; mimeType: string }): Promise<LocalFile>;
   /** Deletes every download and every copy that a picker made. */
   clearLocalFiles(): Promise<void>;
 }

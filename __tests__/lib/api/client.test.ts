@@ -1,6 +1,12 @@
 import { createFakeDevice } from '@/__tests__/support/fakeDevice';
 import { buildLocalFile } from '@/__tests__/support/fixtures/localFiles';
-import { API_URL, createErrorResponse, createInMemoryServer, holdResponse, type RouteHandler } from '@/__tests__/support/inMemoryServer';
+import {
+  API_URL,
+  createErrorResponse,
+  createInMemoryServer,
+  holdResponse,
+  type RouteHandler,
+} from '@/__tests__/support/inMemoryServer';
 import { configureApiClient, fetchFromApi } from '@/lib/api/client';
 import { getErrorMessage, getFieldErrors, isAbortError, isRetryableError } from '@/lib/api/errors';
 import { downloadFile, uploadFile } from '@/lib/api/fileTransfer';
@@ -58,7 +64,9 @@ describe('requests', () => {
   });
 
   it("treat a proxy's 502 as an unreachable server", async () => {
-    const { onReachabilityChange } = setUpClient(() => new Response('Bad Gateway', { status: 502 }));
+    const { onReachabilityChange } = setUpClient(
+      () => new Response('Bad Gateway', { status: 502 }),
+    );
 
     await sendAndCatch();
 
@@ -69,7 +77,9 @@ describe('requests', () => {
     const { onReachabilityChange } = setUpClient(holdResponse);
     const controller = new AbortController();
 
-    const result = fetchFromApi(new Request(`${API_URL}/health`), { signal: controller.signal }).catch(isAbortError);
+    const result = fetchFromApi(new Request(`${API_URL}/health`), {
+      signal: controller.signal,
+    }).catch(isAbortError);
     controller.abort();
 
     expect(await result).toBe(true);
@@ -104,7 +114,9 @@ describe('errors', () => {
   it('offer a retry after a timeout', async () => {
     setUpClient(holdResponse);
 
-    const error = await fetchFromApi(new Request(`${API_URL}/health`), { timeoutMs: 1 }).catch((reason) => reason);
+    const error = await fetchFromApi(new Request(`${API_URL}/health`), { timeoutMs: 1 }).catch(
+      (reason) => reason,
+    );
 
     expect(getErrorMessage(error)).toMatch(/tardó demasiado/);
     expect(isRetryableError(error)).toBe(true);
@@ -112,7 +124,11 @@ describe('errors', () => {
 });
 
 describe('file transfers', () => {
-  const uploadOptions = { path: '/file', file: buildLocalFile(), responseSchema: z.object({ id: z.string() }) };
+  const uploadOptions = {
+    path: '/file',
+    file: buildLocalFile(),
+    responseSchema: z.object({ id: z.string() }),
+  };
 
   it('resolve an upload to the parsed reply', async () => {
     const { fileTransfer } = setUpClient(() => ({ id: 'file-id' }));
@@ -121,15 +137,21 @@ describe('file transfers', () => {
   });
 
   it("reject a non-2xx upload with the server's message", async () => {
-    const { fileTransfer } = setUpClient(() => createErrorResponse(413, { message: 'Pesa más de 15 MB' }));
+    const { fileTransfer } = setUpClient(() =>
+      createErrorResponse(413, { message: 'Pesa más de 15 MB' }),
+    );
 
-    expect(await uploadFile(fileTransfer, uploadOptions).catch(getErrorMessage)).toBe('Pesa más de 15 MB');
+    expect(await uploadFile(fileTransfer, uploadOptions).catch(getErrorMessage)).toBe(
+      'Pesa más de 15 MB',
+    );
   });
 
   it('save nothing from a non-2xx download', async () => {
     const { fileTransfer } = setUpClient(() => createErrorResponse(404, { message: 'No existe' }));
 
-    await expect(downloadFile(fileTransfer, { path: '/health', fileName: 'a.pdf' })).rejects.toThrow('404');
+    await expect(
+      downloadFile(fileTransfer, { path: '/health', fileName: 'a.pdf' }),
+    ).rejects.toThrow('404');
     expect(fileTransfer.saveDownload).not.toHaveBeenCalled();
   });
 
@@ -140,6 +162,8 @@ describe('file transfers', () => {
   ])('save a download under a valid file name (%#)', async (fileName, expectedName) => {
     const { fileTransfer } = setUpClient(() => new Response('content'));
 
-    expect((await downloadFile(fileTransfer, { path: '/health', fileName })).name).toBe(expectedName);
+    expect((await downloadFile(fileTransfer, { path: '/health', fileName })).name).toBe(
+      expectedName,
+    );
   });
 });

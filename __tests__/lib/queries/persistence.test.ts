@@ -5,7 +5,12 @@ import { ADMIN, BROKER } from '@/__tests__/support/fixtures/sessionUsers';
 import { ApiError, ConnectionError } from '@/lib/api/errors';
 import { createQueryClient } from '@/lib/queries/createQueryClient';
 import { PERSISTED } from '@/lib/queries/meta';
-import { CACHE_STORAGE_KEY, MAX_CACHE_BYTES, persistQueryCache, restoreQueryCache } from '@/lib/queries/persistence';
+import {
+  CACHE_STORAGE_KEY,
+  MAX_CACHE_BYTES,
+  persistQueryCache,
+  restoreQueryCache,
+} from '@/lib/queries/persistence';
 import { SIGNED_OUT_STATE, useSession } from '@/lib/session/useSession';
 
 jest.mock('expo-constants', () => ({ expoConfig: { version: '1.0.0' } }));
@@ -57,7 +62,9 @@ it('stores no other query', async () => {
 });
 
 it('stores no mutation', async () => {
-  const mutation = queryClient.getMutationCache().build(queryClient, { mutationFn: () => new Promise(() => {}) });
+  const mutation = queryClient
+    .getMutationCache()
+    .build(queryClient, { mutationFn: () => new Promise(() => {}) });
   void mutation.execute({ password: 'secret-password' });
 
   expect(await readStoredCache()).not.toContain('secret-password');

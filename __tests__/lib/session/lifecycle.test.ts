@@ -3,7 +3,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createFakeDevice } from '@/__tests__/support/fakeDevice';
 import { BROKER } from '@/__tests__/support/fixtures/sessionUsers';
 import { createInMemoryServer } from '@/__tests__/support/inMemoryServer';
-import { endSession, restoreSession, startSession, updateSessionUser } from '@/lib/session/lifecycle';
+import {
+  endSession,
+  restoreSession,
+  startSession,
+  updateSessionUser,
+} from '@/lib/session/lifecycle';
 import { readSessionSecret, saveSessionSecret } from '@/lib/session/sessionSecrets';
 import { SIGNED_OUT_STATE, useSession } from '@/lib/session/useSession';
 
@@ -28,7 +33,9 @@ it('restores the session and its secrets at launch', async () => {
   await relaunchApp(device);
 
   expect(useSession.getState()).toMatchObject({ token: 'token', user: BROKER });
-  expect(await readSessionSecret(device.secureStorage, 'first-link')).toBe('https://zaguan.test/portal/1');
+  expect(await readSessionSecret(device.secureStorage, 'first-link')).toBe(
+    'https://zaguan.test/portal/1',
+  );
 });
 
 it.each([

@@ -39,6 +39,9 @@ export const fileTransfer: FileTransferAdapter = {
 
   saveDownload: async (response, fileName) => storeBlob(await response.blob(), fileName),
 
+  saveTextFile: async ({ text, fileName, mimeType }) =>
+    storeBlob(new Blob([text], { type: mimeType }), fileName),
+
   async clearLocalFiles() {
     blobsByUri.forEach((_blob, uri) => URL.revokeObjectURL(uri));
     blobsByUri.clear();

@@ -27,18 +27,20 @@ export const fileTransfer: FileTransferAdapter = {
   },
 
   async saveDownload(response, fileName) {
-    // A directory per download keeps a file that is still being shared from being overwritten.
-    const directory = new Directory(Paths.cache, DOWNLOADS_DIRECTORY_NAME, randomUUID());
-    directory.create({ intermediates: true });
-    const file = new File(directory, fileName);
+    const file = createDownloadFile(fileName);
     try {
-      file.create();
       await response.body?.pipeTo(file.writableStream());
     } catch (error) {
-      directory.delete();
+      file.delete();
       throw error;
     }
     const mimeType = response.headers.get('Content-Type')?.split(';')[0] ?? null;
+    return { uri: file.uri, name: fileName, mimeType, sizeBytes: file.size };
+  },
+
+  async saveTextFile({ text, fileName, mimeType }) {
+    const file = createDownloadFile(fileName);
+    file.write(text);
     return { uri: file.uri, name: fileName, mimeType, sizeBytes: file.size };
   },
 
@@ -51,3 +53,12 @@ export const fileTransfer: FileTransferAdapter = {
     }
   },
 };
+
+/** A directory per download keeps a file that is still being shared from being overwritten. */
+function createDownloadFile(fileName: string): File {
+  const directory = new Directory(Paths.cache, DOWNLOADS_DIRECTORY_NAME, randomUUID());
+  directory.create({ intermediates: true });
+  const file = new File(directory, fileName);
+  file.create();
+  return file;
+}

@@ -1,4 +1,6 @@
-import NativeDateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import NativeDateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
 import { render } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
@@ -15,7 +17,16 @@ const isAndroid = Platform.OS === 'android';
 
 function renderPicker(mode: DateTimePickerProps['mode'], value: string) {
   const callbacks = { onChange: jest.fn(), onDismiss: jest.fn() };
-  render(<DateTimePicker mode={mode} value={value} accessibilityLabel="Fecha" colorScheme="light" accentColor="green" {...callbacks} />);
+  render(
+    <DateTimePicker
+      mode={mode}
+      value={value}
+      accessibilityLabel="Fecha"
+      colorScheme="light"
+      accentColor="green"
+      {...callbacks}
+    />,
+  );
   const nativePicker = (isAndroid ? DateTimePickerAndroid.open : NativeDateTimePicker) as jest.Mock;
   return { ...callbacks, nativeProps: nativePicker.mock.lastCall[0] };
 }

@@ -38,7 +38,9 @@ describe('takePhoto', () => {
   });
 
   it('reports a permission that is rejected as the camera opens', async () => {
-    launchCamera.mockRejectedValue(Object.assign(new Error(), { code: 'ERR_USER_REJECTED_PERMISSIONS' }));
+    launchCamera.mockRejectedValue(
+      Object.assign(new Error(), { code: 'ERR_USER_REJECTED_PERMISSIONS' }),
+    );
 
     expect(await filePicker.takePhoto()).toEqual({ status: 'denied' });
   });
@@ -56,7 +58,10 @@ describe('takePhoto', () => {
   });
 
   it('takes the name and size from disk when the camera gives none', async () => {
-    launchCamera.mockResolvedValue({ canceled: false, assets: [{ uri: 'file:///1', fileName: null }] });
+    launchCamera.mockResolvedValue({
+      canceled: false,
+      assets: [{ uri: 'file:///1', fileName: null }],
+    });
 
     expect(await filePicker.takePhoto()).toEqual({
       status: 'picked',

@@ -2,7 +2,10 @@ import NetInfo from '@react-native-community/netinfo';
 
 import { network } from '@/lib/device/native/network';
 
-jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn(), addEventListener: jest.fn() }));
+jest.mock('@react-native-community/netinfo', () => ({
+  configure: jest.fn(),
+  addEventListener: jest.fn(),
+}));
 
 it.each([
   [true, true],

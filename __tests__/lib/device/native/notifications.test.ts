@@ -42,7 +42,10 @@ it.each([
 });
 
 it('reports a refused prompt as denied', async () => {
-  mockedModule.requestPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true } as never);
+  mockedModule.requestPermissionsAsync.mockResolvedValue({
+    granted: false,
+    canAskAgain: true,
+  } as never);
 
   expect(await notifications.requestPermission()).toBe('denied');
 });
@@ -55,7 +58,10 @@ it('replaces the previous schedule', async () => {
 });
 
 it('schedules nothing when cleared during an update', async () => {
-  await Promise.all([notifications.replaceScheduled([buildNotification('task')]), notifications.clearAll()]);
+  await Promise.all([
+    notifications.replaceScheduled([buildNotification('task')]),
+    notifications.clearAll(),
+  ]);
 
   expect(mockScheduled.size).toBe(0);
 });
@@ -74,7 +80,9 @@ it('reports a tap while the app runs', () => {
   const listener = jest.fn();
   notifications.subscribeToTaps(listener);
 
-  mockedModule.addNotificationResponseReceivedListener.mock.lastCall?.[0](buildTapResponse('/meetings/1'));
+  mockedModule.addNotificationResponseReceivedListener.mock.lastCall?.[0](
+    buildTapResponse('/meetings/1'),
+  );
 
   expect(listener.mock.calls).toEqual([['/meetings/1']]);
 });

@@ -20,5 +20,8 @@ it('shares a file with its MIME type', async () => {
 
   await sharing.shareFile(file);
 
-  expect(shareAsync).toHaveBeenCalledWith(file.uri, expect.objectContaining({ mimeType: 'application/pdf' }));
+  expect(shareAsync).toHaveBeenCalledWith(
+    file.uri,
+    expect.objectContaining({ mimeType: 'application/pdf' }),
+  );
 });

@@ -45,8 +45,7 @@ class SmtpMailer:
         self._url = urlsplit(smtp_url)
         if self._url.scheme not in DEFAULT_PORTS or not self._url.hostname:
             raise ValueError("SMTP_URL must have the form smtp[s]://[user:password@]host[:port]")
-        _, separator, self._sender_domain = parseaddr(mail_from)[1].partition("@")
-        if not separator:
+        if not _get_sender_domain(mail_from):
             raise ValueError(f"MAIL_FROM must contain an e-mail address, got {mail_from!r}")
         self._port = self._url.port or DEFAULT_PORTS[self._url.scheme]
         self._mail_from = mail_from
@@ -57,7 +56,7 @@ class SmtpMailer:
         requires_starttls = not uses_implicit_tls and self._url.hostname not in LOOPBACK_HOSTS
         try:
             await aiosmtplib.send(
-                self._build_message(mail),
+                build_message(mail, self._mail_from),
                 hostname=self._url.hostname,
                 port=self._port,
                 username=self._url.username and unquote(self._url.username),
@@ -68,19 +67,24 @@ class SmtpMailer:
                 tls_context=self._tls_context,
                 timeout=SMTP_TIMEOUT_SECONDS,
             )
-        except (aiosmtplib.SMTPException, OSError) as error:
+        except (aiosmtplib.SMTPException, OSError, ValueError) as error:
             # The server's reply can quote the recipient, so only the error's type is kept.
             raise MailDeliveryError(f"SMTP delivery failed: {type(error).__name__}") from error
 
-    def _build_message(self, mail: Mail) -> EmailMessage:
-        message = EmailMessage()
-        message["From"] = self._mail_from
-        message["To"] = mail.recipient
-        message["Subject"] = " ".join(mail.subject.split())
-        message["Date"] = formatdate(usegmt=True)
-        # A retry repeats the identifier, which lets the receiving mailbox drop the duplicate.
-        message["Message-ID"] = f"<{mail.id}@{self._sender_domain}>"
-        message["Auto-Submitted"] = "auto-generated"
-        message.set_content(mail.text_body)
-        message.add_alternative(mail.html_body, subtype="html")
-        return message
+
+def build_message(mail: Mail, mail_from: str) -> EmailMessage:
+    message = EmailMessage()
+    message["From"] = mail_from
+    message["To"] = mail.recipient
+    message["Subject"] = " ".join(mail.subject.split())
+    message["Date"] = formatdate(usegmt=True)
+    # A retry repeats the identifier, which lets the receiving mailbox drop the duplicate.
+    message["Message-ID"] = f"<{mail.id}@{_get_sender_domain(mail_from)}>"
+    message["Auto-Submitted"] = "auto-generated"
+    message.set_content(mail.text_body)
+    message.add_alternative(mail.html_body, subtype="html")
+    return message
+
+
+def _get_sender_domain(mail_from: str) -> str:
+    return parseaddr(mail_from)[1].partition("@")[2]

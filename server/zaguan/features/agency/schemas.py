@@ -1,0 +1,30 @@
+from uuid import UUID
+
+from pydantic import Field
+
+from zaguan.core.fields import Name, OptionalName, OptionalNote
+from zaguan.core.schemas import RequestModel, ResponseModel
+
+
+class AgencyResponse(ResponseModel):
+    id: UUID
+    name: str
+    seat_limit: int
+    address: str | None
+    privacy_contact: str | None
+
+
+class UpdateAgencyRequest(RequestModel):
+    """An omitted field keeps its value."""
+
+    name: Name = Field(default_factory=str)
+    address: OptionalNote = None
+    privacy_contact: OptionalName = None
+
+
+class SetupProgress(ResponseModel):
+    has_bank_rates: bool
+    has_goal: bool
+    has_team: bool
+    has_privacy_details: bool
+    has_client: bool

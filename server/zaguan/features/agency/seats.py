@@ -1,0 +1,48 @@
+"""Seats: active users and unexpired invitations, admins included."""
+
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from zaguan.access.lookups import get_one
+from zaguan.core.clock import get_now
+from zaguan.core.errors import ConflictError
+from zaguan.core.formatting import format_count
+from zaguan.models.agencies import Agency
+from zaguan.models.one_time_codes import Invitation
+from zaguan.models.users import User
+
+
+async def lock_agency(session: AsyncSession, *, agency_id: UUID) -> Agency:
+    """Lock the agency's row, which serializes changes to its users and its settings."""
+    return await get_one(session, select(Agency).where(Agency.id == agency_id), for_update=True)
+
+
+async def count_used_seats(session: AsyncSession, *, agency_id: UUID) -> int:
+    users = select(func.count()).where(User.agency_id == agency_id, User.active)
+    invitations = select(func.count()).where(
+        Invitation.agency_id == agency_id, Invitation.expires_at > get_now()
+    )
+    result = await session.execute(select(users.scalar_subquery() + invitations.scalar_subquery()))
+    return result.scalar_one()
+
+
+async def enforce_seat_limit(session: AsyncSession, *, agency: Agency) -> None:
+    """Refuse the transaction's changes if they leave the locked `agency` over its limit."""
+    used_seat_count = await count_used_seats(session, agency_id=agency.id)
+    if used_seat_count > agency.seat_limit:
+        raise ConflictError(
+            f"agency_id={agency.id} would use {used_seat_count} seats, "
+            f"above seat_limit={agency.seat_limit}",
+            code="seat_limit_reached",
+            user_message=(
+                f"Tu plan permite {format_count(agency.seat_limit, 'usuario', 'usuarios')}"
+            ),
+        )
+
+
+async def set_seat_limit(session: AsyncSession, *, agency_id: UUID, seat_limit: int) -> None:
+    agency = await lock_agency(session, agency_id=agency_id)
+    agency.seat_limit = seat_limit
+    await enforce_seat_limit(session, agency=agency)

@@ -46,3 +46,9 @@ async def set_seat_limit(session: AsyncSession, *, agency_id: UUID, seat_limit: 
     agency = await lock_agency(session, agency_id=agency_id)
     agency.seat_limit = seat_limit
     await enforce_seat_limit(session, agency=agency)
+
+
+async def list_seat_usage(session: AsyncSession) -> list[tuple[Agency, int]]:
+    """Return every agency on the server with its used seats, for the operator."""
+    agencies = await session.scalars(select(Agency).order_by(Agency.id))
+    return [(agency, await count_used_seats(session, agency_id=agency.id)) for agency in agencies]

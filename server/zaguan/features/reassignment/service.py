@@ -1,0 +1,127 @@
+"""Moves clients between users. Meetings and portal links follow the client by themselves."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, insert, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from zaguan.access.current_user import CurrentUser, require_admin
+from zaguan.access.lookups import get_one, get_visible_client
+from zaguan.core.errors import ConflictError
+from zaguan.features.commissions.service import hand_over_shares
+from zaguan.features.portal_links import service as portal_links_service
+from zaguan.models.clients import Client
+from zaguan.models.credits import Credit, Stage
+from zaguan.models.history import CreditEvent, EventKind
+from zaguan.models.tasks import Task
+from zaguan.models.users import User
+
+
+async def reassign_client(
+    session: AsyncSession,
+    *,
+    user: CurrentUser,
+    client_id: UUID,
+    new_owner_user_id: UUID,
+    revoke_portal_links: bool,
+) -> None:
+    require_admin(user)
+    client = await get_visible_client(session, user, client_id, for_update=True)
+    if client.owner_user_id == new_owner_user_id:
+        return
+
+    credit_ids = await _move_clients(
+        session,
+        Client.id == client_id,
+        from_user=await session.get_one(User, client.owner_user_id),
+        to_user=await lock_new_owner(session, agency_id=user.agency_id, user_id=new_owner_user_id),
+        by_user_id=user.id,
+    )
+    if revoke_portal_links:
+        await portal_links_service.revoke_portal_links(session, credit_ids=credit_ids)
+
+
+async def hand_over_portfolio(
+    session: AsyncSession, *, from_user: User, to_user: User, by_user_id: UUID
+) -> None:
+    """Move every client of `from_user`, and their default and unsigned commission shares."""
+    await _move_clients(
+        session,
+        Client.owner_user_id == from_user.id,
+        from_user=from_user,
+        to_user=to_user,
+        by_user_id=by_user_id,
+    )
+    await hand_over_shares(session, from_user_id=from_user.id, to_user_id=to_user.id)
+
+
+async def return_tasks_to_owners(session: AsyncSession, *, user_id: UUID) -> None:
+    """Assign the user's pending tasks on other users' clients to those clients' owners."""
+    await session.execute(
+        update(Task)
+        .where(
+            Task.assignee_user_id == user_id,
+            Task.done_at.is_(None),
+            Task.credit_id == Credit.id,
+            Credit.client_id == Client.id,
+            Client.owner_user_id != user_id,
+        )
+        .values(assignee_user_id=Client.owner_user_id)
+    )
+
+
+async def lock_new_owner(session: AsyncSession, *, agency_id: UUID, user_id: UUID) -> User:
+    """Return the active user, locked so that nobody deactivates them while clients arrive."""
+    statement = select(User).where(User.agency_id == agency_id, User.id == user_id)
+    new_owner = await get_one(session, statement, for_update=True)
+    if not new_owner.active:
+        raise ConflictError(
+            f"user_id={user_id} is deactivated and cannot receive clients",
+            code="user_inactive",
+            user_message="Ese usuario está desactivado. Elige a alguien más.",
+        )
+    return new_owner
+
+
+async def _move_clients(
+    session: AsyncSession,
+    is_moved: ColumnElement[bool],
+    *,
+    from_user: User,
+    to_user: User,
+    by_user_id: UUID,
+) -> list[UUID]:
+    """Move the clients that match `is_moved`, and return the identifiers of the moved credits."""
+    await session.execute(
+        select(Client.id).where(is_moved).order_by(Client.id).with_for_update(key_share=True)
+    )
+    is_credit_of_client = Credit.client_id.in_(select(Client.id).where(is_moved))
+    credit_ids = list(
+        await session.scalars(
+            update(Credit)
+            .where(is_credit_of_client, Credit.stage != Stage.FIRMADO)
+            .values(broker_user_id=to_user.id)
+            .returning(Credit.id)
+        )
+    )
+    await session.execute(
+        update(Task)
+        .where(
+            Task.assignee_user_id == from_user.id,
+            Task.done_at.is_(None),
+            Task.credit_id.in_(select(Credit.id).where(is_credit_of_client)),
+        )
+        .values(assignee_user_id=to_user.id)
+    )
+    await session.execute(update(Client).where(is_moved).values(owner_user_id=to_user.id))
+
+    if credit_ids:
+        event = {
+            "kind": EventKind.REASSIGNED,
+            "summary": f"Cambio de asesor: de {from_user.name} a {to_user.name}",
+            "by_user_id": by_user_id,
+        }
+        await session.execute(
+            insert(CreditEvent), [{**event, "credit_id": credit_id} for credit_id in credit_ids]
+        )
+    return credit_ids

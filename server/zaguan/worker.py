@@ -1,0 +1,93 @@
+"""The background worker's entry point: `python -m zaguan.worker`.
+
+Every job is a periodic sweep of PostgreSQL rows, so a task that the broker loses costs only one
+interval, and any number of workers can run side by side.
+"""
+
+import logging
+from collections.abc import Awaitable, Callable
+from dataclasses import dataclass
+from functools import partial
+
+from celery import Celery
+from celery.beat import EmbeddedService
+from celery.signals import worker_ready
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from zaguan.adapters.file_storage import FileStorage
+from zaguan.adapters.mailer import Mailer, SmtpMailer
+from zaguan.core.database import build_driver_url
+from zaguan.core.request_logging import configure_logging
+from zaguan.core.settings import Settings
+from zaguan.core.standalone_session import run_in_session
+from zaguan.features.maintenance import jobs as maintenance
+from zaguan.features.outbox.jobs import deliver_due_mail
+from zaguan.features.upload_notifications.jobs import enqueue_upload_notifications
+
+HOUR_SECONDS = 3600
+
+logger = logging.getLogger("zaguan.worker")
+
+
+@dataclass(frozen=True)
+class Job:
+    name: str
+    interval_seconds: int
+    run: Callable[[AsyncSession], Awaitable[None]]
+
+
+def list_jobs(settings: Settings, mailer: Mailer) -> list[Job]:
+    file_storage = FileStorage(settings.storage_directory)
+    return [
+        Job("deliver_due_mail", 2, partial(deliver_due_mail, mailer=mailer)),
+        Job("enqueue_upload_notifications", 30, enqueue_upload_notifications),
+        Job("delete_consumed_broker_messages", 300, maintenance.delete_consumed_broker_messages),
+        Job("delete_expired_rows", HOUR_SECONDS, maintenance.delete_expired_rows),
+        Job(
+            "delete_orphan_files",
+            HOUR_SECONDS,
+            partial(maintenance.delete_orphan_files, file_storage=file_storage),
+        ),
+    ]
+
+
+def create_celery_app(settings: Settings, mailer: Mailer) -> Celery:
+    database_url = build_driver_url(settings.database_url).render_as_string(hide_password=False)
+    app = Celery("zaguan", broker=settings.celery_broker_url or f"sqla+{database_url}")
+    app.conf.update(
+        broker_connection_max_retries=None,
+        # In memory: the schedule holds nothing worth keeping across restarts.
+        beat_scheduler="celery.beat:Scheduler",
+        task_ignore_result=True,
+        worker_enable_remote_control=False,
+        worker_hijack_root_logger=False,
+    )
+    jobs = {job.name: job for job in list_jobs(settings, mailer)}
+
+    @app.task(name="run_job", shared=False)
+    def run_job(job_name: str) -> None:
+        run_in_session(settings.database_url, jobs[job_name].run)
+
+    for job in jobs.values():
+        app.add_periodic_task(job.interval_seconds, run_job.s(job.name), name=job.name)
+    return app
+
+
+def run_worker(settings: Settings, mailer: Mailer) -> None:
+    """Run the consumer and its scheduler in this one process, until it is signalled."""
+    configure_logging()
+    app = create_celery_app(settings, mailer)
+
+    @worker_ready.connect(weak=False)
+    def start_scheduler(**_: object) -> None:
+        EmbeddedService(app, thread=True).start()
+        logger.info("worker ready")
+
+    app.worker_main(["--quiet", "worker", "--pool=solo", "--loglevel=WARNING"])
+
+
+if __name__ == "__main__":
+    environment = Settings()
+    run_worker(
+        environment, SmtpMailer(smtp_url=environment.smtp_url, mail_from=environment.mail_from)
+    )

@@ -20,6 +20,7 @@ from zaguan.core.database import build_driver_url
 from zaguan.core.request_logging import configure_logging
 from zaguan.core.settings import Settings
 from zaguan.core.standalone_session import run_in_session
+from zaguan.features.calls.service import purge_call_participants
 from zaguan.features.maintenance import jobs as maintenance
 from zaguan.features.outbox.jobs import deliver_due_mail
 from zaguan.features.upload_notifications.jobs import enqueue_upload_notifications
@@ -42,6 +43,7 @@ def list_jobs(settings: Settings, mailer: Mailer) -> list[Job]:
         Job("deliver_due_mail", 2, partial(deliver_due_mail, mailer=mailer)),
         Job("enqueue_upload_notifications", 30, enqueue_upload_notifications),
         Job("delete_consumed_broker_messages", 300, maintenance.delete_consumed_broker_messages),
+        Job("purge_call_participants", 300, purge_call_participants),
         Job("delete_expired_rows", HOUR_SECONDS, maintenance.delete_expired_rows),
         Job(
             "delete_orphan_files",

@@ -2,6 +2,7 @@ from alembic import context
 from sqlalchemy import NullPool, create_engine
 
 import zaguan.core.idempotency
+import zaguan.core.throttling
 import zaguan.models  # noqa: F401
 from zaguan.core.database import build_driver_url
 from zaguan.core.settings import DatabaseSettings

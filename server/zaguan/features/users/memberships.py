@@ -75,7 +75,10 @@ async def remove_membership(
     )
     if await session.scalar(select(active_colleague)):
         await release_responsibilities(
-            session, member=member, successor_user_id=successor.id if successor else None, by_user_id=None
+            session,
+            member=member,
+            successor_user_id=successor.id if successor else None,
+            by_user_id=None,
         )
     await revoke_access(session, member=member)
     member.account_id = None

@@ -10,20 +10,10 @@ from zaguan.access.current_user import CurrentUser
 from zaguan.access.lookups import get_one
 from zaguan.access.scopes import select_visible_users
 from zaguan.core.errors import InvalidFieldError, NotFoundError
-from zaguan.features.commissions.rules import SPLIT_TOTAL_PCT
 from zaguan.features.commissions.schemas import ParticipantResponse, ShareRequest, ShareResponse
 from zaguan.models.agencies import Agency
 from zaguan.models.commissions import DefaultCommissionShare
 from zaguan.models.users import User
-
-# The default split of an agency that has not saved one.
-INITIAL_SHARE = ShareResponse(
-    party_label="Asesor",
-    participant_name="Asesor",
-    pct=SPLIT_TOTAL_PCT,
-    user_id=None,
-    is_credit_broker=True,
-)
 
 
 async def list_participants(
@@ -84,7 +74,7 @@ async def list_default_shares(session: AsyncSession, *, agency_id: UUID) -> list
         .where(DefaultCommissionShare.agency_id == agency_id)
         .order_by(DefaultCommissionShare.position)
     )
-    return [ShareResponse.model_validate(row) for row in rows] or [INITIAL_SHARE]
+    return [ShareResponse.model_validate(row) for row in rows]
 
 
 async def replace_default_shares(

@@ -7,7 +7,6 @@ from pydantic import Field, ValidationInfo, field_validator
 
 from zaguan.core.fields import AmountCents, CalendarDate
 from zaguan.core.schemas import RequestModel, ResponseModel
-from zaguan.core.validation import REQUIRED_MESSAGE, build_validation_error
 from zaguan.models.offers import OfferStatus
 
 AnnualPct = Annotated[Decimal, Field(ge=0, le=100, decimal_places=2)]
@@ -17,17 +16,10 @@ class OfferRequest(RequestModel):
     """The terms apply to an authorized offer, and are discarded for any other status."""
 
     status: OfferStatus
-    authorized_cents: Annotated[AmountCents | None, Field(validate_default=True)] = None
-    annual_rate_pct: Annotated[AnnualPct | None, Field(validate_default=True)] = None
+    authorized_cents: AmountCents | None = None
+    annual_rate_pct: AnnualPct | None = None
     cat_pct: AnnualPct | None = None
     expires_on: CalendarDate | None = None
-
-    @field_validator("authorized_cents", "annual_rate_pct")
-    @classmethod
-    def require_when_authorized(cls, value: object, info: ValidationInfo) -> object:
-        if value is None and info.data.get("status") is OfferStatus.AUTHORIZED:
-            raise build_validation_error(REQUIRED_MESSAGE)
-        return value
 
     @field_validator("authorized_cents", "annual_rate_pct", "cat_pct", "expires_on")
     @classmethod

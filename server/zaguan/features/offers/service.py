@@ -15,6 +15,7 @@ from zaguan.access.lookups import (
 from zaguan.core.clock import get_today
 from zaguan.core.errors import ConflictError, InvalidFieldError
 from zaguan.core.formatting import format_cents, format_long_date, format_pct
+from zaguan.core.validation import REQUIRED_MESSAGE
 from zaguan.features.history.events import record_event
 from zaguan.features.offers.schemas import OfferRequest, OfferResponse
 from zaguan.models.agencies import Bank
@@ -40,7 +41,8 @@ async def save_offer(
     session: AsyncSession, *, user: CurrentUser, credit_id: UUID, bank_id: UUID, body: OfferRequest
 ) -> None:
     credit, bank = await _lock_credit_and_get_bank(session, user, credit_id, bank_id)
-    _validate_authorized_amount(credit, body.authorized_cents)
+    if body.status is OfferStatus.AUTHORIZED:
+        _validate_terms(credit, body)
     offer = await session.scalar(_select_offer(credit_id, bank_id))
     if offer is None:
         _require_usable_bank(credit, bank)
@@ -101,9 +103,16 @@ async def _lock_credit_and_get_bank(
     return credit, bank
 
 
-def _validate_authorized_amount(credit: Credit, authorized_cents: int | None) -> None:
-    value_cents = credit.property_value_cents
-    if authorized_cents and value_cents and authorized_cents > value_cents:
+def _validate_terms(credit: Credit, body: OfferRequest) -> None:
+    if body.authorized_cents is None:
+        raise InvalidFieldError(
+            "authorized_cents is required", field="authorizedCents", user_message=REQUIRED_MESSAGE
+        )
+    if body.annual_rate_pct is None:
+        raise InvalidFieldError(
+            "annual_rate_pct is required", field="annualRatePct", user_message=REQUIRED_MESSAGE
+        )
+    if credit.property_value_cents and body.authorized_cents > credit.property_value_cents:
         raise InvalidFieldError(
             f"authorized_cents exceeds the property_value_cents of credit_id={credit.id}",
             field="authorizedCents",

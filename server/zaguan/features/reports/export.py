@@ -47,28 +47,19 @@ def _list_column_names(scope: ReportScope) -> list[str]:
         "Cliente",
         "Asesor",
         "Banco",
-        "Estado de la comisión",
-        "Fecha de cobro",
-        f"Parte de {scope.participant_name}",
         "Producto",
         "Monto firmado",
         "Tasa de comisión (%)",
         "Comisión bruta",
         "Por cobrar",
         "Reparto",
+        f"Parte de {scope.participant_name}",
+        "Estado de la comisión",
+        "Fecha de cobro",
     ]
 
 
 def _build_cells(row: Row[*tuple[Any, ...]]) -> list[CsvCell]:
-    cells: list[CsvCell] = [
-        row.signed_at,
-        row.client_name,
-        row.broker_name,
-        row.bank_name,
-        _describe_status(row),
-        row.commission_collected_at,
-        convert_cents_to_pesos(row.share_cents),
-    ]
     credit_cells: list[CsvCell] = [
         PRODUCT_LABELS[row.product],
         convert_cents_to_pesos(row.signed_cents),
@@ -77,8 +68,17 @@ def _build_cells(row: Row[*tuple[Any, ...]]) -> list[CsvCell]:
         convert_cents_to_pesos(0 if row.commission_collected_at else row.commission_gross_cents),
         row.split,
     ]
-    # A colleague's credit counts only for the participant's share.
-    return cells + (credit_cells if row.is_in_scope else [None] * len(credit_cells))
+    return [
+        row.signed_at,
+        row.client_name,
+        row.broker_name,
+        row.bank_name,
+        # A colleague's credit counts only for the participant's share.
+        *(credit_cells if row.is_in_scope else [None] * len(credit_cells)),
+        convert_cents_to_pesos(row.share_cents),
+        _describe_status(row),
+        row.commission_collected_at,
+    ]
 
 
 def _describe_status(row: Row[*tuple[Any, ...]]) -> str:

@@ -28,7 +28,7 @@ def assemble_package(
 def _append_section(writer: PdfWriter, section: PackageSection) -> IndexEntry:
     first_page_index = len(writer.pages)
     for source in section.files:
-        # What flattening leaves of the annotations is links and scripts, which a bank does not need.
+        # After flattening, the only annotations left are links and scripts.
         writer.append(source.path, import_outline=False, excluded_fields=["/Annots", "/AA"])
     return IndexEntry(section.group_title, section.label, len(writer.pages) - first_page_index)
 

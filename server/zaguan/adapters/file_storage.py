@@ -12,12 +12,22 @@ from datetime import UTC, datetime
 from pathlib import Path
 from typing import BinaryIO
 
+from zaguan.core.errors import ServiceUnavailableError
+
 STORAGE_KEY_PATTERN = r"^[0-9a-f]{32}$"
 _STAGING_DIRECTORY_NAME = "staging"
 
 
-class StorageUnavailableError(Exception):
+class StorageUnavailableError(ServiceUnavailableError):
     """The volume refused a write because it is full, read-only or not mounted."""
+
+    def __init__(self, detail: str) -> None:
+        super().__init__(
+            detail,
+            code="storage_unavailable",
+            user_message="El servidor no puede guardar archivos por ahora. Intenta más tarde.",
+            headers={"Retry-After": "60"},
+        )
 
 
 @dataclass(frozen=True)
@@ -95,6 +105,8 @@ def _write_file(source: BinaryIO, path: Path) -> None:
         path.parent.mkdir(mode=0o700, parents=True, exist_ok=True)
         with path.open("xb") as destination:
             shutil.copyfileobj(source, destination)
+        # Flushing now keeps `publish_file` short, and its caller holds a row lock.
+        _flush_to_disk(path)
 
 
 def _move_durably(source_path: Path, destination_path: Path) -> None:

@@ -1,0 +1,55 @@
+from itertools import groupby
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, case, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import Bundle
+
+from zaguan.core.errors import NotFoundError
+from zaguan.features.documents.schemas import DocumentFileResponse, DocumentRequirementResponse
+from zaguan.models.documents import DocumentFile, DocumentGroup, DocumentRequirement
+
+REQUIREMENT_FIELDS = [name for name in DocumentRequirementResponse.model_fields if name != "files"]
+GROUP_ORDER = case(
+    {group.value: index for index, group in enumerate(DocumentGroup)},
+    value=DocumentRequirement.group,
+)
+SELECT_REQUIREMENTS_WITH_FILES = (
+    select(
+        Bundle("item", *(getattr(DocumentRequirement, name) for name in REQUIREMENT_FIELDS)),
+        Bundle(
+            "file", *(getattr(DocumentFile, name) for name in DocumentFileResponse.model_fields)
+        ),
+    )
+    .outerjoin_from(DocumentRequirement, DocumentFile)
+    .order_by(GROUP_ORDER, DocumentRequirement.position, DocumentRequirement.id, DocumentFile.id)
+)
+
+
+async def list_requirements(
+    session: AsyncSession, *, credit_id: UUID
+) -> list[DocumentRequirementResponse]:
+    """Return the checklist in display order, with each item's files in upload order."""
+    return await _load_requirements(session, DocumentRequirement.credit_id == credit_id)
+
+
+async def get_requirement_response(
+    session: AsyncSession, *, requirement_id: UUID
+) -> DocumentRequirementResponse:
+    requirements = await _load_requirements(session, DocumentRequirement.id == requirement_id)
+    if not requirements:
+        raise NotFoundError(f"requirement_id={requirement_id} does not exist")
+    return requirements[0]
+
+
+async def _load_requirements(
+    session: AsyncSession, condition: ColumnElement[bool]
+) -> list[DocumentRequirementResponse]:
+    await session.flush()
+    rows = await session.execute(SELECT_REQUIREMENTS_WITH_FILES.where(condition))
+    return [
+        DocumentRequirementResponse(
+            **item._asdict(), files=[row.file._asdict() for row in item_rows if row.file.id]
+        )
+        for item, item_rows in groupby(rows, lambda row: row.item)
+    ]

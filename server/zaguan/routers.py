@@ -6,7 +6,6 @@ from zaguan.features.banks.router import router as banks_router
 from zaguan.features.calls.router import router as calls_router
 from zaguan.features.clients.router import router as clients_router
 from zaguan.features.commissions.router import router as commissions_router
-from zaguan.features.credit_detail.router import router as credit_detail_router
 from zaguan.features.credits.router import router as credits_router
 from zaguan.features.document_packages.router import router as document_packages_router
 from zaguan.features.document_templates.router import router as document_templates_router
@@ -37,7 +36,6 @@ ROUTERS = (
     calls_router,
     clients_router,
     commissions_router,
-    credit_detail_router,
     credits_router,
     document_packages_router,
     document_templates_router,

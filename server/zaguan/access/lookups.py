@@ -4,10 +4,10 @@ Writers take row locks in one order, to avoid deadlocks: agency, then client, th
 credit's lock also guards the rows under it.
 """
 
-from typing import TypeVar
+from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import Select
+from sqlalchemy import Row, Select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zaguan.access import scopes
@@ -38,6 +38,16 @@ async def get_one(
     return entity
 
 
+async def get_one_row(
+    session: AsyncSession, statement: Select[*tuple[Any, ...]]
+) -> Row[*tuple[Any, ...]]:
+    """Return the single row of columns that `statement` selects."""
+    row = (await session.execute(statement)).one_or_none()
+    if row is None:
+        raise NotFoundError("no visible row matches the request")
+    return row
+
+
 async def get_visible_user(session: AsyncSession, user: CurrentUser, user_id: UUID) -> User:
     return await get_one(session, scopes.select_visible_users(user).where(User.id == user_id))
 
@@ -58,6 +68,17 @@ async def get_visible_credit(
 ) -> Credit:
     statement = scopes.select_visible_credits(user).where(Credit.id == credit_id)
     return await get_one(session, statement, for_update=for_update)
+
+
+async def lock_client_and_credit(
+    session: AsyncSession, user: CurrentUser, credit_id: UUID
+) -> tuple[Client, Credit]:
+    """For changes to a credit that depend on its client's owner or archived state."""
+    statement = (
+        scopes.select_visible_credits(user).with_only_columns(Client).where(Credit.id == credit_id)
+    )
+    client = await get_one(session, statement, for_update=True)
+    return client, await get_visible_credit(session, user, credit_id, for_update=True)
 
 
 def require_editable_credit(credit: Credit) -> None:

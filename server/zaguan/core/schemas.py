@@ -1,6 +1,7 @@
 """Base classes of request and response bodies: snake_case in Python, camelCase in JSON."""
 
 import re
+from typing import Any, ClassVar
 
 from pydantic import BaseModel, ConfigDict, field_validator
 from pydantic.alias_generators import to_camel
@@ -20,6 +21,19 @@ class RequestModel(BaseModel):
         if isinstance(value, str) and UNSTORABLE_CHARACTER_PATTERN.search(value):
             raise build_validation_error("El texto tiene caracteres que no se pueden guardar.")
         return value
+
+
+class PatchModel(RequestModel):
+    """A partial update. Absent fields stay unchanged, and null clears only `clearable_fields`."""
+
+    clearable_fields: ClassVar[frozenset[str]] = frozenset()
+
+    def get_changes(self) -> dict[str, Any]:
+        return {
+            name: value
+            for name, value in self.model_dump(exclude_unset=True).items()
+            if value is not None or name in self.clearable_fields
+        }
 
 
 class ResponseModel(BaseModel):

@@ -1,5 +1,6 @@
 """The declarative base and the column types that tables share."""
 
+from collections.abc import Mapping
 from datetime import datetime
 from enum import StrEnum
 from typing import Annotated, Any, ClassVar
@@ -43,6 +44,10 @@ class Base(DeclarativeBase):
             values_callable=lambda members: [member.value for member in members],
         ),
     }
+
+    def apply_changes(self, changes: Mapping[str, object]) -> None:
+        for column_name, value in changes.items():
+            setattr(self, column_name, value)
 
 
 def build_enum_check(column_name: str, enum_class: type[StrEnum]) -> str:

@@ -1,0 +1,83 @@
+"""The client list: search, filters and each row's credit, in one statement."""
+
+from typing import Any
+
+from sqlalchemy import Row, Select, func, select, true
+from sqlalchemy.dialects.postgresql import distinct_on
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
+
+from zaguan.access.current_user import CurrentUser
+from zaguan.access.scopes import select_visible_clients, select_visible_credits
+from zaguan.access.search import build_search_conditions
+from zaguan.core.pagination import ID_KEY, PAGE_QUERY_LIMIT, decode_cursor, split_page
+from zaguan.features.clients.schemas import ClientFilters, ClientListItem, ClientPage
+from zaguan.features.credits.schemas import CreditSummary
+from zaguan.features.credits.summaries import build_credit_conditions, select_summaries
+from zaguan.models.clients import Client
+from zaguan.models.credits import Credit
+
+
+async def list_clients(
+    session: AsyncSession, *, user: CurrentUser, filters: ClientFilters
+) -> ClientPage:
+    """Return one page of clients, newest first."""
+    page = select_client_page(user, filters).subquery("page")
+    credit = (
+        select_summaries(select(Credit))
+        .where(Credit.client_id == page.c.client_id, *build_credit_conditions(filters))
+        .order_by(Credit.id.desc())
+        .limit(1)
+        .lateral("credit")
+    )
+    credit_count = select(func.count()).where(Credit.client_id == page.c.client_id)
+    result = await session.execute(
+        select(page, credit, credit_count.scalar_subquery().label("credit_count"))
+        .outerjoin_from(page, credit, true())
+        .order_by(page.c.client_id.desc())
+    )
+    rows, next_cursor = split_page(result.all(), lambda row: row.client_id)
+    return ClientPage(items=[build_list_item(row) for row in rows], next_cursor=next_cursor)
+
+
+def select_client_page(user: CurrentUser, filters: ClientFilters) -> Select[*tuple[Any, ...]]:
+    statement: Select[Any]
+    if credit_conditions := build_credit_conditions(filters):
+        # Paging from the credits' side walks an index that holds only the matching clients.
+        client_id = Credit.client_id
+        statement = (
+            select_visible_credits(user).where(*credit_conditions).ext(distinct_on(client_id))
+        )
+    else:
+        client_id = Client.id
+        statement = select_visible_clients(user)
+
+    statement = statement.where(
+        Client.archived_at.is_not(None) if filters.archived else Client.archived_at.is_(None),
+        *build_search_conditions(filters.q),
+    )
+    if filters.broker:
+        statement = statement.where(Client.owner_user_id == filters.broker)
+    if filters.cursor:
+        statement = statement.where(client_id < decode_cursor(filters.cursor, ID_KEY))
+    return (
+        statement.with_only_columns(
+            client_id.label("client_id"),
+            Client.full_name,
+            Client.phone,
+            Client.created_at.label("client_created_at"),
+        )
+        .order_by(client_id.desc())
+        .limit(PAGE_QUERY_LIMIT)
+    )
+
+
+def build_list_item(row: Row[*tuple[Any, ...]]) -> ClientListItem:
+    return ClientListItem(
+        id=row.client_id,
+        full_name=row.full_name,
+        phone=row.phone,
+        created_at=row.client_created_at,
+        credit_count=row.credit_count,
+        credit=CreditSummary.model_validate(row) if row.id else None,
+    )

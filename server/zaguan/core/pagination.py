@@ -43,10 +43,10 @@ def decode_cursor(cursor: str, key_adapter: TypeAdapter[KeyT]) -> KeyT:
 
 
 def split_page(
-    rows: Sequence[ItemT], get_sort_key: Callable[[ItemT], object]
+    rows: Sequence[ItemT], get_sort_key: Callable[[ItemT], object], page_size: int = PAGE_SIZE
 ) -> tuple[Sequence[ItemT], str | None]:
     """Split rows queried with `PAGE_QUERY_LIMIT` into one page and the next page's cursor."""
-    if len(rows) <= PAGE_SIZE:
+    if len(rows) <= page_size:
         return rows, None
-    sort_key = get_sort_key(rows[PAGE_SIZE - 1])
-    return rows[:PAGE_SIZE], urlsafe_b64encode(to_json(sort_key)).decode()
+    sort_key = get_sort_key(rows[page_size - 1])
+    return rows[:page_size], urlsafe_b64encode(to_json(sort_key)).decode()

@@ -22,6 +22,7 @@ from zaguan.features.credits.schemas import (
 )
 from zaguan.features.documents.checklist import create_checklist
 from zaguan.features.history.events import record_event
+from zaguan.features.offers.service import clear_chosen_offer
 from zaguan.features.reassignment.service import reassign_client
 from zaguan.models.agencies import Bank
 from zaguan.models.clients import Client
@@ -89,6 +90,7 @@ async def update_credit(
     if request.bank_id and request.bank_id != credit.bank_id:
         bank = await get_active_bank(session, user=user, bank_id=request.bank_id)
         credit.bank_id = bank.id
+        await clear_chosen_offer(session, credit_id=credit.id)
         descriptions.append(f"banco {bank.name}")
     if request.product and request.product != credit.product:
         credit.product = request.product

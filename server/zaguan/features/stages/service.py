@@ -58,9 +58,6 @@ async def revert_stage(
             user_message="Este crédito no tiene un cambio de etapa que se pueda deshacer.",
         )
 
-    if credit.stage is Stage.FIRMADO:
-        await commissions.unfreeze_commission(session, credit=credit)
-        credit.signed_at = credit.signed_cents = None
     apply_move(
         session,
         user=user,
@@ -70,6 +67,9 @@ async def revert_stage(
         note=request.note,
         is_revert=True,
     )
+    if request.from_stage is Stage.FIRMADO:
+        credit.signed_at = credit.signed_cents = None
+        await commissions.unfreeze_commission(session, credit=credit)
     return credit
 
 

@@ -5,7 +5,6 @@ from typing import Any
 from sqlalchemy import Row, Select, func, select, true
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
 
 from zaguan.access.current_user import CurrentUser
 from zaguan.access.scopes import select_visible_clients, select_visible_credits

@@ -39,7 +39,9 @@ async def get_task_section(
             tuple_(Task.due_at, Task.id) > decode_cursor(cursor, INSTANT_AND_ID_KEY)
         )
 
-    result = await session.execute(statement.order_by(Task.due_at, Task.id).limit(MAX_SECTION_COUNT))
+    result = await session.execute(
+        statement.order_by(Task.due_at, Task.id).limit(MAX_SECTION_COUNT)
+    )
     rows = result.all()
     items, next_cursor = split_page(rows, lambda row: (row.due_at, row.id), page_size)
     return TaskSection(items=items, next_cursor=next_cursor, count=len(rows))

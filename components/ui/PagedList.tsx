@@ -9,7 +9,7 @@ import { useTheme } from '@/lib/theme/useTheme';
 
 import { GroupedListItem } from './GroupedListItem';
 import { Notice } from './Notice';
-import { QueryBoundary } from './QueryBoundary';
+import { getDisplayableData, QueryBoundary } from './QueryBoundary';
 import { BottomPaddingContext } from './ScreenBody';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -39,7 +39,8 @@ export function PagedList<Item>({
 }: PagedListProps<Item>): ReactElement {
   const paddingBottom = use(BottomPaddingContext);
   const refreshControl = useRefreshControl(query.refetch);
-  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
+  const pages = getDisplayableData(query)?.pages;
+  const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
@@ -86,9 +87,7 @@ function NextPageStatus<Item>({ query }: { query: PagedQuery<Item> }): ReactElem
   if (!query.hasNextPage) return null;
 
   let status = <ActivityIndicator color={colors.secondaryText} aria-label="Cargando más" />;
-  if (query.isPaused) {
-    status = <Notice tone="neutral" message="Verás el resto cuando vuelva la conexión." />;
-  } else if (query.isFetchNextPageError && !query.isFetching) {
+  if (query.isFetchNextPageError && !query.isFetching) {
     status = (
       <Notice
         tone="danger"

@@ -1,9 +1,9 @@
-import type { FetchStatus } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/spacing';
-import { getErrorMessage } from '@/lib/api/errors';
+import { getErrorMessage, isRetryableError } from '@/lib/api/errors';
+import { useIsOnline } from '@/lib/session/useIsOnline';
 
 import { EmptyState } from './EmptyState';
 import { RowsSkeleton } from './RowsSkeleton';
@@ -12,8 +12,13 @@ import { RowsSkeleton } from './RowsSkeleton';
 export interface QueryState<Data> {
   data: Data | undefined;
   error: unknown;
-  fetchStatus: FetchStatus;
+  isFetching: boolean;
   refetch: () => unknown;
+}
+
+/** Cached data outlives an outage, but not a refusal such as the 404 of a deleted record. */
+export function getDisplayableData<Data>(query: QueryState<Data>): Data | undefined {
+  return query.error && !isRetryableError(query.error) ? undefined : query.data;
 }
 
 interface QueryBoundaryProps<Data> {
@@ -28,27 +33,31 @@ export function QueryBoundary<Data>({
   skeleton = <RowsSkeleton />,
   children,
 }: QueryBoundaryProps<Data>): ReactElement {
-  if (query.data !== undefined) return <>{children(query.data)}</>;
+  const isOnline = useIsOnline();
+  const data = getDisplayableData(query);
+  if (data !== undefined) return <>{children(data)}</>;
 
-  if (query.fetchStatus === 'paused') {
-    return (
-      <EmptyState
-        icon="cloud-offline-outline"
-        tone="neutral"
-        title="Esto aún no está en tu teléfono"
-        hint="Se cargará en cuanto vuelva la conexión."
-      />
-    );
-  }
-
-  if (query.error && query.fetchStatus === 'idle') {
-    return (
+  if (query.error && !query.isFetching) {
+    const retry = {
+      label: 'Reintentar',
+      icon: 'refresh',
+      onPress: () => void query.refetch(),
+    } as const;
+    return isOnline ? (
       <EmptyState
         icon="alert-circle-outline"
         tone="danger"
         title="No se pudo cargar"
         hint={getErrorMessage(query.error)}
-        action={{ label: 'Reintentar', icon: 'refresh', onPress: () => void query.refetch() }}
+        action={retry}
+      />
+    ) : (
+      <EmptyState
+        icon="cloud-offline-outline"
+        tone="neutral"
+        title="Esto aún no está en tu teléfono"
+        hint="No pudimos conectar con el servidor. Se cargará en cuanto vuelva la conexión."
+        action={retry}
       />
     );
   }

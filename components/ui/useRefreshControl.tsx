@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 
-import { useIsOnline } from '@/lib/session/useIsOnline';
 import { useTheme } from '@/lib/theme/useTheme';
 
 /** Returns a pull-to-refresh control that spins for the user's pull only, not for background refetches. */
@@ -9,7 +8,6 @@ export function useRefreshControl(
   onRefresh: (() => unknown) | undefined,
 ): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useTheme();
-  const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refreshContent(): Promise<void> {
@@ -24,8 +22,7 @@ export function useRefreshControl(
   if (!onRefresh) return undefined;
   return (
     <RefreshControl
-      // Offline, a refetch stays paused until the connection returns.
-      refreshing={isRefreshing && isOnline}
+      refreshing={isRefreshing}
       onRefresh={refreshContent}
       tintColor={colors.secondaryText}
       colors={[colors.primary]}

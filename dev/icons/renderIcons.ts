@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { chromium } from '@playwright/test';
 
-import { BROWSER_LAUNCH_OPTIONS } from '../playwright';
+import { findChromium } from '../playwright';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../assets/images');
 
@@ -27,7 +27,7 @@ const IMAGES = [
 
 async function renderIcons(): Promise<void> {
   const svg = await readFile(path.join(__dirname, 'mark.svg'), 'utf8');
-  const browser = await chromium.launch(BROWSER_LAUNCH_OPTIONS);
+  const browser = await chromium.launch({ executablePath: findChromium() });
   const page = await browser.newPage();
   for (const { name, size, css } of IMAGES) {
     await page.setViewportSize({ width: size, height: size });

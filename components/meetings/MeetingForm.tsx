@@ -1,0 +1,111 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useOfferReminders } from '@/components/reminders/useReminderPermission';
+import { closeScreen } from '@/components/ui/closeScreen';
+import { ChipsField } from '@/components/ui/form/ChipsField';
+import { DateTimeField } from '@/components/ui/form/DateTimeField';
+import { FormSheet } from '@/components/ui/form/FormSheet';
+import { SelectField } from '@/components/ui/form/SelectField';
+import { useForm } from '@/components/ui/form/useForm';
+import { showToast } from '@/components/ui/toast';
+import { PRODUCT_LABELS } from '@/constants/labels';
+import type { ClientDetail, MeetingResponse } from '@/lib/api/generated';
+import {
+  combineDateAndTime,
+  formatDuration,
+  formatTime,
+  getToday,
+  toCalendarDate,
+} from '@/lib/domain/dates';
+import {
+  createMeetingFormSchema,
+  DEFAULT_MEETING_DURATION_MIN,
+  getDefaultMeetingStart,
+  MEETING_DURATIONS_MIN,
+  NO_CREDIT,
+} from '@/lib/domain/meetings';
+import { formatCents } from '@/lib/domain/money';
+import { joinCaption } from '@/lib/domain/text';
+import { useCreateMeeting, useRescheduleMeeting } from '@/lib/queries/meetings';
+import { useIdempotencyHeaders } from '@/lib/queries/useIdempotencyHeaders';
+
+import { OverlapWarning } from './OverlapWarning';
+
+const DURATION_OPTIONS = MEETING_DURATIONS_MIN.map((value) => ({
+  value,
+  label: formatDuration(value),
+}));
+
+interface MeetingFormProps {
+  title: string;
+  client: ClientDetail;
+  /** The meeting to reschedule. Without it, the form creates one. */
+  meeting?: MeetingResponse;
+}
+
+function getInitialValues(meeting: MeetingResponse | undefined) {
+  const start = meeting
+    ? { date: toCalendarDate(meeting.startsAt), time: formatTime(meeting.startsAt) }
+    : getDefaultMeetingStart(new Date());
+  return {
+    ...start,
+    durationMin: meeting?.durationMin ?? DEFAULT_MEETING_DURATION_MIN,
+    creditId: meeting?.creditId ?? NO_CREDIT,
+  };
+}
+
+export function MeetingForm({ title, client, meeting }: MeetingFormProps): ReactElement {
+  const createMeeting = useCreateMeeting();
+  const rescheduleMeeting = useRescheduleMeeting();
+  const headers = useIdempotencyHeaders();
+  const offerReminders = useOfferReminders();
+
+  const form = useForm({
+    schema: createMeetingFormSchema(meeting?.startsAt),
+    initialValues: getInitialValues(meeting),
+    onSubmit: (body) =>
+      meeting
+        ? rescheduleMeeting.mutateAsync({ path: { meeting_id: meeting.id }, body })
+        : createMeeting.mutateAsync({ path: { client_id: client.id }, body, headers }),
+    onSuccess: ({ id }) => {
+      if (meeting) closeScreen();
+      else router.replace(`/meetings/${id}`);
+      showToast(meeting ? 'Sesión reagendada. La liga es la misma.' : 'Sesión agendada');
+      offerReminders();
+    },
+  });
+
+  const creditOptions = client.credits.map(({ id, bankName, product, requestedCents }) => ({
+    value: id,
+    label: joinCaption(bankName, PRODUCT_LABELS[product], formatCents(requestedCents)),
+  }));
+
+  return (
+    <FormSheet
+      form={form}
+      title={title}
+      subtitle={client.fullName}
+      submitLabel={meeting ? 'Guardar cambios' : 'Agendar y crear liga'}
+    >
+      <DateTimeField name="date" label="Fecha" mode="date" minimumDate={getToday()} />
+      <DateTimeField name="time" label="Hora" mode="time" hint="Hora del centro de México." />
+      <ChipsField name="durationMin" label="Duración" options={DURATION_OPTIONS} />
+      {!form.isSubmitting && !form.status?.isSaved && (
+        <OverlapWarning
+          clientId={client.id}
+          startsAt={combineDateAndTime(form.values.date, form.values.time)}
+          durationMin={form.values.durationMin}
+          meetingId={meeting?.id}
+        />
+      )}
+      {creditOptions.length > 0 && (
+        <SelectField
+          name="creditId"
+          label="Crédito (opcional)"
+          options={[{ value: NO_CREDIT, label: 'Ninguno en particular' }, ...creditOptions]}
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,1 @@
+export { TodaySectionScreen as default } from '@/components/today/TodaySectionScreen';

@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+
+import { MeetingRow } from '@/components/meetings/MeetingRow';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import type {
+  AlertSection,
+  AlertSectionName,
+  TodayResponse,
+  TodayScope,
+} from '@/lib/api/generated';
+
+import { AlertRow } from './AlertRow';
+import { SectionPreview } from './SectionPreview';
+import { TodayTaskRow } from './TodayTaskRow';
+
+interface TodaySectionsProps {
+  overview: TodayResponse;
+  scope: TodayScope;
+}
+
+export function TodaySections({ overview, scope }: TodaySectionsProps): ReactElement {
+  const { overdueTasks, todayTasks, meetings } = overview;
+  const alertSections: [AlertSectionName, AlertSection][] = [
+    ['unreviewed_documents', overview.unreviewedDocuments],
+    ['missing_documents', overview.missingDocuments],
+    ['expiring_documents', overview.expiringDocuments],
+    ['expired_links', overview.expiredLinks],
+    ['expiring_offers', overview.expiringOffers],
+  ];
+  const agendaRows = [
+    ...todayTasks.items.map((task) => ({
+      time: task.dueAt,
+      row: <TodayTaskRow key={task.id} task={task} />,
+    })),
+    ...meetings.map((meeting) => ({
+      time: meeting.startsAt,
+      row: <MeetingRow key={meeting.id} meeting={meeting} />,
+    })),
+  ].sort((first, second) => Date.parse(first.time) - Date.parse(second.time));
+
+  return (
+    <>
+      {overdueTasks.count + todayTasks.count === 0 && (
+        <RowGroup>
+          <ListRow
+            title="Nada pendiente hoy"
+            caption="No hay tareas vencidas ni para hoy."
+            leading={<IconTile icon="checkmark-done" />}
+          />
+        </RowGroup>
+      )}
+      <SectionPreview
+        section="overdue"
+        scope={scope}
+        count={overdueTasks.count}
+        hasMoreRows={overdueTasks.nextCursor !== null}
+      >
+        {overdueTasks.items.map((task) => (
+          <TodayTaskRow key={task.id} task={task} />
+        ))}
+      </SectionPreview>
+      <SectionPreview
+        section="today"
+        scope={scope}
+        count={todayTasks.count + meetings.length}
+        hasMoreRows={todayTasks.nextCursor !== null}
+      >
+        {agendaRows.map(({ row }) => row)}
+      </SectionPreview>
+      {alertSections.map(([section, { items, count, nextCursor }]) => (
+        <SectionPreview
+          key={section}
+          section={section}
+          scope={scope}
+          count={count}
+          hasMoreRows={nextCursor !== null}
+        >
+          {items.map((alert) => (
+            <AlertRow key={alert.creditId} section={section} alert={alert} />
+          ))}
+        </SectionPreview>
+      ))}
+    </>
+  );
+}

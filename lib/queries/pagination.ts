@@ -6,6 +6,9 @@ export const cursorPagination = {
   initialPageParam: {} as never,
   getNextPageParam: (page: { nextCursor?: string | null }): string | undefined =>
     page.nextCursor ?? undefined,
+  // The generated options declare these two with wrong types, which would corrupt the type of `data`.
+  initialData: undefined,
+  select: undefined,
 };
 
 export function flattenPages<TItem>(data: InfiniteData<{ items: TItem[] }> | undefined): TItem[] {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useOfferReminders } from '@/components/reminders/useReminderPermission';
 import { closeScreen } from '@/components/ui/closeScreen';
 import { ChipsField } from '@/components/ui/form/ChipsField';
 import { DateTimeField } from '@/components/ui/form/DateTimeField';
@@ -37,6 +38,7 @@ export function TaskForm({ credit, task }: TaskFormProps): ReactElement {
   const headers = useIdempotencyHeaders();
   const createTask = useCreateTask();
   const updateTask = useUpdateTask();
+  const offerReminders = useOfferReminders();
   const today = getToday();
 
   const form = useForm({
@@ -51,6 +53,7 @@ export function TaskForm({ credit, task }: TaskFormProps): ReactElement {
     onSuccess: () => {
       closeScreen();
       showToast(task ? 'Tarea actualizada' : 'Tarea agregada');
+      offerReminders();
     },
   });
 

@@ -10,6 +10,7 @@ import { type TaskResponse, updateTask } from '@/lib/api/generated';
 import {
   createTaskMutation,
   deleteTaskMutation,
+  getCreditOptions,
   getTaskOptions,
   listCreditsInfiniteOptions,
   listCreditTasksInfiniteOptions,
@@ -46,6 +47,10 @@ export function useCreditSearch(searchText: string) {
     ...cursorPagination,
     placeholderData: (previousData) => previousData,
   });
+}
+
+export function useCredit(creditId: string) {
+  return useQuery({ ...getCreditOptions({ path: { credit_id: creditId } }), meta: PERSISTED });
 }
 
 export function useCreateTask() {

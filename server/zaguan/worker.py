@@ -8,9 +8,10 @@ import logging
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
 from functools import partial
+from threading import Thread
 
 from celery import Celery
-from celery.beat import EmbeddedService
+from celery.beat import Service
 from celery.signals import worker_ready
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -82,7 +83,7 @@ def run_worker(settings: Settings, mailer: Mailer) -> None:
 
     @worker_ready.connect(weak=False)
     def start_scheduler(**_: object) -> None:
-        EmbeddedService(app, thread=True).start()
+        Thread(target=Service(app).start, name="scheduler", daemon=True).start()
         logger.info("worker ready")
 
     app.worker_main(["--quiet", "worker", "--pool=solo", "--loglevel=WARNING"])

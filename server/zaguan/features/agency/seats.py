@@ -24,8 +24,8 @@ async def count_used_seats(session: AsyncSession, *, agency_id: UUID) -> int:
     invitations = select(func.count()).where(
         Invitation.agency_id == agency_id, Invitation.expires_at > get_now()
     )
-    result = await session.execute(select(users.scalar_subquery() + invitations.scalar_subquery()))
-    return result.scalar_one()
+    result = await session.execute(select(users.scalar_subquery(), invitations.scalar_subquery()))
+    return sum(result.one())
 
 
 async def enforce_seat_limit(session: AsyncSession, *, agency: Agency) -> None:

@@ -11,7 +11,7 @@ from functools import partial
 from threading import Thread
 
 from celery import Celery
-from celery.beat import Service
+from celery.beat import Scheduler, Service
 from celery.signals import worker_ready
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -59,8 +59,6 @@ def create_celery_app(settings: Settings, mailer: Mailer) -> Celery:
     app = Celery("zaguan", broker=settings.celery_broker_url or f"sqla+{database_url}")
     app.conf.update(
         broker_connection_max_retries=None,
-        # In memory: the schedule holds nothing worth keeping across restarts.
-        beat_scheduler="celery.beat:Scheduler",
         task_ignore_result=True,
         worker_enable_remote_control=False,
         worker_hijack_root_logger=False,
@@ -83,7 +81,9 @@ def run_worker(settings: Settings, mailer: Mailer) -> None:
 
     @worker_ready.connect(weak=False)
     def start_scheduler(**_: object) -> None:
-        Thread(target=Service(app).start, name="scheduler", daemon=True).start()
+        # The default scheduler would write its state to a file in the working directory.
+        scheduler = Service(app, scheduler_cls=Scheduler)
+        Thread(target=scheduler.start, name="scheduler", daemon=True).start()
         logger.info("worker ready")
 
     app.worker_main(["--quiet", "worker", "--pool=solo", "--loglevel=WARNING"])

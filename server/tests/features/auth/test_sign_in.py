@@ -148,7 +148,9 @@ async def test_parallel_right_passwords_all_succeed(anonymous_api):
 
 
 @pytest.mark.parametrize(("elapsed_days", "expected_status"), [(29, 200), (30, 401)])
-async def test_session_lasts_thirty_days(anonymous_api, time_machine, elapsed_days, expected_status):
+async def test_session_lasts_thirty_days(
+    anonymous_api, time_machine, elapsed_days, expected_status
+):
     headers = await get_authorization(anonymous_api)
     time_machine.move_to(get_now() + timedelta(days=elapsed_days))
 

@@ -61,7 +61,9 @@ async def test_only_the_owners_pending_tasks_move(
     assert [task.assignee_user_id for task in tasks] == [other_broker.id, broker.id, admin.id]
 
 
-@pytest.mark.parametrize(("options", "is_revoked"), [({}, False), ({"revokePortalLinks": True}, True)])
+@pytest.mark.parametrize(
+    ("options", "is_revoked"), [({}, False), ({"revokePortalLinks": True}, True)]
+)
 async def test_links_are_revoked_only_on_request(session, reassign, credit, options, is_revoked):
     link = await factories.create_portal_link(session, credit=credit)
 

@@ -5,9 +5,10 @@ import zipfile
 import zlib
 from io import BytesIO
 
+import pypdfium2 as pdfium
 from PIL import ExifTags, Image
 from pillow_heif import register_heif_opener
-from pypdf import PdfReader, PdfWriter
+from pypdf import PdfWriter
 from pypdf.constants import UserAccessPermissions
 from reportlab.pdfgen.canvas import Canvas
 
@@ -136,4 +137,5 @@ def create_word_document():
 
 
 def extract_page_texts(pdf_content):
-    return [page.extract_text() for page in PdfReader(BytesIO(pdf_content)).pages]
+    with pdfium.PdfDocument(pdf_content) as document:
+        return [page.get_textpage().get_text_bounded().replace("\r\n", "\n") for page in document]

@@ -99,7 +99,7 @@ async def test_protected_pdf_is_stored_decrypted(broker_api, requirement, algori
     stored_content = (await broker_api.get(f"/files/{file['storageKey']}")).content
 
     assert not PdfReader(BytesIO(stored_content)).is_encrypted
-    assert sample_files.extract_page_texts(stored_content) == ["Saldo 1\n"]
+    assert sample_files.extract_page_texts(stored_content) == ["Saldo 1"]
     assert file["sizeBytes"] == len(stored_content)
 
 

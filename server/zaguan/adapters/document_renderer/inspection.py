@@ -1,5 +1,6 @@
 """Decides from a file's content what it is and whether it can be accepted."""
 
+import struct
 from pathlib import Path
 
 import filetype
@@ -17,9 +18,11 @@ from zaguan.adapters.document_renderer.messages import (
 )
 
 _HEADER_BYTES = 8192
+_BOX_HEADER = struct.Struct(">I4sQ")
 # PDF readers accept this many stray bytes before the signature, and some banks' files have them.
 _PDF_SIGNATURE_RANGE_BYTES = 1024
-_PROBE_EDGE_PIXELS = 256
+# Larger than the thumbnail inside a HEIC, which would otherwise be decoded in place of the photo.
+_PROBE_EDGE_PIXELS = 1000
 
 
 def inspect_file(path: Path, password: str | None) -> FileInspection:
@@ -27,9 +30,23 @@ def inspect_file(path: Path, password: str | None) -> FileInspection:
         mime = _detect_mime(file.read(_HEADER_BYTES))
     if mime == PDF_MIME:
         return FileInspection(mime, page_count=pdfs.validate_and_decrypt(path, password))
-    # Decoding is the only proof that the image is complete.
+    if mime == HEIC_MIME:
+        _require_complete_heic(path)
+    # Decoding is the only proof that the image is readable.
     images.load_upright_image(path, _PROBE_EDGE_PIXELS)
     return FileInspection(mime, page_count=1)
+
+
+def _require_complete_heic(path: Path) -> None:
+    """Refuse a HEIC whose image data is cut short, which libheif would decode with blank tiles."""
+    content = path.read_bytes()
+    offset = 0
+    while offset + _BOX_HEADER.size <= len(content):
+        box_size, box_type, large_box_size = _BOX_HEADER.unpack_from(content, offset)
+        # A size of 1 defers to the 64-bit size, and 0 means that the box runs to the file's end.
+        offset += (large_box_size if box_size == 1 else box_size) or len(content) - offset
+        if box_type == b"mdat" and offset > len(content):
+            raise InvalidFileError(FileProblem.CORRUPT)
 
 
 def _detect_mime(header: bytes) -> str:

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, select
+from sqlalchemy import ColumnElement, delete, func, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zaguan.access.current_user import CurrentUser
@@ -20,7 +20,6 @@ from zaguan.features.documents.requirements import (
     refresh_status,
 )
 from zaguan.features.documents.schemas import CreateRequirementRequest, UpdateRequirementRequest
-from zaguan.features.history.events import record_event
 from zaguan.models.credits import Credit
 from zaguan.models.documents import (
     DocumentFile,
@@ -29,14 +28,40 @@ from zaguan.models.documents import (
     DocumentTemplateItem,
     RequirementStatus,
 )
-from zaguan.models.history import EventKind
 
 
 async def create_checklist(session: AsyncSession, *, credit: Credit) -> None:
-    """Copy the agency's template for the credit's product."""
-    template_items = await _list_template_items(session, credit)
-    session.add_all(_copy_template_item(item, credit, item.group) for item in template_items)
     await session.flush()
+    await create_checklists(session, credit_ids=[credit.id])
+
+
+async def create_checklists(session: AsyncSession, *, credit_ids: Sequence[UUID]) -> None:
+    """Give each credit a copy of its agency's template for its product."""
+    await copy_template_items(
+        session, Credit.id.in_(credit_ids), group=DocumentTemplateItem.group.expression
+    )
+
+
+async def copy_template_items(
+    session: AsyncSession, condition: ColumnElement[bool], *, group: ColumnElement[DocumentGroup]
+) -> None:
+    """Copy the template items that `condition` selects into the credits that it selects."""
+    columns = {
+        "id": func.gen_random_uuid(),
+        "agency_id": Credit.agency_id,
+        "credit_id": Credit.id,
+        "group": group,
+        "position": DocumentTemplateItem.position,
+        "label": DocumentTemplateItem.label,
+        "hint": DocumentTemplateItem.hint,
+        "validity_days": DocumentTemplateItem.validity_days,
+    }
+    rows = select(*columns.values()).where(
+        DocumentTemplateItem.agency_id == Credit.agency_id,
+        DocumentTemplateItem.product == Credit.product,
+        condition,
+    )
+    await session.execute(insert(DocumentRequirement).from_select(list(columns), rows))
 
 
 async def add_requirement(
@@ -63,7 +88,6 @@ async def add_requirement(
             field="group",
             user_message="Primero agrega al coacreditado.",
         )
-    await _require_checklist_capacity(session, credit, added_count=1)
     last_position = await session.scalar(
         select(func.max(DocumentRequirement.position)).where(
             DocumentRequirement.credit_id == credit.id
@@ -77,6 +101,7 @@ async def add_requirement(
         **request.model_dump(),
     )
     session.add(requirement)
+    await require_item_limit(session, credit)
     record_requirement_event(
         session, requirement=requirement, action="agregado a la lista", by_user_id=user.id
     )
@@ -138,75 +163,13 @@ async def remove_requirement(
     record_requirement_event(
         session, requirement=requirement, action="quitado de la lista", by_user_id=user.id
     )
-    await _delete_requirements(session, file_storage, DocumentRequirement.id == requirement.id)
+    await delete_requirements(session, file_storage, DocumentRequirement.id == requirement.id)
 
 
-async def set_co_borrower(
-    session: AsyncSession, *, user: CurrentUser, credit_id: UUID, name: str
-) -> None:
-    """Name the co-borrower. A new one gets the personal items of the product's template."""
-    credit = await lock_editable_credit(session, user=user, credit_id=credit_id)
-    if name == credit.co_borrower_name:
-        return
-    if credit.co_borrower_name is None:
-        template_items = await _list_template_items(session, credit)
-        requirements = [
-            _copy_template_item(item, credit, DocumentGroup.CO_BORROWER)
-            for item in template_items
-            if item.group is DocumentGroup.CLIENT
-        ]
-        await _require_checklist_capacity(session, credit, added_count=len(requirements))
-        session.add_all(requirements)
-    credit.co_borrower_name = name
-    _record_credit_event(session, user, credit, f"Coacreditado: {name}")
-
-
-async def remove_co_borrower(
-    session: AsyncSession, *, file_storage: FileStorage, user: CurrentUser, credit_id: UUID
-) -> None:
-    """Delete the co-borrower with their items and files, and commit."""
-    credit = await lock_editable_credit(session, user=user, credit_id=credit_id)
-    if credit.co_borrower_name is None:
-        return
-    _record_credit_event(session, user, credit, f"{credit.co_borrower_name} ya no es coacreditado")
-    credit.co_borrower_name = None
-    await _delete_requirements(
-        session,
-        file_storage,
-        (DocumentRequirement.credit_id == credit.id)
-        & (DocumentRequirement.group == DocumentGroup.CO_BORROWER),
-    )
-
-
-async def _list_template_items(
-    session: AsyncSession, credit: Credit
-) -> Sequence[DocumentTemplateItem]:
-    statement = select(DocumentTemplateItem).where(
-        DocumentTemplateItem.agency_id == credit.agency_id,
-        DocumentTemplateItem.product == credit.product,
-    )
-    return (await session.scalars(statement)).all()
-
-
-def _copy_template_item(
-    item: DocumentTemplateItem, credit: Credit, group: DocumentGroup
-) -> DocumentRequirement:
-    return DocumentRequirement(
-        agency_id=credit.agency_id,
-        credit_id=credit.id,
-        position=item.position,
-        group=group,
-        label=item.label,
-        hint=item.hint,
-        validity_days=item.validity_days,
-    )
-
-
-async def _require_checklist_capacity(
-    session: AsyncSession, credit: Credit, *, added_count: int
-) -> None:
+async def require_item_limit(session: AsyncSession, credit: Credit) -> None:
+    """Call after adding items. The refusal rolls the request back."""
     statement = select(func.count()).where(DocumentRequirement.credit_id == credit.id)
-    total_count = (await session.execute(statement)).scalar_one() + added_count
+    total_count = (await session.execute(statement)).scalar_one()
     if total_count > rules.MAX_REQUIREMENTS_PER_CREDIT:
         raise ConflictError(
             f"credit_id={credit.id} would have {total_count} requirements",
@@ -215,19 +178,12 @@ async def _require_checklist_capacity(
         )
 
 
-async def _delete_requirements(
+async def delete_requirements(
     session: AsyncSession, file_storage: FileStorage, condition: ColumnElement[bool]
 ) -> None:
+    """Delete the items that `condition` selects with their files, and commit."""
     storage_keys = await session.scalars(
         select(DocumentFile.storage_key).join(DocumentRequirement).where(condition)
     )
     await session.execute(delete(DocumentRequirement).where(condition))
     await commit_and_delete_content(session, file_storage, storage_keys.all())
-
-
-def _record_credit_event(
-    session: AsyncSession, user: CurrentUser, credit: Credit, summary: str
-) -> None:
-    record_event(
-        session, credit_id=credit.id, kind=EventKind.CHECKLIST, summary=summary, by_user_id=user.id
-    )

@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from zaguan.access.dependencies import SignedInUser
 from zaguan.adapters.container import AppAdapters
 from zaguan.core.dependencies import DatabaseSession, IdempotencyKeyHeader
-from zaguan.features.documents import checklist, reviews
+from zaguan.features.documents import checklist, co_borrowers, reviews
 from zaguan.features.documents.queries import get_requirement_response
 from zaguan.features.documents.schemas import (
     ApplicabilityRequest,
@@ -110,13 +110,13 @@ async def reopen_requirement(
 async def set_co_borrower(
     credit_id: UUID, body: CoBorrowerRequest, session: DatabaseSession, user: SignedInUser
 ) -> None:
-    await checklist.set_co_borrower(session, user=user, credit_id=credit_id, name=body.name)
+    await co_borrowers.set_co_borrower(session, user=user, credit_id=credit_id, name=body.name)
 
 
 @router.delete("/co-borrower", status_code=204)
 async def remove_co_borrower(
     credit_id: UUID, session: DatabaseSession, user: SignedInUser, adapters: AppAdapters
 ) -> None:
-    await checklist.remove_co_borrower(
+    await co_borrowers.remove_co_borrower(
         session, file_storage=adapters.file_storage, user=user, credit_id=credit_id
     )

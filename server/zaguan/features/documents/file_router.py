@@ -26,6 +26,7 @@ from zaguan.features.documents.schemas import (
     MoveFileRequest,
     UploadFields,
 )
+from zaguan.features.documents.upload_form import describe_upload_body
 from zaguan.models.documents import Uploader
 
 router = APIRouter()
@@ -36,7 +37,7 @@ StorageKey = Annotated[str, Path(pattern=STORAGE_KEY_PATTERN)]
 @router.post(
     "/credits/{credit_id}/documents/{requirement_id}/file",
     status_code=201,
-    openapi_extra=uploads.describe_upload_body(UploadFields),
+    openapi_extra=describe_upload_body(UploadFields),
 )
 async def upload_document_file(
     credit_id: UUID,

@@ -8,23 +8,19 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from pathlib import Path
-from typing import Any, Generic, TypeVar
+from typing import Generic, TypeVar
 from uuid import UUID
 
 from fastapi import Request
-from fastapi.exceptions import RequestValidationError
-from pydantic import BaseModel, ValidationError
+from pydantic import BaseModel
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from starlette.datastructures import FormData, UploadFile
-from starlette.requests import ClientDisconnect
 
 from zaguan.access.lookups import require_editable_credit
 from zaguan.adapters.container import Adapters
 from zaguan.adapters.document_renderer.messages import FileInspection, InvalidFileError
-from zaguan.adapters.file_storage import FileStorage, translate_write_errors
-from zaguan.core.body_limit import MAX_UPLOAD_BYTES, UPLOAD_LIMIT, BodyTooLargeError
-from zaguan.core.errors import ApiError, ConflictError, InvalidFieldError, PayloadTooLargeError
+from zaguan.adapters.file_storage import FileStorage
+from zaguan.core.errors import ConflictError, PayloadTooLargeError
 from zaguan.core.idempotency import IdReservation, reserve_resource_id
 from zaguan.features.documents import rules
 from zaguan.features.documents.file_errors import build_file_error
@@ -37,11 +33,10 @@ from zaguan.features.documents.requirements import (
     require_file_capacity,
 )
 from zaguan.features.documents.schemas import UploadFields
+from zaguan.features.documents.upload_form import read_upload_form
 from zaguan.models.credits import Credit
 from zaguan.models.documents import DocumentFile, DocumentRequirement, RequirementStatus, Uploader
 from zaguan.models.history import EventKind
-
-MAX_FORM_FIELD_COUNT = 10
 
 FieldsT = TypeVar("FieldsT", bound=UploadFields, covariant=True)
 
@@ -61,36 +56,23 @@ class UploadFingerprint(BaseModel):
     received_bytes: int
 
 
-def describe_upload_body(fields_model: type[UploadFields]) -> dict[str, Any]:
-    """Return the `openapi_extra` of a route that reads its form with `receive_upload`."""
-    schema = fields_model.model_json_schema()
-    schema["properties"]["file"] = {"type": "string", "format": "binary"}
-    schema["required"] = [*schema.get("required", []), "file"]
-    return {
-        "requestBody": {"required": True, "content": {"multipart/form-data": {"schema": schema}}}
-    }
-
-
 @asynccontextmanager
 async def receive_upload(
     session: AsyncSession, *, request: Request, adapters: Adapters, fields_model: type[FieldsT]
 ) -> AsyncIterator[ReceivedUpload[FieldsT]]:
     """Read the form and inspect its file. Commits first, so a slow body holds no connection."""
     await session.commit()
-    form = await _read_form(request)
-    try:
-        fields = _parse_fields(form, fields_model)
-        file = _get_file_part(form)
-        async with adapters.file_storage.stage_file(file.file) as staged_path:
-            try:
-                inspection = await adapters.document_renderer.inspect_file(
-                    staged_path, password=fields.password
-                )
-            except InvalidFileError as error:
-                raise build_file_error(error.problem) from error
-            yield ReceivedUpload(fields, inspection, staged_path, received_bytes=file.size or 0)
-    finally:
-        await form.close()
+    async with (
+        read_upload_form(request, fields_model) as (fields, file),
+        adapters.file_storage.stage_file(file.file) as staged_path,
+    ):
+        try:
+            inspection = await adapters.document_renderer.inspect_file(
+                staged_path, password=fields.password
+            )
+        except InvalidFileError as error:
+            raise build_file_error(error.problem) from error
+        yield ReceivedUpload(fields, inspection, staged_path, received_bytes=file.size or 0)
 
 
 async def attach_upload(
@@ -149,38 +131,6 @@ async def attach_upload(
         by_user_id=caller_id if uploader is Uploader.STAFF else None,
     )
     return reservation
-
-
-async def _read_form(request: Request) -> FormData:
-    try:
-        # The parser spools the file to the system's temporary directory, which can be full too.
-        with translate_write_errors():
-            return await request.form(max_files=1, max_fields=MAX_FORM_FIELD_COUNT)
-    except ClientDisconnect as error:
-        raise ApiError(
-            "the connection closed before the body ended",
-            code="upload_interrupted",
-            user_message="Se cortó la conexión. Intenta de nuevo.",
-        ) from error
-
-
-def _parse_fields(form: FormData, fields_model: type[FieldsT]) -> FieldsT:
-    try:
-        return fields_model.model_validate(dict(form))
-    except ValidationError as error:
-        errors = [{**item, "loc": ("body", *item["loc"])} for item in error.errors()]
-        raise RequestValidationError(errors) from error
-
-
-def _get_file_part(form: FormData) -> UploadFile:
-    file = form.get("file")
-    if not isinstance(file, UploadFile):
-        raise InvalidFieldError(
-            "the form has no file part", field="file", user_message="Elige un archivo para subir."
-        )
-    if (file.size or 0) > MAX_UPLOAD_BYTES:
-        raise BodyTooLargeError(UPLOAD_LIMIT)
-    return file
 
 
 def _require_not_approved(requirement: DocumentRequirement) -> None:

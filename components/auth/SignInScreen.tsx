@@ -3,7 +3,6 @@ import { FormikProvider } from 'formik';
 import { type ReactElement, useRef } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
-import { BrandMark } from '@/components/ui/BrandMark';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CenteredScreen } from '@/components/ui/CenteredScreen';
@@ -18,6 +17,7 @@ import { signInSchema } from '@/lib/domain/accountForms';
 import { useSignIn } from '@/lib/queries/session';
 
 import { BlockedAccountScreen, getBlockedReason } from './BlockedAccountScreen';
+import { BrandHeader } from './BrandHeader';
 
 export function SignInScreen(): ReactElement {
   const signIn = useSignIn();
@@ -36,15 +36,7 @@ export function SignInScreen(): ReactElement {
 
   return (
     <CenteredScreen>
-      <View style={styles.brand}>
-        <BrandMark />
-        <Text role="heading" variant="title" style={styles.name}>
-          Zaguán
-        </Text>
-        <Text color="secondaryText" align="center">
-          Tus créditos, del prospecto a la firma
-        </Text>
-      </View>
+      <BrandHeader title="Zaguán" caption="Tus créditos, del prospecto a la firma" />
       <OfflineBanner />
       <FormikProvider value={form}>
         <Card style={styles.card}>
@@ -86,8 +78,6 @@ export function SignInScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  brand: { alignItems: 'center', paddingBottom: SPACING.xl },
-  name: { marginTop: SPACING.md },
   card: { gap: SPACING.md },
   resetButton: { marginVertical: -SPACING.sm },
   invitation: {

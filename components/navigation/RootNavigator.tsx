@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, Stack, type Theme, ThemeProvider } from 'expo-
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 
+import { AppLock } from '@/components/auth/AppLock';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useSession } from '@/lib/session/useSession';
 import { useSyncNativeTheme } from '@/lib/theme/useSyncNativeTheme';
@@ -31,6 +32,7 @@ export function RootNavigator(): ReactElement {
         </Stack.Protected>
       </Stack>
       <ToastHost />
+      <AppLock />
     </ThemeProvider>
   );
 }

@@ -1,7 +1,7 @@
 import type { FormikValues } from 'formik';
 import type { ReactElement } from 'react';
 
-import { getErrorMessage, isRetryableError } from '@/lib/api/errors';
+import { isRetryableError } from '@/lib/api/errors';
 
 import { Button } from '../Button';
 import { Notice } from '../Notice';
@@ -23,13 +23,13 @@ export function SubmitButton<Values extends FormikValues>({
   isDestructive = false,
   disabledReason,
 }: SubmitButtonProps<Values>): ReactElement {
-  const error = form.status?.error;
+  const { error, errorMessage } = form.status ?? {};
   return (
     <>
-      {error !== undefined && (
+      {errorMessage !== undefined && (
         <Notice
           tone="danger"
-          message={getErrorMessage(error)}
+          message={errorMessage}
           action={
             isRetryableError(error) ? { label: 'Reintentar', onPress: form.submit } : undefined
           }

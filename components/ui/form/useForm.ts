@@ -3,14 +3,15 @@ import { useEffect, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import type { z } from 'zod';
 
-import { getFieldErrors } from '@/lib/api/errors';
+import { getErrorMessage, getFieldErrors } from '@/lib/api/errors';
 import { useDevice } from '@/lib/device/DeviceContext';
 
 /** The outcome of the last submission, kept in Formik's `status`. */
 export interface SubmitStatus {
   isSaved?: boolean;
-  /** A failure that belongs to no field. */
   error?: unknown;
+  /** The part of `error` that no field displays. */
+  errorMessage?: string;
   fieldErrors?: Record<string, string>;
   submittedValues?: FormikValues;
 }
@@ -44,10 +45,10 @@ function validateValues<Values>(schema: z.ZodType, values: Values): FormikErrors
 
 function createFailureStatus(error: unknown, values: FormikValues): SubmitStatus {
   const fieldErrors = getFieldErrors(error);
-  const names = Object.keys(fieldErrors);
-  const isDisplayedByFields =
-    names.length > 0 && names.every((name) => typeof getIn(values, name) === 'string');
-  return { error: isDisplayedByFields ? undefined : error, fieldErrors, submittedValues: values };
+  const entries = Object.entries(fieldErrors);
+  const unboundEntry = entries.find(([name]) => typeof getIn(values, name) !== 'string');
+  const errorMessage = entries.length === 0 ? getErrorMessage(error) : unboundEntry?.[1];
+  return { error, errorMessage, fieldErrors, submittedValues: values };
 }
 
 /** Formik with zod validation, the server's field errors, haptics, and no double submission. */

@@ -1,0 +1,1 @@
+export { AgencySheet as default } from '@/components/settings/AgencySheet';

@@ -1,0 +1,1 @@
+export { BankSheet as default } from '@/components/settings/banks/BankSheet';

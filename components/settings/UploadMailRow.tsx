@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { IconTile } from '@/components/ui/IconTile';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { showErrorToast } from '@/components/ui/toast';
+import { useUpdateProfile } from '@/lib/queries/profile';
+import { useCurrentUser } from '@/lib/session/useSession';
+
+export function UploadMailRow(): ReactElement {
+  const user = useCurrentUser();
+  const updateProfile = useUpdateProfile();
+  const pendingValue = updateProfile.isPending
+    ? updateProfile.variables.body.uploadMailEnabled
+    : undefined;
+  return (
+    <SwitchRow
+      leading={<IconTile icon="mail-outline" tone="info" />}
+      title="Aviso por correo"
+      caption="Cuando un cliente sube documentos"
+      value={pendingValue ?? user.uploadMailEnabled}
+      onValueChange={(uploadMailEnabled) =>
+        updateProfile.mutate({ body: { uploadMailEnabled } }, { onError: showErrorToast })
+      }
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { type DocumentTemplateListResponse, listDocumentTemplates, type Product, saveDocumentTemplate, type TemplateItemResponse } from '@/lib/api/generated';
+import { listDocumentTemplatesOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
+
+import { PERSISTED } from './meta';
+
+export function useDocumentTemplates() {
+  return useQuery({
+    ...listDocumentTemplatesOptions(),
+    select: (reply) => reply.items,
+    meta: PERSISTED,
+  });
+}
+
+export function useTemplateItems(product: Product) {
+  return useQuery({
+    ...listDocumentTemplatesOptions(),
+    select: (reply) => findTemplateItems(reply, product),
+    meta: PERSISTED,
+  });
+}
+
+type TemplateEdit = (items: TemplateItemResponse[]) => TemplateItemResponse[];
+
+/**
+ * The server replaces a template as a whole, so the edit is applied to a fresh copy: the cached
+ * one may lack another admin's changes.
+ */
+export function useEditTemplate(product: Product) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: async (editItems: TemplateEdit) => {
+      const { data: templates } = await listDocumentTemplates({ throwOnError: true });
+      const { data: savedTemplate } = await saveDocumentTemplate({
+        path: { product },
+        body: { items: editItems(findTemplateItems(templates, product)) },
+        throwOnError: true,
+      });
+      queryClient.setQueryData(listDocumentTemplatesOptions().queryKey, {
+        items: templates.items.map((template) =>
+          template.product === product ? savedTemplate : template,
+        ),
+      });
+    },
+  });
+}
+
+function findTemplateItems(
+  templates: DocumentTemplateListResponse,
+  product: Product,
+): TemplateItemResponse[] {
+  return templates.items.find((template) => template.product === product)?.items ?? [];
+}

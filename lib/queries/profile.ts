@@ -1,0 +1,19 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { changePasswordMutation, updateProfileMutation } from '@/lib/api/generated/@tanstack/react-query.gen';
+import { useDevice } from '@/lib/device/DeviceContext';
+import { updateSessionUser } from '@/lib/session/lifecycle';
+
+import { READ_ONLY } from './meta';
+
+export function useUpdateProfile() {
+  const device = useDevice();
+  return useMutation({
+    ...updateProfileMutation(),
+    onSuccess: (profile) => updateSessionUser(device, profile),
+  });
+}
+
+export function useChangePassword() {
+  return useMutation({ ...changePasswordMutation(), meta: READ_ONLY });
+}

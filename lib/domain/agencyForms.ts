@@ -44,9 +44,14 @@ export const invitationSchema = z.object({
   role: z.enum(ROLES),
 });
 
-export const deactivationSchema = z.object({
-  successorUserId: z.string().min(1, 'Elige quién se queda con sus clientes.'),
-});
+export function createDeactivationSchema(needsSuccessor: boolean) {
+  return z.object({
+    successorUserId: makeOptional(z.string()).refine(
+      (userId) => userId !== null || !needsSuccessor,
+      'Elige quién se queda con sus clientes.',
+    ),
+  });
+}
 
 export const reassignmentSchema = z.object({
   newOwnerUserId: z.string().min(1, 'Elige al nuevo asesor.'),

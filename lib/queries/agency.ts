@@ -1,6 +1,9 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { getAgencyOptions, updateAgencyMutation } from '@/lib/api/generated/@tanstack/react-query.gen';
+import {
+  getAgencyOptions,
+  updateAgencyMutation,
+} from '@/lib/api/generated/@tanstack/react-query.gen';
 
 import { PERSISTED } from './meta';
 

@@ -1,6 +1,12 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { type DocumentTemplateListResponse, listDocumentTemplates, type Product, saveDocumentTemplate, type TemplateItemResponse } from '@/lib/api/generated';
+import {
+  type DocumentTemplateListResponse,
+  listDocumentTemplates,
+  type Product,
+  saveDocumentTemplate,
+  type TemplateItemResponse,
+} from '@/lib/api/generated';
 import { listDocumentTemplatesOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 
 import { PERSISTED } from './meta';

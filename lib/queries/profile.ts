@@ -1,6 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { changePasswordMutation, updateProfileMutation } from '@/lib/api/generated/@tanstack/react-query.gen';
+import {
+  changePasswordMutation,
+  updateProfileMutation,
+} from '@/lib/api/generated/@tanstack/react-query.gen';
 import { useDevice } from '@/lib/device/DeviceContext';
 import { updateSessionUser } from '@/lib/session/lifecycle';
 

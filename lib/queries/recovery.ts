@@ -1,6 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { acceptInvitationMutation, requestPasswordResetMutation, resetPasswordMutation, verifyInvitationCodeMutation, verifyResetCodeMutation } from '@/lib/api/generated/@tanstack/react-query.gen';
+import {
+  acceptInvitationMutation,
+  requestPasswordResetMutation,
+  resetPasswordMutation,
+  verifyInvitationCodeMutation,
+  verifyResetCodeMutation,
+} from '@/lib/api/generated/@tanstack/react-query.gen';
 
 export function useRequestPasswordReset() {
   return useMutation(requestPasswordResetMutation());

@@ -46,7 +46,11 @@ function BankForm({ initialBank }: { initialBank: BankResponse | undefined }): R
   });
 
   return (
-    <FormSheet form={form} title={bank ? 'Editar banco' : 'Nuevo banco'} submitLabel="Guardar banco">
+    <FormSheet
+      form={form}
+      title={bank ? 'Editar banco' : 'Nuevo banco'}
+      submitLabel="Guardar banco"
+    >
       <TextField name="name" label="Nombre del banco" autoCapitalize="words" autoFocus={!bank} />
       <PercentField
         name="commissionRatePct"

@@ -85,7 +85,9 @@ function BankRows({ banks }: { banks: BankResponse[] }): ReactElement {
               <Text variant="bodyStrong">{formatPercent(bank.commissionRatePct)}</Text>
             )
           }
-          onPress={() => router.push({ pathname: '/sheets/bank-form', params: { bankId: bank.id } })}
+          onPress={() =>
+            router.push({ pathname: '/sheets/bank-form', params: { bankId: bank.id } })
+          }
         />
       ))}
     </RowGroup>

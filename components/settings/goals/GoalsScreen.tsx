@@ -101,7 +101,9 @@ function MonthGoals({ month, goals }: MonthGoalsProps): ReactElement {
                 <AmountText cents={goalCents} />
               )
             }
-            onPress={() => router.push({ pathname: '/sheets/goal-form', params: { userId, month } })}
+            onPress={() =>
+              router.push({ pathname: '/sheets/goal-form', params: { userId, month } })
+            }
           />
         ))}
       </RowGroup>

@@ -22,7 +22,7 @@ export function DiscardPrompt({ hasEdits }: { hasEdits: boolean }): ReactElement
       isDestructive
       icon="trash-outline"
       title="¿Descartar los cambios?"
-      message="Lo que escribiste no se ha guardado."
+      message="Si sales ahora, se perderá lo que no has guardado."
       confirmLabel="Descartar"
       cancelLabel="Seguir editando"
       onCancel={() => setBlockedAction(null)}

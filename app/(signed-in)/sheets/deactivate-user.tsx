@@ -1,0 +1,1 @@
+export { DeactivateUserSheet as default } from '@/components/settings/users/DeactivateUserSheet';

@@ -1,0 +1,1 @@
+export { InviteUserSheet as default } from '@/components/settings/users/InviteUserSheet';

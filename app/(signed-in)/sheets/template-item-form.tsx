@@ -1,0 +1,1 @@
+export { TemplateItemSheet as default } from '@/components/settings/templates/TemplateItemSheet';

@@ -32,6 +32,13 @@ const QUICK_ACTIONS: SheetAction[] = [
     onPress: () => router.push('/sheets/task-form'),
   },
   {
+    label: 'Agendar sesión',
+    caption: 'Una videollamada con un cliente',
+    icon: 'videocam-outline',
+    tone: 'info',
+    onPress: () => router.push('/sheets/meeting-form'),
+  },
+  {
     label: 'Simulador',
     caption: 'Calcula una mensualidad',
     icon: 'calculator-outline',

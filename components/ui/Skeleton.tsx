@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import type { DimensionValue } from 'react-native';
-import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { SPACING } from '@/constants/spacing';
 import { useTheme } from '@/lib/theme/useTheme';
 
-const PULSE: CSSAnimationProperties = {
+const PULSE = {
   animationName: { from: { opacity: 1 }, to: { opacity: 0.45 } },
   animationDuration: 800,
   animationDirection: 'alternate',
   animationIterationCount: 'infinite',
-};
+} as const;
 
 interface SkeletonProps {
   height: number;

@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
+import type { BankResponse } from '@/lib/api/generated';
 import {
   createBankMutation,
   deleteBankMutation,
@@ -8,20 +9,21 @@ import {
 } from '@/lib/api/generated/@tanstack/react-query.gen';
 
 import { PERSISTED } from './meta';
+import type { MutationResult, QueryResult } from './results';
 
 /** Every bank of the agency, the deactivated ones included. */
-export function useBanks() {
+export function useBanks(): QueryResult<BankResponse[]> {
   return useQuery({ ...listBanksOptions(), select: (page) => page.items, meta: PERSISTED });
 }
 
-export function useCreateBank() {
+export function useCreateBank(): MutationResult<typeof createBankMutation> {
   return useMutation(createBankMutation());
 }
 
-export function useUpdateBank() {
+export function useUpdateBank(): MutationResult<typeof updateBankMutation> {
   return useMutation(updateBankMutation());
 }
 
-export function useDeleteBank() {
+export function useDeleteBank(): MutationResult<typeof deleteBankMutation> {
   return useMutation(deleteBankMutation());
 }

@@ -1,7 +1,13 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 
 import {
   type DocumentTemplateListResponse,
+  type DocumentTemplateResponse,
   listDocumentTemplates,
   type Product,
   saveDocumentTemplate,
@@ -10,8 +16,9 @@ import {
 import { listDocumentTemplatesOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 
 import { PERSISTED } from './meta';
+import type { QueryResult } from './results';
 
-export function useDocumentTemplates() {
+export function useDocumentTemplates(): QueryResult<DocumentTemplateResponse[]> {
   return useQuery({
     ...listDocumentTemplatesOptions(),
     select: (reply) => reply.items,
@@ -19,7 +26,7 @@ export function useDocumentTemplates() {
   });
 }
 
-export function useTemplateItems(product: Product) {
+export function useTemplateItems(product: Product): QueryResult<TemplateItemResponse[]> {
   return useQuery({
     ...listDocumentTemplatesOptions(),
     select: (reply) => findTemplateItems(reply, product),
@@ -33,7 +40,7 @@ type TemplateEdit = (items: TemplateItemResponse[]) => TemplateItemResponse[];
  * The server replaces a template as a whole, so the edit is applied to a fresh copy: the cached
  * one may lack another admin's changes.
  */
-export function useEditTemplate(product: Product) {
+export function useEditTemplate(product: Product): UseMutationResult<void, Error, TemplateEdit> {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: async (editItems: TemplateEdit) => {

@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
+import type { UserGoalResponse } from '@/lib/api/generated';
 import {
   copyPreviousGoalsMutation,
   deleteGoalMutation,
@@ -9,8 +10,9 @@ import {
 import type { CalendarMonth } from '@/lib/domain/dates';
 
 import { PERSISTED } from './meta';
+import type { MutationResult, QueryResult } from './results';
 
-export function useGoals(month: CalendarMonth) {
+export function useGoals(month: CalendarMonth): QueryResult<UserGoalResponse[]> {
   return useQuery({
     ...listGoalsOptions({ path: { month } }),
     select: (reply) => reply.items,
@@ -18,14 +20,14 @@ export function useGoals(month: CalendarMonth) {
   });
 }
 
-export function useSetGoal() {
+export function useSetGoal(): MutationResult<typeof setGoalMutation> {
   return useMutation(setGoalMutation());
 }
 
-export function useDeleteGoal() {
+export function useDeleteGoal(): MutationResult<typeof deleteGoalMutation> {
   return useMutation(deleteGoalMutation());
 }
 
-export function useCopyPreviousGoals() {
+export function useCopyPreviousGoals(): MutationResult<typeof copyPreviousGoalsMutation> {
   return useMutation(copyPreviousGoalsMutation());
 }

@@ -8,8 +8,9 @@ import { useDevice } from '@/lib/device/DeviceContext';
 import { updateSessionUser } from '@/lib/session/lifecycle';
 
 import { READ_ONLY } from './meta';
+import type { MutationResult } from './results';
 
-export function useUpdateProfile() {
+export function useUpdateProfile(): MutationResult<typeof updateProfileMutation> {
   const device = useDevice();
   return useMutation({
     ...updateProfileMutation(),
@@ -17,6 +18,6 @@ export function useUpdateProfile() {
   });
 }
 
-export function useChangePassword() {
+export function useChangePassword(): MutationResult<typeof changePasswordMutation> {
   return useMutation({ ...changePasswordMutation(), meta: READ_ONLY });
 }

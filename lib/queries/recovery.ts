@@ -8,22 +8,24 @@ import {
   verifyResetCodeMutation,
 } from '@/lib/api/generated/@tanstack/react-query.gen';
 
-export function useRequestPasswordReset() {
+import type { MutationResult } from './results';
+
+export function useRequestPasswordReset(): MutationResult<typeof requestPasswordResetMutation> {
   return useMutation(requestPasswordResetMutation());
 }
 
-export function useVerifyResetCode() {
+export function useVerifyResetCode(): MutationResult<typeof verifyResetCodeMutation> {
   return useMutation(verifyResetCodeMutation());
 }
 
-export function useResetPassword() {
+export function useResetPassword(): MutationResult<typeof resetPasswordMutation> {
   return useMutation(resetPasswordMutation());
 }
 
-export function useVerifyInvitationCode() {
+export function useVerifyInvitationCode(): MutationResult<typeof verifyInvitationCodeMutation> {
   return useMutation(verifyInvitationCodeMutation());
 }
 
-export function useAcceptInvitation() {
+export function useAcceptInvitation(): MutationResult<typeof acceptInvitationMutation> {
   return useMutation(acceptInvitationMutation());
 }

@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
+import type { TeamResponse, UserResponse } from '@/lib/api/generated';
 import {
   cancelInvitationMutation,
   changeUserRoleMutation,
@@ -13,41 +14,42 @@ import {
 } from '@/lib/api/generated/@tanstack/react-query.gen';
 
 import { PERSISTED } from './meta';
+import type { MutationResult, QueryResult } from './results';
 
 /** Every user of the agency, the deactivated ones included. */
-export function useUsers() {
+export function useUsers(): QueryResult<UserResponse[]> {
   return useQuery({ ...listUsersOptions(), select: (page) => page.items, meta: PERSISTED });
 }
 
 /** The admin's view: seats, users with their client counts, and invitations. */
-export function useTeam() {
+export function useTeam(): QueryResult<TeamResponse> {
   return useQuery({ ...getTeamOptions(), meta: PERSISTED });
 }
 
-export function useInviteUser() {
+export function useInviteUser(): MutationResult<typeof inviteUserMutation> {
   return useMutation(inviteUserMutation());
 }
 
-export function useResendInvitation() {
+export function useResendInvitation(): MutationResult<typeof resendInvitationMutation> {
   return useMutation(resendInvitationMutation());
 }
 
-export function useCancelInvitation() {
+export function useCancelInvitation(): MutationResult<typeof cancelInvitationMutation> {
   return useMutation(cancelInvitationMutation());
 }
 
-export function useChangeUserRole() {
+export function useChangeUserRole(): MutationResult<typeof changeUserRoleMutation> {
   return useMutation(changeUserRoleMutation());
 }
 
-export function useDeactivateUser() {
+export function useDeactivateUser(): MutationResult<typeof deactivateUserMutation> {
   return useMutation(deactivateUserMutation());
 }
 
-export function useReactivateUser() {
+export function useReactivateUser(): MutationResult<typeof reactivateUserMutation> {
   return useMutation(reactivateUserMutation());
 }
 
-export function useReassignClient() {
+export function useReassignClient(): MutationResult<typeof reassignClientMutation> {
   return useMutation(reassignClientMutation());
 }

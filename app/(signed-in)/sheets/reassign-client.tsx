@@ -1,1 +1,0 @@
-export { ReassignClientSheet as default } from '@/components/settings/users/ReassignClientSheet';

@@ -1,16 +1,25 @@
 """Sample data, dated relative to today."""
 
 from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
 
+from dev.server.seed.pipeline import seed_pipeline
 from dev.server.seed.staff import seed_staff
+from dev.server.seed.tasks import seed_tasks
 from zaguan.core.database import create_database_engine, create_session_factory
 from zaguan.core.settings import Settings
 from zaguan.models.agencies import Agency
+
+
+async def seed_samples(session: AsyncSession, settings: Settings) -> None:
+    staff = await seed_staff(session)
+    data = await seed_pipeline(session, staff)
+    seed_tasks(session, data)
 
 
 async def seed_if_empty(settings: Settings) -> None:
     engine = create_database_engine(settings.database_url)
     async with create_session_factory(engine).begin() as session:
         if await session.scalar(select(Agency.id).limit(1)) is None:
-            await seed_staff(session)
+            await seed_samples(session, settings)
     await engine.dispose()

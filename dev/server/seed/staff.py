@@ -6,13 +6,14 @@ from datetime import timedelta
 from decimal import Decimal
 from pathlib import Path
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zaguan.core.clock import get_today
 from zaguan.features.agency.provisioning import create_agency
 from zaguan.features.auth.passwords import hash_password
 from zaguan.models.agencies import Agency, Bank
+from zaguan.models.commissions import DefaultCommissionShare
 from zaguan.models.users import Account, MonthlyGoal, Role, User
 
 TEST_LOGINS: dict[str, str] = json.loads(
@@ -64,6 +65,18 @@ def add_goals(session: AsyncSession, *, user: User, goal_cents: int) -> None:
         day = day.replace(day=1) - timedelta(days=1)
 
 
+async def set_default_split(session: AsyncSession, agency: Agency) -> None:
+    """Replace the starter split with 60% for the broker and 40% for the agency."""
+    await session.execute(
+        update(DefaultCommissionShare)
+        .where(DefaultCommissionShare.agency_id == agency.id)
+        .values(pct=60)
+    )
+    session.add(
+        DefaultCommissionShare(agency_id=agency.id, position=1, party_label="Agencia", pct=40)
+    )
+
+
 async def seed_staff(session: AsyncSession) -> SampleStaff:
     agency = await create_agency(session, name="Hipotecas del Valle", seat_limit=3)
     agency.address = "Av. Coyoacán 1435, Del Valle, 03100, Ciudad de México"
@@ -88,5 +101,5 @@ async def seed_staff(session: AsyncSession) -> SampleStaff:
     banks_by_name = {bank.name: bank for bank in banks}
     for name, rate_pct in RATE_PCT_BY_BANK.items():
         banks_by_name[name].commission_rate_pct = Decimal(rate_pct)
-    await session.flush()
+    await set_default_split(session, agency)
     return SampleStaff(agency, admin, broker, other_broker, other_agency_admin, banks_by_name)

@@ -28,7 +28,7 @@ const DUE_DATE_SHORTCUTS = [
 ];
 
 export interface TaskFormProps {
-  credit: CreditDetail;
+  credit: Pick<CreditDetail, 'id' | 'clientName' | 'bankName' | 'ownerUserId'>;
   /** The task to edit. Without it the form creates one. */
   task?: TaskResponse;
 }

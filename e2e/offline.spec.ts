@@ -1,14 +1,24 @@
 import type { Page } from '@playwright/test';
 
-import { abortRequests, createCredit, expect, openApp, setOffline, test, type TestUser } from './support';
+import {
+  abortRequests,
+  createCredit,
+  expect,
+  openApp,
+  setOffline,
+  test,
+  type TestUser,
+} from './support';
 import { createTask } from './support/tasks';
 
 const TASK_TITLE = 'Pedir fecha de avalúo';
 const CLIENT_NAME = 'Ángela Núñez Ríos';
 
-const findVisibleText = (page: Page, text: string) => page.getByText(text, { exact: true }).filter({ visible: true });
+const findVisibleText = (page: Page, text: string) =>
+  page.getByText(text, { exact: true }).filter({ visible: true });
 const readStorage = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
-const waitUntilStored = (page: Page, text: string) => expect.poll(() => readStorage(page)).toContain(text);
+const waitUntilStored = (page: Page, text: string) =>
+  expect.poll(() => readStorage(page)).toContain(text);
 
 async function openTodayWithTask(page: Page, user: TestUser) {
   const credit = await createCredit(user);
@@ -18,7 +28,10 @@ async function openTodayWithTask(page: Page, user: TestUser) {
   return credit;
 }
 
-test('a cold start with the server unreachable shows what was opened before', async ({ page, agency: { broker } }) => {
+test('a cold start with the server unreachable shows what was opened before', async ({
+  page,
+  agency: { broker },
+}) => {
   await openTodayWithTask(page, broker);
   await page.getByRole('button', { name: TASK_TITLE }).click();
   await waitUntilStored(page, 'propertyValueCents');
@@ -48,7 +61,10 @@ test('the cache survives a second cold start offline', async ({ page, agency: { 
   await expect(findVisibleText(page, TASK_TITLE)).toBeVisible();
 });
 
-test('the app refreshes by itself when the server is back', async ({ page, agency: { broker } }) => {
+test('the app refreshes by itself when the server is back', async ({
+  page,
+  agency: { broker },
+}) => {
   const credit = await openTodayWithTask(page, broker);
   const restoreRequests = await abortRequests(page);
   await page.reload();
@@ -74,12 +90,17 @@ test('a stage change is refused offline with a message', async ({ page, agency: 
   await expect(page.getByText('Necesitas conexión para hacer esto.')).toBeVisible();
 });
 
-test('a session revoked on the server signs out and erases the cache', async ({ page, agency: { broker } }) => {
+test('a session revoked on the server signs out and erases the cache', async ({
+  page,
+  agency: { broker },
+}) => {
   await openTodayWithTask(page, broker);
 
   await broker.api.post('/auth/logout');
   await page.reload();
 
   await expect(page.getByText('¿Olvidaste tu contraseña?')).toBeVisible();
-  await expect.poll(() => readStorage(page)).not.toMatch(new RegExp(`${TASK_TITLE}|${broker.token}`));
+  await expect
+    .poll(() => readStorage(page))
+    .not.toMatch(new RegExp(`${TASK_TITLE}|${broker.token}`));
 });

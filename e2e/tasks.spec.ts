@@ -13,7 +13,10 @@ async function saveTask(page: Page) {
   await expect(saveButton).toBeHidden();
 }
 
-test('acceptance check 5: Hoy lists a task due yesterday as overdue, in red', async ({ page, agency: { broker } }) => {
+test('acceptance check 5: Hoy lists a task due yesterday as overdue, in red', async ({
+  page,
+  agency: { broker },
+}) => {
   const credit = await createCredit(broker);
   await openApp(page, broker, `/credits/${credit.id}?section=tasks`);
 
@@ -55,7 +58,10 @@ test('checking a task off can be undone', async ({ page, agency: { broker } }) =
   await expect(page.getByRole('checkbox', { name: TITLE })).not.toBeChecked();
 });
 
-test("a task can be reassigned to an admin, and moves to the admin's Hoy", async ({ page, agency: { admin, broker } }) => {
+test("a task can be reassigned to an admin, and moves to the admin's Hoy", async ({
+  page,
+  agency: { admin, broker },
+}) => {
   const credit = await createCredit(broker);
   await createTask(broker, credit.id);
   await openApp(page, broker, `/credits/${credit.id}?section=tasks`);
@@ -71,7 +77,10 @@ test("a task can be reassigned to an admin, and moves to the admin's Hoy", async
   await expect(page.getByRole('checkbox', { name: TITLE })).toBeVisible();
 });
 
-test('a long section opens a list that pages to its last row', async ({ page, agency: { broker } }) => {
+test('a long section opens a list that pages to its last row', async ({
+  page,
+  agency: { broker },
+}) => {
   const taskCount = 55;
   const credit = await createCredit(broker);
   for (let index = 1; index <= taskCount; index++) {
@@ -84,6 +93,8 @@ test('a long section opens a list that pages to its last row', async ({ page, ag
 
   await expect(async () => {
     await page.mouse.wheel(0, 2000);
-    await expect(page.getByRole('checkbox', { name: `Tarea ${taskCount}` })).toBeInViewport({ timeout: 500 });
+    await expect(page.getByRole('checkbox', { name: `Tarea ${taskCount}` })).toBeInViewport({
+      timeout: 500,
+    });
   }).toPass();
 });

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { useOfferReminders } from '@/components/reminders/useReminderPermission';
-import { closeScreen } from '@/components/ui/closeScreen';
+import { closeWithToast } from '@/components/ui/closeWithToast';
 import { ChipsField } from '@/components/ui/form/ChipsField';
 import { DateTimeField } from '@/components/ui/form/DateTimeField';
 import { FormSheet } from '@/components/ui/form/FormSheet';
 import { SelectField } from '@/components/ui/form/SelectField';
 import { TextField } from '@/components/ui/form/TextField';
 import { useForm } from '@/components/ui/form/useForm';
-import { showToast } from '@/components/ui/toast';
 import type { CreditDetail, TaskResponse } from '@/lib/api/generated';
 import { addCalendarDays, getToday } from '@/lib/domain/dates';
 import { splitSchedule, taskFormSchema } from '@/lib/domain/tasks';
@@ -51,8 +50,7 @@ export function TaskForm({ credit, task }: TaskFormProps): ReactElement {
         ? updateTask.mutateAsync({ path: { task_id: task.id }, body })
         : createTask.mutateAsync({ path: { credit_id: credit.id }, body, headers }),
     onSuccess: () => {
-      closeScreen();
-      showToast(task ? 'Tarea actualizada' : 'Tarea agregada');
+      closeWithToast(task ? 'Tarea actualizada' : 'Tarea agregada');
       offerReminders();
     },
   });

@@ -2,7 +2,18 @@ import type { Page } from '@playwright/test';
 
 import { createTask } from '../../e2e/support/tasks';
 import { addCalendarDays, getToday } from '../../lib/domain/dates';
-import { API_URL, captureScreen, createClient, createCredit, expect, failRequests, holdRequests, openApp, setOffline, test } from './support';
+import {
+  API_URL,
+  captureScreen,
+  createClient,
+  createCredit,
+  expect,
+  failRequests,
+  holdRequests,
+  openApp,
+  setOffline,
+  test,
+} from './support';
 
 const LONG_NAME = 'María de los Ángeles Guadalupe Villaseñor de la Garza Treviño';
 const LONG_TITLE = 'Confirmar con la notaría la fecha de firma y los gastos de escrituración';
@@ -26,7 +37,10 @@ test('Hoy of the agency', async ({ page, sampleAdmin }) => {
   await waitForGoal(page);
   await captureScreen(page, 'today-agency');
 
-  await page.getByRole('button', { name: /^Ver todo/ }).first().click();
+  await page
+    .getByRole('button', { name: /^Ver todo/ })
+    .first()
+    .click();
   await expect(page.getByText('Toda la agencia')).toBeVisible();
   await captureScreen(page, 'today-section');
 });
@@ -56,11 +70,21 @@ test('Hoy with the longest values', async ({ page, agency: { broker } }) => {
   const client = await createClient(broker, { fullName: LONG_NAME });
   const credit = await createCredit(broker, { clientId: client.id });
   await createTask(broker, credit.id, { title: LONG_TITLE, dayOffset: -40 });
-  const alert = { creditId: credit.id, clientName: LONG_NAME, itemId: credit.id, itemCount: 1, expiresOn: addCalendarDays(getToday(), 5) };
+  const alert = {
+    creditId: credit.id,
+    clientName: LONG_NAME,
+    itemId: credit.id,
+    itemCount: 1,
+    expiresOn: addCalendarDays(getToday(), 5),
+  };
   const overview = {
     ...(await broker.api.get('/today')),
     goal: { signedCents: 12_345_678_950, goalCents: 10_000_000_050, progressPct: 123 },
-    expiringDocuments: { items: [{ ...alert, itemLabel: 'Comprobante de domicilio' }], count: 100, nextCursor: 'next' },
+    expiringDocuments: {
+      items: [{ ...alert, itemLabel: 'Comprobante de domicilio' }],
+      count: 100,
+      nextCursor: 'next',
+    },
     expiringOffers: { items: [{ ...alert, itemLabel: 'Scotiabank' }], count: 1, nextCursor: null },
   };
   await page.route(`${API_URL}/today?*`, (route) => route.fulfill({ json: overview }));

@@ -11,7 +11,10 @@ import type { TaskResponse } from '@/lib/api/generated';
 const CREDIT = { id: createId() };
 
 function renderSection(tasks: TaskResponse[]) {
-  renderScreen(<CreditTasksSection credit={CREDIT} />, { now: '2027-01-21T16:00:00Z', routes: createTaskRoutes(tasks) });
+  renderScreen(<CreditTasksSection credit={CREDIT} />, {
+    now: '2027-01-21T16:00:00Z',
+    routes: createTaskRoutes(tasks),
+  });
 }
 
 async function chooseAction(label: string) {

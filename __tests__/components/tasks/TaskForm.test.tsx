@@ -9,7 +9,12 @@ import { TaskForm } from '@/components/tasks/TaskForm';
 import type { TaskResponse } from '@/lib/api/generated';
 
 const CREATE_ROUTE = 'POST /credits/:creditId/tasks';
-const CREDIT = { id: createId(), clientName: 'Ángela Núñez Ríos', bankName: 'Banorte', ownerUserId: BROKER.id };
+const CREDIT = {
+  id: createId(),
+  clientName: 'Ángela Núñez Ríos',
+  bankName: 'Banorte',
+  ownerUserId: BROKER.id,
+};
 
 function renderForm(task?: TaskResponse) {
   return renderScreen(<TaskForm credit={CREDIT} task={task} />, {
@@ -21,7 +26,8 @@ function renderForm(task?: TaskResponse) {
   });
 }
 
-const typeTitle = (title: string) => userEvent.type(screen.getByLabelText('¿Qué hay que hacer?'), title);
+const typeTitle = (title: string) =>
+  userEvent.type(screen.getByLabelText('¿Qué hay que hacer?'), title);
 const pressSave = () => userEvent.press(screen.getByRole('button', { name: 'Guardar tarea' }));
 const waitForClose = () => waitFor(() => expect(screen).toHavePathname('/'));
 
@@ -45,7 +51,12 @@ it.each([
   await pressSave();
   await waitForClose();
 
-  expect(server.getRequests(CREATE_ROUTE)[0]?.body).toEqual({ title: 'Llamar', dueAt, isAllDay: true, assigneeUserId: BROKER.id });
+  expect(server.getRequests(CREATE_ROUTE)[0]?.body).toEqual({
+    title: 'Llamar',
+    dueAt,
+    isAllDay: true,
+    assigneeUserId: BROKER.id,
+  });
 });
 
 it('saves a new time for an existing task', async () => {
@@ -71,7 +82,9 @@ it('retries a failed save with the same text and idempotency key', async () => {
   await userEvent.press(retryButton);
   await waitForClose();
 
-  const [firstAttempt, secondAttempt] = server.getRequests(CREATE_ROUTE).map(({ body, headers }) => ({ body, key: headers.get('Idempotency-Key') }));
+  const [firstAttempt, secondAttempt] = server
+    .getRequests(CREATE_ROUTE)
+    .map(({ body, headers }) => ({ body, key: headers.get('Idempotency-Key') }));
   expect(firstAttempt?.key).toEqual(expect.any(String));
   expect(secondAttempt).toEqual(firstAttempt);
 });

@@ -21,7 +21,8 @@ function renderWithOverdueTask(options = {}) {
   const tasks = [buildTask({ dueAt: '2027-01-20T19:00:00Z' })];
   const routes = {
     ...createTaskRoutes(tasks),
-    'GET /today': () => buildTodayOverview({ overdueTasks: buildSection(tasks.filter((task) => !task.doneAt)) }),
+    'GET /today': () =>
+      buildTodayOverview({ overdueTasks: buildSection(tasks.filter((task) => !task.doneAt)) }),
   };
   return { ...renderToday({}, { routes, ...options }), task: tasks[0]! };
 }
@@ -30,7 +31,13 @@ describe('goal card', () => {
   it('shows the signed amount against the goal', async () => {
     renderToday({ goal: { signedCents: 250_000_000, goalCents: 500_000_000, progressPct: 50 } });
 
-    for (const text of ['Firmado en enero', '$2,500,000', '50%', 'Meta $5,000,000', 'Quedan 10 días']) {
+    for (const text of [
+      'Firmado en enero',
+      '$2,500,000',
+      '50%',
+      'Meta $5,000,000',
+      'Quedan 10 días',
+    ]) {
       expect(await screen.findByText(text)).toBeOnTheScreen();
     }
   });
@@ -48,7 +55,9 @@ describe('scope', () => {
 
     await userEvent.press(screen.getByRole('tab', { name: 'Agencia' }));
 
-    await waitFor(() => expect(server.getRequests('GET /today').at(-1)?.query.scope).toBe('agency'));
+    await waitFor(() =>
+      expect(server.getRequests('GET /today').at(-1)?.query.scope).toBe('agency'),
+    );
   });
 
   it('offers a broker no switch', async () => {
@@ -101,7 +110,9 @@ describe('tasks', () => {
 
   it('unchecks a task and says why when the request fails', async () => {
     const { server } = renderWithOverdueTask();
-    server.setRoutes({ 'PATCH /tasks/:taskId': () => createErrorResponse(500, { message: 'No se guardó' }) });
+    server.setRoutes({
+      'PATCH /tasks/:taskId': () => createErrorResponse(500, { message: 'No se guardó' }),
+    });
 
     await userEvent.press(await screen.findByRole('checkbox'));
 
@@ -121,7 +132,11 @@ describe('tasks', () => {
 
 describe('alerts', () => {
   it.each([
-    ['unreviewedDocuments', { itemCount: 3, since: '2027-01-21T15:48:00Z' }, 'INE y 2 más · hace 12 min'],
+    [
+      'unreviewedDocuments',
+      { itemCount: 3, since: '2027-01-21T15:48:00Z' },
+      'INE y 2 más · hace 12 min',
+    ],
     ['missingDocuments', { since: '2027-01-12T16:00:00Z' }, 'INE · desde hace 9 días'],
     ['expiringDocuments', { expiresOn: '2027-01-21' }, 'INE · vence hoy'],
     ['expiredLinks', { since: '2027-01-20T16:00:00Z' }, 'Falta 1 documento · venció ayer'],

@@ -14,7 +14,8 @@ export function createTaskRoutes(tasks: TaskResponse[]): Routes {
     },
     'PATCH /tasks/:taskId': (request: RouteRequest<TaskUpdateRequest>) => {
       const { isDone, ...changes } = request.body;
-      const completion = isDone === undefined ? {} : { doneAt: isDone ? new Date().toISOString() : null };
+      const completion =
+        isDone === undefined ? {} : { doneAt: isDone ? new Date().toISOString() : null };
       return Object.assign(tasks[findTaskIndex(request)]!, changes, completion);
     },
     'DELETE /tasks/:taskId': (request) => void tasks.splice(findTaskIndex(request), 1),

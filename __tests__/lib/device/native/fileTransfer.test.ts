@@ -1,3 +1,6 @@
+// The test environment's global streams are a polyfill, which Node's `Response` does not accept.
+import { ReadableStream } from 'node:stream/web';
+
 import { buildLocalFile } from '@/__tests__/support/fixtures/localFiles';
 import { fileTransfer } from '@/lib/device/native/fileTransfer';
 
@@ -115,9 +118,9 @@ describe('saveDownload', () => {
       pull: (controller) => controller.error(new Error('Dropped')),
     });
 
-    await expect(fileTransfer.saveDownload({ body } as Response, 'report.csv')).rejects.toThrow(
-      'Dropped',
-    );
+    await expect(
+      fileTransfer.saveDownload(new Response(body as never), 'report.csv'),
+    ).rejects.toThrow('Dropped');
     expect(mockDelete).toHaveBeenCalledWith('file:///cache/Downloads/uuid/report.csv');
   });
 });

@@ -18,7 +18,7 @@ type PagedQuery<Item> = UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>, 
 interface PagedListProps<Item> {
   query: PagedQuery<Item>;
   renderItem: (item: Item) => ReactElement;
-  getItemKey: (item: Item) => string;
+  getItemKey: (item: Item, index: number) => string;
   emptyState: ReactNode;
   /** `cards` spaces items that are cards themselves. `rows` joins ListRows into one card. */
   layout?: 'cards' | 'rows';

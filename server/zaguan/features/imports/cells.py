@@ -30,6 +30,7 @@ DECIMAL_POINT_PATTERN = re.compile(
 DECIMAL_COMMA_PATTERN = re.compile(
     r"([0-9]{1,3}(\.[0-9]{3}){1,4}|[0-9]{1,15}),[0-9]{1,2}|[0-9]{1,3}(\.[0-9]{3}){2,4}"
 )
+ZERO_AMOUNT_PATTERN = re.compile(r"\$?\s*0([.,]0+)?")
 RATE_PATTERN = re.compile(r"([0-9]{0,3}[.,]?[0-9]{1,20})\s*(%)?")
 # A bare number under this may be a fraction (0.0115 for 1.15%) or a very low rate.
 MIN_UNAMBIGUOUS_RATE_PCT = Decimal("0.051")
@@ -70,6 +71,10 @@ STAGES_BY_KEY = _index_choices(
 
 def is_empty_cell(cell: Cell) -> bool:
     return isinstance(cell, str) and PLACEHOLDER_PATTERN.fullmatch(cell) is not None
+
+
+def is_zero_amount(cell: Cell) -> bool:
+    return ZERO_AMOUNT_PATTERN.fullmatch(format_cell(cell)) is not None
 
 
 def format_cell(cell: Cell) -> str:

@@ -47,10 +47,10 @@ def is_month_first(cell: Cell) -> bool:
     return numbers is not None and numbers[0] <= MONTH_COUNT < numbers[1]
 
 
-def depends_on_order(cell: Cell) -> bool:
-    """Whether `cell` is one date day-first and another month-first, such as 03/04/2026."""
+def may_be_month_first(cell: Cell) -> bool:
+    """Whether month/day/year is a possible reading of `cell` that gives another date."""
     numbers = _find_leading_numbers(cell)
-    return numbers is not None and numbers[0] != numbers[1] and max(numbers) <= MONTH_COUNT
+    return numbers is not None and numbers[0] != numbers[1] and numbers[0] <= MONTH_COUNT
 
 
 def _find_leading_numbers(cell: Cell) -> tuple[int, int] | None:

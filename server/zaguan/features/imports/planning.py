@@ -36,6 +36,7 @@ PENDING_RATE_MESSAGE = (
 @dataclass(frozen=True, slots=True)
 class NewCredit:
     id: UUID
+    client_id: UUID
     values: CreditValues
     bank: Bank
     broker_user_id: UUID
@@ -164,10 +165,10 @@ def _build_credit(
 ) -> NewCredit:
     """An unsigned credit follows its client's owner. A signing keeps the row's broker."""
     if values.stage is not Stage.FIRMADO:
-        return NewCredit(generate_id(), values, bank, client.owner_user_id, rate_pct=None)
+        return NewCredit(generate_id(), client.id, values, bank, client.owner_user_id, rate_pct=None)
     file_rate_pct = values.commission_rate_pct
     rate_pct = bank.commission_rate_pct if file_rate_pct is None else file_rate_pct
-    return NewCredit(generate_id(), values, bank, broker_user_id, rate_pct)
+    return NewCredit(generate_id(), client.id, values, bank, broker_user_id, rate_pct)
 
 
 def _find_credit_error(credit: NewCredit) -> str | None:

@@ -1,0 +1,115 @@
+"""Previews and runs an import. Both read the file anew, so the server keeps nothing in between."""
+
+from dataclasses import dataclass
+
+from anyio import CapacityLimiter, to_thread
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from zaguan.access import scopes
+from zaguan.access.current_user import CurrentUser
+from zaguan.access.lookups import get_one
+from zaguan.core.errors import InvalidFieldError, NotFoundError
+from zaguan.features.imports import reporting
+from zaguan.features.imports.columns import ColumnMapping, match_columns
+from zaguan.features.imports.planning import ImportPlan, ImportPlanner
+from zaguan.features.imports.queries import load_existing_records
+from zaguan.features.imports.reading import read_sheet
+from zaguan.features.imports.rows import SkippedRow, ValidRow, validate_rows
+from zaguan.features.imports.schemas import ImportOptions, ImportPreview, ImportSummary
+from zaguan.features.imports.sheets import Sheet
+from zaguan.features.imports.template import build_template
+from zaguan.features.imports.writing import save_plan
+from zaguan.models.agencies import Agency, Bank
+from zaguan.models.users import User
+
+# Reading is CPU-bound and holds the whole sheet in memory, so a process reads one at a time.
+_reading_limiter = CapacityLimiter(1)
+
+
+@dataclass(frozen=True)
+class ParsedFile:
+    sheet: Sheet
+    mapping: ColumnMapping
+    rows: list[ValidRow | SkippedRow]
+
+
+async def preview_import(
+    session: AsyncSession, *, user: CurrentUser, content: bytes, options: ImportOptions
+) -> ImportPreview:
+    parsed = await to_thread.run_sync(_parse_file, content, options, limiter=_reading_limiter)
+    plan = await _build_plan(session, user, parsed, options, for_update=False)
+    return await to_thread.run_sync(reporting.build_preview, parsed.sheet, parsed.mapping, plan)
+
+
+async def run_import(
+    session: AsyncSession, *, user: CurrentUser, content: bytes, options: ImportOptions
+) -> ImportSummary:
+    parsed = await to_thread.run_sync(_parse_file, content, options, limiter=_reading_limiter)
+    # A second import waits here, and then finds the first one's rows as duplicates.
+    await get_one(session, select(Agency).where(Agency.id == user.agency_id), for_update=True)
+    plan = await _build_plan(session, user, parsed, options, for_update=True)
+
+    _require_brokers_assigned(plan, options)
+    has_undecided_collections = reporting.count_undecided_collections(parsed.mapping, plan) > 0
+    if has_undecided_collections and options.are_signings_collected is None:
+        raise InvalidFieldError(
+            "areSigningsCollected is required for a file with signings and no collection dates",
+            field="areSigningsCollected",
+            user_message="Indica si las comisiones de los créditos firmados ya se cobraron.",
+        )
+    await save_plan(
+        session,
+        user=user,
+        plan=plan,
+        are_signings_collected=has_undecided_collections and bool(options.are_signings_collected),
+    )
+    return await to_thread.run_sync(reporting.build_summary, parsed.sheet, plan)
+
+
+async def create_template(session: AsyncSession, *, user: CurrentUser) -> bytes:
+    banks = await session.scalars(scopes.select_visible_banks(user).where(Bank.active))
+    brokers = await session.scalars(scopes.select_visible_users(user).where(User.active))
+    return build_template(
+        bank_names=sorted(bank.name for bank in banks),
+        broker_names=sorted(broker.name for broker in brokers),
+    )
+
+
+def _parse_file(content: bytes, options: ImportOptions) -> ParsedFile:
+    sheet = read_sheet(content, sheet_name=options.sheet_name)
+    mapping = options.column_mapping
+    if mapping is None:
+        mapping = match_columns(sheet.headers)
+    return ParsedFile(sheet, mapping, validate_rows(sheet, mapping))
+
+
+async def _build_plan(
+    session: AsyncSession,
+    user: CurrentUser,
+    parsed: ParsedFile,
+    options: ImportOptions,
+    *,
+    for_update: bool,
+) -> ImportPlan:
+    phones = {row.client.phone for row in parsed.rows if isinstance(row, ValidRow)}
+    existing = await load_existing_records(session, user=user, phones=phones, for_update=for_update)
+    assignments = options.broker_assignments or {}
+    if not {member.id for member in existing.active_users}.issuperset(assignments.values()):
+        raise NotFoundError("brokerAssignments names a user who is not visible and active")
+
+    planner = ImportPlanner(
+        existing, broker_assignments=assignments, default_broker_user_id=user.id
+    )
+    return await to_thread.run_sync(planner.build_plan, parsed.rows)
+
+
+def _require_brokers_assigned(plan: ImportPlan, options: ImportOptions) -> None:
+    assigned_names = options.broker_assignments or {}
+    for name in plan.unknown_broker_counts:
+        if name and name not in assigned_names:
+            raise InvalidFieldError(
+                "brokerAssignments lacks a broker name that the file uses",
+                field="brokerAssignments",
+                user_message=f"Elige quién se queda con los clientes de {name}.",
+            )

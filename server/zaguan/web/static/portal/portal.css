@@ -226,6 +226,10 @@ progress::-moz-progress-bar {
 }
 
 .privacy-notice {
+  gap: 4px;
   line-height: 1.6;
-  white-space: pre-line;
+}
+
+.privacy-notice > p + * {
+  margin-top: 12px;
 }

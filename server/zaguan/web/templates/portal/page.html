@@ -20,17 +20,16 @@
   </header>
 
   <section class="hero" aria-labelledby="stage-heading">
-    {% set stage = portal.stage %}
-    <p class="caption">Tu crédito{% if stage.step_number %} · paso {{ stage.step_number }} de {{ step_count }}{% endif %}</p>
-    <h2 class="heading" id="stage-heading">{{ stage.heading }}</h2>
-    {% if stage.step_number %}
+    <p class="caption">Tu crédito{% if portal.step_number %} · paso {{ portal.step_number }} de {{ portal.step_count }}{% endif %}</p>
+    <h2 class="heading" id="stage-heading">{{ portal.stage_text.heading }}</h2>
+    {% if portal.step_number %}
     <div class="steps" aria-hidden="true">
-      {% for step_index in range(step_count) %}
-      <span class="step{% if step_index < stage.step_number %} step-reached{% endif %}"></span>
+      {% for step_index in range(portal.step_count) %}
+      <span class="step{% if step_index < portal.step_number %} step-reached{% endif %}"></span>
       {% endfor %}
     </div>
     {% endif %}
-    <p class="caption">{{ stage.hint }}</p>
+    <p class="caption">{{ portal.stage_text.hint }}</p>
   </section>
 
   {% set missing_count = portal.missing_items | length %}

@@ -1,4 +1,5 @@
 import io
+import re
 import zipfile
 import zlib
 from collections.abc import Iterator
@@ -6,6 +7,7 @@ from contextlib import closing
 from itertools import islice
 
 from openpyxl import load_workbook
+from openpyxl.cell import Cell, MergedCell
 from openpyxl.worksheet.worksheet import Worksheet
 
 from zaguan.core.body_limit import MEGABYTE
@@ -21,6 +23,8 @@ from zaguan.features.imports.sheets import (
 
 # A full sheet of 20,000 rows and 40 columns unzips to about 35 MB.
 MAX_UNZIPPED_BYTES = 60 * MEGABYTE
+# A quoted or escaped percent sign is only decoration, and does not scale the number.
+PERCENT_FORMAT_PATTERN = re.compile(r'("[^"]*"|\\.|[^"\\%])*%')
 # What openpyxl lets through from a damaged file. XML parse errors are SyntaxErrors.
 DAMAGED_WORKBOOK_ERRORS = (
     zipfile.BadZipFile,
@@ -75,10 +79,11 @@ def _iterate_worksheet(worksheet: Worksheet) -> Iterator[list[object]]:
     # Some programs store a wrong range, which would hide rows and columns.
     worksheet.reset_dimensions()  # type: ignore[attr-defined]  # Only read-only sheets have it.
     for row in worksheet.iter_rows():
-        yield [
-            # Excel stores 1.15% as 0.0115.
-            f"{cell.value * 100:.10g}%"
-            if isinstance(cell.value, int | float) and "%" in cell.number_format
-            else cell.value
-            for cell in row[: MAX_COLUMN_COUNT + 1]
-        ]
+        yield [_get_value(cell) for cell in row[: MAX_COLUMN_COUNT + 1]]
+
+
+def _get_value(cell: Cell | MergedCell) -> object:
+    """Return a percentage as its text, since Excel stores 1.15% as 0.0115."""
+    if isinstance(cell.value, int | float) and PERCENT_FORMAT_PATTERN.match(cell.number_format):
+        return f"{cell.value * 100:.10g}%"
+    return cell.value

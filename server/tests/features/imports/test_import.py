@@ -110,7 +110,12 @@ async def test_signing_follows_the_default_split(import_rows, admin_api, session
 
 @pytest.mark.parametrize(
     ("file_rate", "bank_rate", "expected_gross_cents"),
-    [("1%", Decimal(2), 20_000_00), ("0%", Decimal(2), 0), ("", Decimal(2), 40_000_00), ("", None, None)],
+    [
+        ("1%", Decimal(2), 20_000_00),
+        ("0%", Decimal(2), 0),
+        ("", Decimal(2), 40_000_00),
+        ("", None, None),
+    ],
 )
 async def test_rate_comes_from_the_file_then_from_the_bank(
     import_rows, session, agency, file_rate, bank_rate, expected_gross_cents
@@ -172,7 +177,9 @@ async def test_rows_without_a_broker_go_to_the_admin(import_rows, session, admin
 async def test_user_of_another_agency_cannot_be_assigned(post_file, other_agency_admin):
     assignments = json.dumps({"": str(other_agency_admin.id)})
 
-    response = await post_file("/imports", create_csv(EXISTING_CLIENT), brokerAssignments=assignments)
+    response = await post_file(
+        "/imports", create_csv(EXISTING_CLIENT), brokerAssignments=assignments
+    )
 
     assert response.status_code == 404
 

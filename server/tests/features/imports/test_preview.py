@@ -156,7 +156,9 @@ async def test_filled_template_matches_every_column(admin_api, post_file):
 
     preview = (await post_file("/imports/preview", encode_workbook(workbook))).json()
 
-    unmatched = [match["field"] for match in preview["fieldMatches"] if match["columnIndex"] is None]
+    unmatched = [
+        match["field"] for match in preview["fieldMatches"] if match["columnIndex"] is None
+    ]
     assert unmatched == [ImportField.PATERNAL_SURNAME, ImportField.MATERNAL_SURNAME]
     assert preview["summary"]["clientCount"] == 1
 

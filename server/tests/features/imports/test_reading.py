@@ -1,3 +1,5 @@
+import io
+import zipfile
 from datetime import date, datetime
 from decimal import Decimal
 
@@ -27,6 +29,13 @@ def read_table(content, **options):
     return [sheet.headers, *(row.cells for row in sheet.rows)]
 
 
+def create_oversized_archive():
+    output = io.BytesIO()
+    with zipfile.ZipFile(output, "w", zipfile.ZIP_DEFLATED) as archive:
+        archive.writestr("xl/worksheets/sheet1.xml", bytes(MAX_UNZIPPED_BYTES + 1))
+    return output.getvalue()
+
+
 def get_refusal(content):
     with pytest.raises(ApiError) as raised:
         read_sheet(content)
@@ -53,7 +62,9 @@ def test_csv_is_read_with_each_line_ending(line_ending):
         pytest.param([[f" {cell}\u00a0" for cell in row] for row in TABLE], id="padded cells"),
     ],
 )
-@pytest.mark.parametrize("encode", [encode_csv, lambda table: encode_workbook(build_workbook(table))])
+@pytest.mark.parametrize(
+    "encode", [encode_csv, lambda table: encode_workbook(build_workbook(table))]
+)
 def test_layout_around_the_data_is_ignored(table, encode):
     assert read_table(encode(table)) == TABLE
 
@@ -147,7 +158,7 @@ def test_largest_allowed_sheet_is_read():
         (lambda: b"a" * (MAX_FILE_BYTES + 1), "más de 10 MB"),
         (lambda: encode_csv([["Nombre"], *[["Ana"]] * (MAX_ROW_COUNT + 1)]), "más de 20,000 filas"),
         (lambda: encode_csv([["a"] * (MAX_COLUMN_COUNT + 1)] * 2), "más de 100 columnas"),
-        (lambda: sample_files.create_zip({"a": bytes(MAX_UNZIPPED_BYTES + 1)}), "al abrirlo"),
+        (create_oversized_archive, "al abrirlo"),
     ],
 )
 def test_unusable_file_is_refused_with_its_cause(create_content, expected_text):

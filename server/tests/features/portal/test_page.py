@@ -26,7 +26,7 @@ async def test_page_greets_the_client_by_first_name(fetch_page):
     assert "Hola, Ángela<" in await fetch_page()
 
 
-@pytest.mark.parametrize(("step_number", "stage"), enumerate(OPEN_STAGES, start=1))
+@pytest.mark.parametrize(("step_number", "stage"), list(enumerate(OPEN_STAGES, start=1)))
 async def test_page_numbers_each_open_stage(fetch_page, session, credit, stage, step_number):
     credit.stage = stage
     await session.commit()

@@ -22,7 +22,8 @@ ChoiceT = TypeVar("ChoiceT", bound=StrEnum)
 
 # What people type in a cell that they mean to leave empty.
 PLACEHOLDER_PATTERN = re.compile(r"|\$?\s*[-\u2013\u2014]+|n/?[ad]\.?|s/[dn]", re.IGNORECASE)
-CURRENCY_PATTERN = re.compile(r"mxn|mx|m\.?\s?n\.?|pesos|[$\s']", re.IGNORECASE)
+CURRENCY_PATTERN = re.compile(r"mxn|mx|m\.?\s?n\.?|pesos|[$\s]", re.IGNORECASE)
+APOSTROPHE_PATTERN = re.compile("['\u00b4\u2019]")
 # "850.000" matches neither amount pattern, because it may be 850 or 850,000.
 DECIMAL_POINT_PATTERN = re.compile(
     r"([0-9]{1,3}(,[0-9]{3}){1,4}|[0-9]{1,15})(\.[0-9]{1,2}|\.[0-9]{4,15})?"
@@ -98,7 +99,8 @@ def parse_cents(cell: Cell) -> int:
 
 
 def _parse_pesos(text: str) -> Decimal:
-    digits = CURRENCY_PATTERN.sub("", text)
+    # Mexican usage sets the millions off with an apostrophe: $2'600,000.
+    digits = APOSTROPHE_PATTERN.sub(",", CURRENCY_PATTERN.sub("", text))
     if DECIMAL_POINT_PATTERN.fullmatch(digits):
         return Decimal(digits.replace(",", ""))
     if DECIMAL_COMMA_PATTERN.fullmatch(digits):

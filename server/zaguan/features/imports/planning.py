@@ -133,7 +133,9 @@ class ImportPlanner:
             _skip_row(self._plan.invalid_rows, row, message)
             return None
 
-        key = CreditKey(client.id, bank.id, values.product, values.requested_cents, values.signed_at)
+        key = CreditKey(
+            client.id, bank.id, values.product, values.requested_cents, values.signed_at
+        )
         if key in self._credit_keys:
             message = "Crédito repetido: mismo cliente, banco, producto, monto y fecha de firma."
             _skip_row(self._plan.duplicate_rows, row, message)
@@ -165,7 +167,9 @@ def _build_credit(
 ) -> NewCredit:
     """An unsigned credit follows its client's owner. A signing keeps the row's broker."""
     if values.stage is not Stage.FIRMADO:
-        return NewCredit(generate_id(), client.id, values, bank, client.owner_user_id, rate_pct=None)
+        return NewCredit(
+            generate_id(), client.id, values, bank, client.owner_user_id, rate_pct=None
+        )
     file_rate_pct = values.commission_rate_pct
     rate_pct = bank.commission_rate_pct if file_rate_pct is None else file_rate_pct
     return NewCredit(generate_id(), client.id, values, bank, broker_user_id, rate_pct)

@@ -6,8 +6,10 @@ from typing import Annotated, Self
 from pydantic import BeforeValidator, ValidationError, model_validator
 
 from zaguan.core import fields
+from zaguan.core.errors import InvalidFieldError
 from zaguan.core.schemas import RequestModel
 from zaguan.core.validation import build_validation_error, translate_errors
+from zaguan.features.credits.rules import validate_requested_amount
 from zaguan.features.imports import cells, dates
 from zaguan.features.imports.cells import Cell, format_cell, is_empty_cell
 from zaguan.features.imports.columns import FIELD_LABELS, ColumnMapping, ImportField
@@ -68,10 +70,12 @@ class CreditValues(RequestModel):
             self._validate_signing()
         else:
             self._validate_unsigned_credit()
-        if self.property_value_cents and self.requested_cents > self.property_value_cents:
-            raise build_validation_error(
-                "El monto solicitado no puede ser mayor que el valor del inmueble."
+        try:
+            validate_requested_amount(
+                requested_cents=self.requested_cents, property_value_cents=self.property_value_cents
             )
+        except InvalidFieldError as error:
+            raise build_validation_error(error.user_message) from error
         return self
 
     def _validate_signing(self) -> None:
@@ -84,7 +88,9 @@ class CreditValues(RequestModel):
         if self.signed_at or self.signed_cents or self.collected_at:
             raise build_validation_error("Tiene datos de firma o cobro, pero no está en Firmado.")
         if self.property_value_cents is None or self.term_years is None:
-            raise build_validation_error("Un crédito sin firmar necesita valor del inmueble y plazo.")
+            raise build_validation_error(
+                "Un crédito sin firmar necesita valor del inmueble y plazo."
+            )
 
 
 @dataclass(frozen=True, slots=True)
@@ -167,7 +173,11 @@ def _validate_credit(values: CellValues, mapping: ColumnMapping) -> CreditValues
     defaults: CellValues = {ImportField.STAGE: Stage.FIRMADO if is_signed else Stage.PROSPECTO}
     if ImportField.SIGNED_CENTS in values:
         defaults[ImportField.REQUESTED_CENTS] = values[ImportField.SIGNED_CENTS]
-    elif is_signed and ImportField.REQUESTED_CENTS in values and ImportField.SIGNED_CENTS not in mapping:
+    elif (
+        is_signed
+        and ImportField.REQUESTED_CENTS in values
+        and ImportField.SIGNED_CENTS not in mapping
+    ):
         # The sheet's only amount column holds the signed amount too.
         defaults[ImportField.SIGNED_CENTS] = values[ImportField.REQUESTED_CENTS]
     return CreditValues.model_validate(defaults | values)

@@ -16,7 +16,7 @@ from zaguan.features.portal.stage_texts import STAGE_TEXTS, StageText
 from zaguan.models.agencies import Agency
 from zaguan.models.clients import Client
 from zaguan.models.credits import PIPELINE_STAGES, Credit
-from zaguan.models.documents import MISSING_STATUSES, FileStatus, RequirementStatus, Uploader
+from zaguan.models.documents import FileStatus, RequirementStatus, Uploader
 from zaguan.models.users import User
 
 WHATSAPP_URL_PREFIX = "https://wa.me/52"

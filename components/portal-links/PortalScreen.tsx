@@ -15,7 +15,9 @@ export function PortalScreen(): ReactElement {
   const { linking } = useDevice();
 
   const openPortal = useCallback(() => {
-    linking.openInAppBrowser(getApiUrl(`/portal/${encodeURIComponent(token)}`)).catch(showErrorToast);
+    linking
+      .openInAppBrowser(getApiUrl(`/portal/${encodeURIComponent(token)}`))
+      .catch(showErrorToast);
   }, [linking, token]);
 
   useEffect(openPortal, [openPortal]);

@@ -1,23 +1,24 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, Json
+from pydantic import Field, Json, WithJsonSchema
 
 from zaguan.core.schemas import RequestModel, ResponseModel
 from zaguan.features.imports.columns import ImportField
 from zaguan.features.imports.sheets import MAX_COLUMN_COUNT
 
 ColumnIndex = Annotated[int, Field(ge=0, lt=MAX_COLUMN_COUNT)]
+JsonText = WithJsonSchema({"type": "string", "contentMediaType": "application/json"})
 
 
 class ImportOptions(RequestModel):
-    """The multipart fields beside the file. Mappings travel as JSON text."""
+    """The multipart fields beside the file. Mappings are JSON text."""
 
     # Replaces the match by headers.
-    column_mapping: Json[dict[ImportField, ColumnIndex]] | None = None
+    column_mapping: Annotated[Json[dict[ImportField, ColumnIndex]], JsonText] | None = None
     sheet_name: str | None = None
     # The user who takes the rows of each `UnknownBroker.name`.
-    broker_assignments: Json[dict[str, UUID]] | None = None
+    broker_assignments: Annotated[Json[dict[str, UUID]], JsonText] | None = None
     are_signings_collected: bool | None = None
 
 

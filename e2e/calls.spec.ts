@@ -80,6 +80,20 @@ test.describe('a call between two pages', () => {
     await expectRemoteVideo(page);
   });
 
+  test('sends video from the rear camera after a flip', async ({ page }) => {
+    await peerPage.addInitScript(() => {
+      const camera = { kind: 'videoinput' } as MediaDeviceInfo;
+      navigator.mediaDevices.enumerateDevices = async () => [camera, camera];
+    });
+    await peerPage.reload();
+    await expectRemoteVideo(peerPage);
+
+    await pressButton(peerPage, 'Cambiar de cámara');
+
+    await expect(peerPage.locator('.self-view video')).not.toHaveClass(/mirrored/);
+    await expectRemoteVideo(page);
+  });
+
   test('refuses a third page', async ({ context }) => {
     const thirdPage = await context.newPage();
 

@@ -3,9 +3,10 @@
 from http import HTTPStatus
 from uuid import UUID
 
-from fastapi import APIRouter, Response
+from fastapi import APIRouter, Depends, Response
 from fastapi.responses import HTMLResponse
 
+from zaguan.core.address_throttle import AddressThrottle
 from zaguan.core.clock import get_now
 from zaguan.core.dependencies import AppSettings, DatabaseSession
 from zaguan.features.calls import service
@@ -19,8 +20,15 @@ from zaguan.features.calls.schemas import JoinRequest, JoinResponse, Participant
 from zaguan.features.meetings.rules import CallPhase, get_call_phase
 from zaguan.web.pages import PAGE_HEADERS, render_page
 
+# A page polls up to 150 times a minute while it connects, and an office shares one address.
+MAX_REQUESTS_PER_MINUTE = 900
+
 # The app calls none of these routes, so they stay out of its generated client.
-router = APIRouter(prefix="/meet/{token}", include_in_schema=False)
+router = APIRouter(
+    prefix="/meet/{token}",
+    include_in_schema=False,
+    dependencies=[Depends(AddressThrottle("meet", MAX_REQUESTS_PER_MINUTE))],
+)
 
 UNKNOWN_LINK_NOTICE = {
     "icon_name": "unlink-outline",

@@ -31,8 +31,12 @@ export class Call {
   outcome = null;
   isServerReachable = true;
   wasConnected = false;
-  /** When the call was last connected, or waiting with nobody to connect to. */
-  lastStableAt = performance.now();
+  /**
+   * When the status became "connecting" or "reconnecting"; null in any other status.
+   *
+   * @type {number | null}
+   */
+  connectingSince = null;
   negotiationStartedAt = performance.now();
 
   /**
@@ -55,12 +59,13 @@ export class Call {
       const isStable = status === 'connected' || status === 'waiting';
       this.listener.onStatus(status, this.peer);
       if (isStable) {
-        this.lastStableAt = performance.now();
+        this.connectingSince = null;
         this.wasConnected = status === 'connected';
       } else {
         this.enforceTimeouts();
       }
-      const interval = isStable ? IDLE_POLL_INTERVAL_MS : NEGOTIATING_POLL_INTERVAL_MS;
+      const isNegotiating = !isStable && this.isServerReachable;
+      const interval = isNegotiating ? NEGOTIATING_POLL_INTERVAL_MS : IDLE_POLL_INTERVAL_MS;
       await new Promise((resolve) => setTimeout(resolve, interval));
     }
     // A request that was in flight when the call ended may have joined it again.
@@ -169,8 +174,9 @@ export class Call {
   /** @private */
   enforceTimeouts() {
     const now = performance.now();
-    const stalledMs = now - Math.max(this.lastStableAt, this.negotiationStartedAt);
-    if (now - this.lastStableAt > CONNECTION_TIMEOUT_MS) {
+    this.connectingSince ??= now;
+    const stalledMs = now - Math.max(this.connectingSince, this.negotiationStartedAt);
+    if (now - this.connectingSince > CONNECTION_TIMEOUT_MS) {
       this.end('failed');
     } else if (this.negotiation && stalledMs > NEGOTIATION_TIMEOUT_MS) {
       this.restartNegotiation();

@@ -28,8 +28,7 @@ export class LocalMedia extends EventTarget {
     const stream =
       (isCameraOn ? await this.requestCamera({ audio: true }) : null) ??
       (await navigator.mediaDevices.getUserMedia({ audio: true }));
-    this.audioTrack = stream.getAudioTracks()[0] ?? null;
-    this.setMicrophoneOn(isMicrophoneOn);
+    this.setAudioStream(stream, isMicrophoneOn);
     await this.setVideoStream(stream);
   }
 
@@ -77,10 +76,35 @@ export class LocalMedia extends EventTarget {
 
   /**
    * @private
+   * @param {MediaStream} stream
+   * @param {boolean} isOn
+   */
+  setAudioStream(stream, isOn) {
+    this.audioTrack = stream.getAudioTracks()[0] ?? null;
+    // A track ends when its device goes away, as when a headset is unplugged.
+    this.audioTrack?.addEventListener('ended', () => void this.replaceMicrophone());
+    this.setMicrophoneOn(isOn);
+  }
+
+  /**
+   * Switches to the default microphone, or shows as muted if there is none.
+   *
+   * @private
+   */
+  async replaceMicrophone() {
+    const stream = await navigator.mediaDevices.getUserMedia({ audio: true }).catch(() => null);
+    if (stream && this.audioTrack) return this.setAudioStream(stream, this.isMicrophoneOn);
+    stream?.getTracks().forEach((track) => track.stop());
+    this.setMicrophoneOn(false);
+  }
+
+  /**
+   * @private
    * @param {MediaStream | null} stream
    */
   async setVideoStream(stream) {
     this.videoTrack = stream?.getVideoTracks()[0] ?? null;
+    this.videoTrack?.addEventListener('ended', () => void this.setCameraOn(false));
     // The user may have hung up while the camera was opening.
     if (!this.audioTrack) return this.close();
 

@@ -1,7 +1,7 @@
 {# A meeting whose call is open. The script shows one `data-screen` at a time. #}
 {% extends "meeting/layout.html" %}
 {% from "macros.html" import icon %}
-{% from "meeting/macros.html" import camera_notice, media_controls, message_screen %}
+{% from "meeting/macros.html" import media_controls, message_screen %}
 
 {% block head %}
 {{ super() }}
@@ -14,7 +14,7 @@
     <header>
       <p class="caption">{{ agency_name }}</p>
       <h1 class="title" tabindex="-1">Sesión con {{ host_name }}</h1>
-      <p class="secondary">{{ date_text }} · {{ start_time_text }} a {{ end_time_text }}</p>
+      <p class="secondary">{{ start_time_text }} a {{ end_time_text }}, hora del centro de México</p>
     </header>
     <div class="stage">
       <video class="local-video" data-when="camera-on" aria-label="Tu cámara" autoplay muted playsinline></video>
@@ -28,7 +28,10 @@
       </div>
       <div class="controls">{{ media_controls() }}</div>
     </div>
-    {{ camera_notice() }}
+    <p class="camera-notice" role="status" data-when="camera-unavailable" hidden>
+      No pudimos usar tu cámara, pero puedes seguir solo con audio. Para que te vean, permite la
+      cámara en los ajustes de este sitio y enciéndela.
+    </p>
     <noscript><p class="camera-notice">Activa JavaScript en tu navegador para entrar.</p></noscript>
     <button type="button" class="button" data-action="join" data-needs-media disabled>
       <span data-when="camera-on">Entrar a la sesión</span>
@@ -54,7 +57,7 @@
       <span data-when="camera-off" hidden>{{ icon("videocam-off") }}</span>
     </div>
     <div class="call-footer">
-      {{ camera_notice() }}
+      <p class="call-label" role="status" data-when="camera-unavailable" hidden>Sin acceso a tu cámara</p>
       <div class="controls">
         {{ media_controls() }}
         <button type="button" class="control control-hang-up" data-action="hang-up" aria-label="Colgar">
@@ -64,7 +67,7 @@
     </div>
   </section>
 
-  {% call message_screen("denied", "videocam-off-outline", "Falta permiso para usar tu micrófono") %}
+  {% call message_screen("denied", "mic-off", "Falta permiso para usar tu micrófono") %}
   <p class="secondary">Lo necesitas para hablar. La cámara es opcional.</p>
   <ol class="card meeting-steps">
     <li><span class="icon-tile">1</span>Toca el ícono que está junto a la dirección de esta página.</li>

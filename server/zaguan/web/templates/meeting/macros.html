@@ -22,13 +22,6 @@
 </button>
 {% endmacro %}
 
-{% macro camera_notice() %}
-<p class="camera-notice" role="status" data-when="camera-unavailable" hidden>
-  No pudimos usar tu cámara, pero puedes seguir solo con audio. Para que te vean, permite la
-  cámara en los ajustes de este sitio y enciéndela.
-</p>
-{% endmacro %}
-
 {# A screen with a message, the caller's content and, given `retry_label`, a way back to the preview. #}
 {% macro message_screen(name, icon_name, heading, tone="danger", retry_label="Intentar de nuevo") %}
 <section class="page page-centered" data-screen="{{ name }}" hidden>

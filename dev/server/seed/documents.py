@@ -5,21 +5,18 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from io import BytesIO
-from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.server import sample_documents
+from dev.server.seed.pipeline import SampleData
 from zaguan.adapters.document_renderer.messages import JPEG_MIME, PDF_MIME
 from zaguan.adapters.file_storage import FileStorage
 from zaguan.core.clock import get_now
 from zaguan.features.documents.rules import apply_status
-from zaguan.models.clients import Client
 from zaguan.models.credits import Credit, Stage
 from zaguan.models.documents import DocumentFile, DocumentRequirement, FileStatus, Uploader
-
-SHOWCASE_CLIENT_NAME = "Ángela Núñez Ríos"
 
 
 @dataclass(frozen=True)
@@ -31,8 +28,10 @@ class Delivery:
     reject_reason: str | None = None
 
 
+# The items of a credit that are not simply approved, by label. None is one that is still missing.
+Scenario = dict[str, Delivery | None]
+
 APPROVED = Delivery(FileStatus.APPROVED)
-# One scenario per credit that is collecting documents. None is an item that is still missing.
 SHOWCASE_SCENARIO = {
     "INE": Delivery(FileStatus.PENDING, timedelta(minutes=12)),
     "Comprobante de domicilio": Delivery(FileStatus.REJECTED, None, "Tiene más de 3 meses"),
@@ -40,7 +39,11 @@ SHOWCASE_SCENARIO = {
     "Estados de cuenta": None,
     "Predial": Delivery(FileStatus.PENDING, timedelta(minutes=18)),
 }
-OTHER_SCENARIOS: Sequence[dict[str, Delivery | None]] = (
+FEATURED_SCENARIOS: dict[str, Scenario] = {
+    "Ángela Núñez Ríos": SHOWCASE_SCENARIO,
+    "Sofía Treviño Garza": {},
+}
+OTHER_SCENARIOS: Sequence[Scenario] = (
     {"Estados de cuenta": None, "Solicitud firmada": None, "Escritura": None},
     {},
     {"Comprobante de domicilio": Delivery(FileStatus.APPROVED, timedelta(days=86))},
@@ -61,17 +64,11 @@ class SampleFile:
 
 
 async def seed_documents(
-    session: AsyncSession, *, file_storage: FileStorage, agency_id: UUID
+    session: AsyncSession, data: SampleData, file_storage: FileStorage
 ) -> None:
-    credits = await session.execute(
-        select(Credit, Client.full_name)
-        .join(Client)
-        .where(
-            Credit.agency_id == agency_id, Credit.stage.not_in([Stage.PROSPECTO, Stage.CANCELADO])
-        )
-        .order_by(Credit.id)
-    )
-    for index, (credit, client_name) in enumerate(credits):
+    for index, (client_name, credit) in enumerate(data.credits_by_client_name.items()):
+        if credit.stage in (Stage.PROSPECTO, Stage.CANCELADO):
+            continue
         scenario = choose_scenario(credit, client_name, index)
         requirements = await session.scalars(
             select(DocumentRequirement).where(DocumentRequirement.credit_id == credit.id)
@@ -87,12 +84,10 @@ async def seed_documents(
     await session.flush()
 
 
-def choose_scenario(credit: Credit, client_name: str, index: int) -> dict[str, Delivery | None]:
+def choose_scenario(credit: Credit, client_name: str, index: int) -> Scenario:
     if credit.stage is not Stage.INTEGRACION:
         return {}
-    if client_name == SHOWCASE_CLIENT_NAME:
-        return SHOWCASE_SCENARIO
-    return OTHER_SCENARIOS[index % len(OTHER_SCENARIOS)]
+    return FEATURED_SCENARIOS.get(client_name, OTHER_SCENARIOS[index % len(OTHER_SCENARIOS)])
 
 
 async def deliver_files(
@@ -128,7 +123,9 @@ async def deliver_files(
 def get_upload_time(credit: Credit, delivery: Delivery) -> datetime:
     if delivery.age:
         return get_now() - delivery.age
-    return min(credit.created_at + timedelta(days=1), get_now())
+    uploaded_at = min(credit.created_at + timedelta(days=1), get_now())
+    # Only the scenarios make an open credit's documents expire.
+    return uploaded_at if credit.signed_at else max(uploaded_at, get_now() - timedelta(days=60))
 
 
 def create_samples(label: str, holder_name: str, is_photographed: bool) -> list[SampleFile]:

@@ -11,9 +11,10 @@ from tests.support.documents import (
     list_stored_paths,
 )
 from zaguan.core.clock import get_today
-from zaguan.features.documents.checklist import create_checklist
+from zaguan.features.documents.checklist import create_checklist, switch_product
 from zaguan.features.documents.queries import list_requirements
-from zaguan.models.credits import Stage
+from zaguan.models.credits import Product, Stage
+from zaguan.models.documents import DocumentGroup
 
 
 @pytest.fixture
@@ -34,6 +35,13 @@ async def set_co_borrower(api, credit, name="Luis Ortega Salas"):
 async def set_applicability(api, requirement, is_applicable):
     path = f"{build_requirement_path(requirement)}/applicability"
     return (await api.put(path, json={"isApplicable": is_applicable})).json()
+
+
+async def change_product(session, credit, product):
+    await session.refresh(credit)
+    previous_product, credit.product = credit.product, product
+    await switch_product(session, credit=credit, previous_product=previous_product)
+    await session.commit()
 
 
 async def test_checklist_copies_hints_and_validities(broker_api, credit_with_checklist):
@@ -174,3 +182,44 @@ async def test_signed_credits_checklist_is_read_only(broker_api, session, client
     response = await broker_api.delete(build_requirement_path(requirement))
 
     assert response.json()["code"] == "credit_closed"
+
+
+async def test_new_product_replaces_the_unused_items(broker_api, session, credit_with_checklist):
+    await change_product(session, credit_with_checklist, Product.LIQUIDEZ)
+
+    checklist = await fetch_checklist(broker_api, credit_with_checklist.id)
+
+    assert sorted(list_labels(checklist, "property")) == [
+        "Certificado de libertad de gravamen",
+        "Escritura",
+        "Predial",
+        "Recibo de agua",
+    ]
+
+
+async def test_new_product_keeps_items_with_files_and_custom_items(broker_api, session, credit):
+    contract, _ = [
+        await factories.create_requirement(
+            session, credit=credit, label=label, group=DocumentGroup.PROPERTY
+        )
+        for label in ("Contrato de compraventa", "Croquis")
+    ]
+    await add_file(broker_api, contract)
+
+    await change_product(session, credit, Product.LIQUIDEZ)
+
+    labels = list_labels(await fetch_checklist(broker_api, credit.id), "property")
+    assert {"Contrato de compraventa", "Croquis"} <= set(labels)
+
+
+@pytest.mark.parametrize("products", [[Product.COFINAVIT], [Product.COFINAVIT, Product.TERRENO]])
+async def test_new_product_applies_to_the_co_borrower(
+    broker_api, session, credit_with_checklist, products
+):
+    await set_co_borrower(broker_api, credit_with_checklist)
+
+    for product in products:
+        await change_product(session, credit_with_checklist, product)
+
+    checklist = await fetch_checklist(broker_api, credit_with_checklist.id)
+    assert list_labels(checklist, "co_borrower") == list_labels(checklist, "client")

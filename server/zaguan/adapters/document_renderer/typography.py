@@ -24,13 +24,15 @@ _BOLD_FONT = TTFont("Cairo-Bold", _FONT_DIRECTORY / "Cairo-Bold.ttf")
 # Covers what Cairo lacks of Latin (the letters of indigenous languages), Greek and Cyrillic.
 _FALLBACK_FONT = TTFont("DejaVuSans", _FONT_DIRECTORY / "DejaVuSans.ttf")
 # PDF readers supply these fonts themselves. Each goes with the codec of its character set.
-_EAST_ASIAN_FONTS = {
-    "gb2312": UnicodeCIDFont("STSong-Light"),
-    "shift_jis": UnicodeCIDFont("HeiseiKakuGo-W5"),
-    "euc_kr": UnicodeCIDFont("HYGothic-Medium"),
+_EAST_ASIAN_FONT_NAMES = {
+    "gb2312": "STSong-Light",
+    "shift_jis": "HeiseiKakuGo-W5",
+    "euc_kr": "HYGothic-Medium",
 }
-for _font in (_REGULAR_FONT, _BOLD_FONT, _FALLBACK_FONT, *_EAST_ASIAN_FONTS.values()):
+for _font in (_REGULAR_FONT, _BOLD_FONT, _FALLBACK_FONT):
     registerFont(_font)
+for _font_name in _EAST_ASIAN_FONT_NAMES.values():
+    registerFont(UnicodeCIDFont(_font_name))
 
 
 def _create_style(font: TTFont, size: int, color: Color) -> ParagraphStyle:
@@ -67,7 +69,7 @@ def _find_fallback_font(character: str) -> str | None:
     if ord(character) in _REGULAR_FONT.face.charToGlyph:
         return None
     if ord(character) not in _FALLBACK_FONT.face.charToGlyph:
-        for codec, font in _EAST_ASIAN_FONTS.items():
+        for codec, font_name in _EAST_ASIAN_FONT_NAMES.items():
             if character.encode(codec, errors="ignore"):
-                return font.fontName
+                return font_name
     return _FALLBACK_FONT.fontName

@@ -1,32 +1,25 @@
-"""Creates a credit's checklist and fits it to the case."""
+"""Builds checklists from the agency's templates."""
 
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, insert, select
+from sqlalchemy import ColumnElement, case, delete, exists, func, insert, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from zaguan.access.current_user import CurrentUser
-from zaguan.adapters.file_storage import FileStorage
-from zaguan.core.errors import ConflictError, InvalidFieldError
-from zaguan.core.idempotency import reserve_resource_id
+from zaguan.core.errors import ConflictError
 from zaguan.features.documents import rules
-from zaguan.features.documents.files import commit_and_delete_content
-from zaguan.features.documents.requirements import (
-    list_files,
-    lock_editable_credit,
-    lock_requirement,
-    record_requirement_event,
-    refresh_status,
-)
-from zaguan.features.documents.schemas import CreateRequirementRequest, UpdateRequirementRequest
-from zaguan.models.credits import Credit
+from zaguan.models.credits import Credit, Product
 from zaguan.models.documents import (
     DocumentFile,
     DocumentGroup,
     DocumentRequirement,
     DocumentTemplateItem,
-    RequirementStatus,
+)
+
+# A co-borrower's items are copies of the template's client items.
+TEMPLATE_GROUP = case(
+    (DocumentRequirement.group == DocumentGroup.CO_BORROWER, DocumentGroup.CLIENT.value),
+    else_=DocumentRequirement.group,
 )
 
 
@@ -37,15 +30,58 @@ async def create_checklist(session: AsyncSession, *, credit: Credit) -> None:
 
 async def create_checklists(session: AsyncSession, *, credit_ids: Sequence[UUID]) -> None:
     """Give each credit a copy of its agency's template for its product."""
-    await copy_template_items(
-        session, Credit.id.in_(credit_ids), group=DocumentTemplateItem.group.expression
+    await _copy_template_items(session, Credit.id.in_(credit_ids))
+
+
+async def copy_co_borrower_items(session: AsyncSession, *, credit: Credit) -> None:
+    await _copy_template_items(
+        session,
+        _is_absent_from_checklist(credit, DocumentGroup.CO_BORROWER)
+        & (DocumentTemplateItem.group == DocumentGroup.CLIENT),
+        group=literal(DocumentGroup.CO_BORROWER, DocumentRequirement.group.type),
     )
 
 
-async def copy_template_items(
-    session: AsyncSession, condition: ColumnElement[bool], *, group: ColumnElement[DocumentGroup]
+async def switch_product(
+    session: AsyncSession, *, credit: Credit, previous_product: Product
 ) -> None:
-    """Copy the template items that `condition` selects into the credits that it selects."""
+    """Add the items of the credit's new template, and drop the old template's unused ones."""
+    await session.flush()
+    await session.execute(
+        delete(DocumentRequirement).where(
+            DocumentRequirement.credit_id == credit.id,
+            _is_in_template(credit, previous_product),
+            ~_is_in_template(credit, credit.product),
+            ~exists().where(DocumentFile.requirement_id == DocumentRequirement.id),
+        )
+    )
+    await _copy_template_items(
+        session, _is_absent_from_checklist(credit, DocumentTemplateItem.group.expression)
+    )
+    if credit.co_borrower_name is not None:
+        await copy_co_borrower_items(session, credit=credit)
+    await require_item_limit(session, credit)
+
+
+async def require_item_limit(session: AsyncSession, credit: Credit) -> None:
+    """Call after adding items. The refusal rolls the request back."""
+    statement = select(func.count()).where(DocumentRequirement.credit_id == credit.id)
+    total_count = (await session.execute(statement)).scalar_one()
+    if total_count > rules.MAX_REQUIREMENTS_PER_CREDIT:
+        raise ConflictError(
+            f"credit_id={credit.id} would have {total_count} requirements",
+            code="too_many_requirements",
+            user_message=f"Un crédito admite hasta {rules.MAX_REQUIREMENTS_PER_CREDIT} documentos.",
+        )
+
+
+async def _copy_template_items(
+    session: AsyncSession,
+    condition: ColumnElement[bool],
+    *,
+    group: ColumnElement[DocumentGroup] = DocumentTemplateItem.group.expression,
+) -> None:
+    """Copy into `group` each template item that `condition` pairs with a credit."""
     columns = {
         "id": func.gen_random_uuid(),
         "agency_id": Credit.agency_id,
@@ -64,126 +100,20 @@ async def copy_template_items(
     await session.execute(insert(DocumentRequirement).from_select(list(columns), rows))
 
 
-async def add_requirement(
-    session: AsyncSession,
-    *,
-    user: CurrentUser,
-    credit_id: UUID,
-    request: CreateRequirementRequest,
-    idempotency_key: str | None,
-) -> UUID:
-    credit = await lock_editable_credit(session, user=user, credit_id=credit_id)
-    reservation = await reserve_resource_id(
-        session,
-        caller_id=user.id,
-        operation=f"add_requirement:{credit.id}",
-        key=idempotency_key,
-        request=request,
+def _is_absent_from_checklist(
+    credit: Credit, group: DocumentGroup | ColumnElement[DocumentGroup]
+) -> ColumnElement[bool]:
+    return (Credit.id == credit.id) & ~exists().where(
+        DocumentRequirement.credit_id == credit.id,
+        DocumentRequirement.group == group,
+        DocumentRequirement.label == DocumentTemplateItem.label,
     )
-    if reservation.is_replay:
-        return reservation.resource_id
-    if request.group is DocumentGroup.CO_BORROWER and credit.co_borrower_name is None:
-        raise InvalidFieldError(
-            f"credit_id={credit.id} has no co-borrower",
-            field="group",
-            user_message="Primero agrega al coacreditado.",
-        )
-    last_position = await session.scalar(
-        select(func.max(DocumentRequirement.position)).where(
-            DocumentRequirement.credit_id == credit.id
-        )
+
+
+def _is_in_template(credit: Credit, product: Product) -> ColumnElement[bool]:
+    return exists().where(
+        DocumentTemplateItem.agency_id == credit.agency_id,
+        DocumentTemplateItem.product == product,
+        DocumentTemplateItem.group == TEMPLATE_GROUP,
+        DocumentTemplateItem.label == DocumentRequirement.label,
     )
-    requirement = DocumentRequirement(
-        id=reservation.resource_id,
-        agency_id=credit.agency_id,
-        credit_id=credit.id,
-        position=(last_position or 0) + 1,
-        **request.model_dump(),
-    )
-    session.add(requirement)
-    await require_item_limit(session, credit)
-    record_requirement_event(
-        session, requirement=requirement, action="agregado a la lista", by_user_id=user.id
-    )
-    return requirement.id
-
-
-async def update_requirement(
-    session: AsyncSession,
-    *,
-    user: CurrentUser,
-    credit_id: UUID,
-    requirement_id: UUID,
-    request: UpdateRequirementRequest,
-) -> None:
-    requirement = await lock_requirement(
-        session, user=user, credit_id=credit_id, requirement_id=requirement_id
-    )
-    if request.label != requirement.label:
-        action = f"ahora se llama {request.label}"
-        record_requirement_event(
-            session, requirement=requirement, action=action, by_user_id=user.id
-        )
-    for name, value in request.model_dump(exclude_unset=True).items():
-        setattr(requirement, name, value)
-    await refresh_status(session, requirement=requirement)
-
-
-async def set_applicability(
-    session: AsyncSession,
-    *,
-    user: CurrentUser,
-    credit_id: UUID,
-    requirement_id: UUID,
-    is_applicable: bool,
-) -> None:
-    requirement = await lock_requirement(
-        session, user=user, credit_id=credit_id, requirement_id=requirement_id
-    )
-    if is_applicable == (requirement.status is not RequirementStatus.NOT_APPLICABLE):
-        return
-    files = await list_files(session, requirement=requirement)
-    rules.apply_status(requirement, files, is_applicable=is_applicable)
-    action = "vuelve a aplicar" if is_applicable else "no aplica"
-    record_requirement_event(session, requirement=requirement, action=action, by_user_id=user.id)
-
-
-async def remove_requirement(
-    session: AsyncSession,
-    *,
-    file_storage: FileStorage,
-    user: CurrentUser,
-    credit_id: UUID,
-    requirement_id: UUID,
-) -> None:
-    """Delete the item with its files, and commit."""
-    requirement = await lock_requirement(
-        session, user=user, credit_id=credit_id, requirement_id=requirement_id
-    )
-    record_requirement_event(
-        session, requirement=requirement, action="quitado de la lista", by_user_id=user.id
-    )
-    await delete_requirements(session, file_storage, DocumentRequirement.id == requirement.id)
-
-
-async def require_item_limit(session: AsyncSession, credit: Credit) -> None:
-    """Call after adding items. The refusal rolls the request back."""
-    statement = select(func.count()).where(DocumentRequirement.credit_id == credit.id)
-    total_count = (await session.execute(statement)).scalar_one()
-    if total_count > rules.MAX_REQUIREMENTS_PER_CREDIT:
-        raise ConflictError(
-            f"credit_id={credit.id} would have {total_count} requirements",
-            code="too_many_requirements",
-            user_message=f"Un crédito admite hasta {rules.MAX_REQUIREMENTS_PER_CREDIT} documentos.",
-        )
-
-
-async def delete_requirements(
-    session: AsyncSession, file_storage: FileStorage, condition: ColumnElement[bool]
-) -> None:
-    """Delete the items that `condition` selects with their files, and commit."""
-    storage_keys = await session.scalars(
-        select(DocumentFile.storage_key).join(DocumentRequirement).where(condition)
-    )
-    await session.execute(delete(DocumentRequirement).where(condition))
-    await commit_and_delete_content(session, file_storage, storage_keys.all())

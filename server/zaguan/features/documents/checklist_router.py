@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from zaguan.access.dependencies import SignedInUser
 from zaguan.adapters.container import AppAdapters
 from zaguan.core.dependencies import DatabaseSession, IdempotencyKeyHeader
-from zaguan.features.documents import checklist, co_borrowers, reviews
+from zaguan.features.documents import checklist_edits, co_borrowers, reviews
 from zaguan.features.documents.queries import get_requirement_response
 from zaguan.features.documents.schemas import (
     ApplicabilityRequest,
@@ -27,7 +27,7 @@ async def add_requirement(
     user: SignedInUser,
     idempotency_key: IdempotencyKeyHeader = None,
 ) -> DocumentRequirementResponse:
-    requirement_id = await checklist.add_requirement(
+    requirement_id = await checklist_edits.add_requirement(
         session, user=user, credit_id=credit_id, request=body, idempotency_key=idempotency_key
     )
     return await get_requirement_response(session, requirement_id=requirement_id)
@@ -41,7 +41,7 @@ async def update_requirement(
     session: DatabaseSession,
     user: SignedInUser,
 ) -> DocumentRequirementResponse:
-    await checklist.update_requirement(
+    await checklist_edits.update_requirement(
         session, user=user, credit_id=credit_id, requirement_id=requirement_id, request=body
     )
     return await get_requirement_response(session, requirement_id=requirement_id)
@@ -55,7 +55,7 @@ async def remove_requirement(
     user: SignedInUser,
     adapters: AppAdapters,
 ) -> None:
-    await checklist.remove_requirement(
+    await checklist_edits.remove_requirement(
         session,
         file_storage=adapters.file_storage,
         user=user,
@@ -72,7 +72,7 @@ async def set_requirement_applicability(
     session: DatabaseSession,
     user: SignedInUser,
 ) -> DocumentRequirementResponse:
-    await checklist.set_applicability(
+    await checklist_edits.set_applicability(
         session,
         user=user,
         credit_id=credit_id,

@@ -2,20 +2,16 @@
 
 from uuid import UUID
 
-from sqlalchemy import literal
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zaguan.access.current_user import CurrentUser
 from zaguan.adapters.file_storage import FileStorage
-from zaguan.features.documents.checklist import (
-    copy_template_items,
-    delete_requirements,
-    require_item_limit,
-)
+from zaguan.features.documents.checklist import copy_co_borrower_items, require_item_limit
+from zaguan.features.documents.checklist_edits import delete_requirements
 from zaguan.features.documents.requirements import lock_editable_credit
 from zaguan.features.history.events import record_event
 from zaguan.models.credits import Credit
-from zaguan.models.documents import DocumentGroup, DocumentRequirement, DocumentTemplateItem
+from zaguan.models.documents import DocumentGroup, DocumentRequirement
 from zaguan.models.history import EventKind
 
 
@@ -27,11 +23,7 @@ async def set_co_borrower(
     if name == credit.co_borrower_name:
         return
     if credit.co_borrower_name is None:
-        await copy_template_items(
-            session,
-            (Credit.id == credit.id) & (DocumentTemplateItem.group == DocumentGroup.CLIENT),
-            group=literal(DocumentGroup.CO_BORROWER, DocumentRequirement.group.type),
-        )
+        await copy_co_borrower_items(session, credit=credit)
         await require_item_limit(session, credit)
     credit.co_borrower_name = name
     _record_credit_event(session, user, credit, f"Coacreditado: {name}")

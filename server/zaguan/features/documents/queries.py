@@ -1,7 +1,8 @@
 from itertools import groupby
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, case, select
+from sqlalchemy import ColumnElement, Select, case, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle
 
@@ -14,7 +15,7 @@ GROUP_ORDER = case(
     {group.value: index for index, group in enumerate(DocumentGroup)},
     value=DocumentRequirement.group,
 )
-SELECT_REQUIREMENTS_WITH_FILES = (
+SELECT_REQUIREMENTS_WITH_FILES: Select[Any, Any] = (
     select(
         Bundle("item", *(getattr(DocumentRequirement, name) for name in REQUIREMENT_FIELDS)),
         Bundle(

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import partial
 from random import Random
 
 from dev.server.seed.names import GIVEN_NAMES, SURNAMES
@@ -13,8 +14,8 @@ from zaguan.models.users import User
 
 @dataclass(frozen=True)
 class SampleCase:
-    full_name: str
     owner: User
+    full_name: str
     bank_name: str
     product: Product
     requested_pesos: int
@@ -26,9 +27,12 @@ class SampleCase:
 def list_featured_cases(broker: User) -> list[SampleCase]:
     """The cases that the other seed modules and the screenshots refer to by name."""
     days_since_signing = min(2, get_today().day - 1)
-    rows = (
-        ("Ángela Núñez Ríos", "Banorte", Product.ADQUISICION, 2_600_000, Stage.INTEGRACION, 9, 8),
-        (
+    case = partial(SampleCase, broker)
+    return [
+        case(
+            "Ángela Núñez Ríos", "Banorte", Product.ADQUISICION, 2_600_000, Stage.INTEGRACION, 9, 8
+        ),
+        case(
             "Luis Ortega Salas",
             "Santander",
             Product.COFINAVIT,
@@ -37,10 +41,14 @@ def list_featured_cases(broker: User) -> list[SampleCase]:
             34,
             4,
         ),
-        ("Sofía Treviño Garza", "Banorte", Product.LIQUIDEZ, 3_400_000, Stage.INTEGRACION, 12, 10),
-        ("Íñigo Peña Lara", "Scotiabank", Product.TERRENO, 980_000, Stage.PROSPECTO, 0, 0),
-        ("Paulina Ibáñez Cano", "BBVA", Product.ADQUISICION, 4_200_000, Stage.AUTORIZADO, 26, 3),
-        (
+        case(
+            "Sofía Treviño Garza", "Banorte", Product.LIQUIDEZ, 3_400_000, Stage.INTEGRACION, 12, 10
+        ),
+        case("Íñigo Peña Lara", "Scotiabank", Product.TERRENO, 980_000, Stage.PROSPECTO, 0, 0),
+        case(
+            "Paulina Ibáñez Cano", "BBVA", Product.ADQUISICION, 4_200_000, Stage.AUTORIZADO, 26, 3
+        ),
+        case(
             "Raúl Cárdenas Mora",
             "HSBC",
             Product.ADQUISICION,
@@ -49,8 +57,7 @@ def list_featured_cases(broker: User) -> list[SampleCase]:
             38,
             days_since_signing,
         ),
-    )
-    return [SampleCase(full_name, broker, *details) for full_name, *details in rows]
+    ]
 
 
 def list_random_cases(staff: SampleStaff, random: Random) -> list[SampleCase]:

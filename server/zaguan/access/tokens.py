@@ -10,9 +10,13 @@ from zaguan.models.users import AuthSession
 JWT_ALGORITHM = "HS256"
 
 
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.secret_key.get_secret_value(), JWT_ALGORITHM)
+
+
 def encode_session_token(auth_session: AuthSession, settings: Settings) -> str:
     claims = {"sid": str(auth_session.id), "exp": auth_session.expires_at}
-    return jwt.encode(claims, settings.secret_key.get_secret_value(), JWT_ALGORITHM)
+    return jwt.encode(claims, load_signing_key(settings), JWT_ALGORITHM)
 
 
 def decode_session_token(token: str, settings: Settings) -> UUID | None:
@@ -20,7 +24,7 @@ def decode_session_token(token: str, settings: Settings) -> UUID | None:
     try:
         claims = jwt.decode(
             token,
-            settings.secret_key.get_secret_value(),
+            load_signing_key(settings),
             algorithms=[JWT_ALGORITHM],
             options={"require": ["sid", "exp"]},
         )

@@ -2,18 +2,16 @@
 
 import asyncio
 import json
-from datetime import timedelta
 
 import typer
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.server.seed.staff import TEST_LOGINS, add_user
 from dev.server.settings import DevSettings
-from zaguan.access.tokens import encode_session_token
-from zaguan.core.clock import get_now
 from zaguan.core.database import create_database_engine, create_session_factory
 from zaguan.features.agency.provisioning import create_agency
-from zaguan.models.users import AuthSession, Role, User
+from zaguan.features.auth.service import create_session_token
+from zaguan.models.users import Role, User
 
 STAFF = (
     ("Laura Méndez", "laura", "5555500101", Role.ADMIN),
@@ -23,15 +21,12 @@ STAFF = (
 
 
 async def sign_in_user(session: AsyncSession, user: User, settings: DevSettings) -> dict[str, str]:
-    auth_session = AuthSession(user_id=user.id, expires_at=get_now() + timedelta(days=1))
-    session.add(auth_session)
-    await session.flush()
     return {
         "id": str(user.id),
         "name": user.name,
         "email": user.email,
         "password": TEST_LOGINS["password"],
-        "token": encode_session_token(auth_session, settings),
+        "token": await create_session_token(session, user_id=user.id, settings=settings),
     }
 
 

@@ -1,0 +1,1 @@
+export { CreditDetailScreen as default } from '@/components/credits/CreditDetailScreen';

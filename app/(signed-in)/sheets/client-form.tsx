@@ -1,0 +1,1 @@
+export { ClientFormSheet as default } from '@/components/clients/ClientFormSheet';

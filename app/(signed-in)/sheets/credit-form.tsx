@@ -1,0 +1,1 @@
+export { CreditFormSheet as default } from '@/components/credits/CreditFormSheet';

@@ -1,0 +1,1 @@
+export { NoteFormSheet as default } from '@/components/history/NoteFormSheet';

@@ -1,0 +1,1 @@
+export { SigningCorrectionSheet as default } from '@/components/stages/SigningCorrectionSheet';

@@ -1,0 +1,1 @@
+export { StageChangeSheet as default } from '@/components/stages/StageChangeSheet';

@@ -1,0 +1,1 @@
+export { StageRevertSheet as default } from '@/components/stages/StageRevertSheet';

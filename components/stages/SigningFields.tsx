@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { AmountField } from '@/components/ui/form/AmountField';
+import { DateTimeField } from '@/components/ui/form/DateTimeField';
+import { useFormField } from '@/components/ui/form/useFormField';
+import { getToday } from '@/lib/domain/dates';
+import { formatCents } from '@/lib/domain/money';
+
+export function SigningFields({ requestedCents }: { requestedCents: number }): ReactElement {
+  const { value: amountText, setValue: setAmountText } = useFormField<string>('signedCents');
+  const requestedText = formatCents(requestedCents);
+
+  return (
+    <>
+      <AmountField name="signedCents" label="Monto firmado" />
+      {amountText === '' && (
+        <ChipRow>
+          <Chip
+            role="button"
+            label={`Usar lo solicitado: ${requestedText}`}
+            onPress={() => setAmountText(requestedText)}
+          />
+        </ChipRow>
+      )}
+      <DateTimeField name="signedAt" mode="date" label="Fecha de firma" maximumDate={getToday()} />
+    </>
+  );
+}

@@ -5,8 +5,9 @@ import subprocess
 import sys
 from contextlib import contextmanager
 
+import psycopg
 import pytest
-from sqlalchemy import func, select, text
+from sqlalchemy import func, make_url, select, text
 
 from tests.support.environment import build_environment
 from tests.support.outbox import queue_mail
@@ -20,14 +21,36 @@ TIMEOUT_SECONDS = 120
 
 
 @contextmanager
-def run_worker(settings, smtp_port):
+def run_worker(settings, smtp_port, stderr=None):
     """Start a worker, and end it with SIGKILL."""
     environment = build_environment(settings) | {"SMTP_URL": f"smtp://{HOST}:{smtp_port}"}
-    with subprocess.Popen([sys.executable, "-m", "zaguan.worker"], env=environment) as process:
+    command = [sys.executable, "-m", "zaguan.worker"]
+    with subprocess.Popen(command, env=environment, stderr=stderr) as process:
         try:
             yield
         finally:
             process.kill()
+
+
+@contextmanager
+def refuse_database_connections(database_url):
+    """Drop every connection to the test's own database, and accept none during the block."""
+    name = make_url(database_url).database
+    with psycopg.connect(database_url, dbname="postgres", autocommit=True) as connection:
+        connection.execute(f"ALTER DATABASE {name} ALLOW_CONNECTIONS false")
+        try:
+            connection.execute(
+                "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = %s", [name]
+            )
+            yield
+        finally:
+            connection.execute(f"ALTER DATABASE {name} ALLOW_CONNECTIONS true")
+
+
+async def wait_for_log_text(log_path, expected_text):
+    async with asyncio.timeout(TIMEOUT_SECONDS):
+        while expected_text not in log_path.read_text():  # noqa: ASYNC110 (another process writes)
+            await asyncio.sleep(0.1)
 
 
 async def wait_until(session, condition):
@@ -59,6 +82,20 @@ async def test_mail_survives_a_worker_killed_while_sending(session, settings):
         assert await asyncio.to_thread(stalled_server.received.wait, TIMEOUT_SECONDS)
 
     with run_smtp_server(port) as inbox, run_worker(settings, port):
+        await wait_for_empty_outbox(session)
+
+    assert len(inbox.messages) == 1
+
+
+async def test_worker_recovers_from_a_database_outage(session, settings, tmp_path):
+    port = find_free_port()
+    log_path = tmp_path / "worker.log"
+
+    with log_path.open("w") as log, run_smtp_server(port) as inbox, run_worker(settings, port, log):
+        await wait_for_log_text(log_path, "worker ready")
+        with refuse_database_connections(settings.database_url):
+            await wait_for_log_text(log_path, "Couldn't apply scheduled task")
+        await queue_mail(session)
         await wait_for_empty_outbox(session)
 
     assert len(inbox.messages) == 1

@@ -10,7 +10,7 @@ from uuid import UUID
 
 import typer
 from pydantic import TypeAdapter, ValidationError
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import OperationalError, ProgrammingError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zaguan.adapters.file_storage import FileStorage
@@ -35,14 +35,13 @@ app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_
 def build_parser(field_type: Any) -> Callable[[str], str]:
     """Return an option parser that applies the API's own rule for `field_type`."""
 
-    def text(value: str) -> str:
+    def parse_value(value: str) -> str:
         try:
             return TypeAdapter[str](field_type).validate_python(value)
         except ValidationError as error:
             raise typer.BadParameter(error.errors()[0]["msg"]) from error
 
-    # Typer shows the parser's name as the option's type.
-    return text
+    return parse_value
 
 
 IdOption = Annotated[UUID, typer.Option()]
@@ -62,6 +61,8 @@ def exit_on_error() -> Iterator[None]:
         sys.exit(f"Error: invalid environment. {'; '.join(problems)}")
     except OperationalError as error:
         sys.exit(f"Error: the database at DATABASE_URL failed: {error.orig}")
+    except ProgrammingError as error:
+        sys.exit(f"Error: run `migrate` first; the database answered: {error.orig}")
     except (ApiError, OSError) as error:
         sys.exit(f"Error: {error}")
 

@@ -6,13 +6,17 @@ interval, and any number of workers can run side by side.
 
 import logging
 from collections.abc import Awaitable, Callable
+from contextlib import suppress
 from dataclasses import dataclass
 from functools import partial
 from threading import Thread
 
 from celery import Celery
-from celery.beat import Scheduler, Service
+from celery.beat import ScheduleEntry, Scheduler, Service
 from celery.signals import worker_ready
+from kombu import Producer
+from sqlalchemy import func, select
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zaguan.adapters.file_storage import FileStorage
@@ -27,6 +31,7 @@ from zaguan.features.outbox.jobs import deliver_due_mail
 from zaguan.features.upload_notifications.jobs import enqueue_upload_notifications
 
 HOUR_SECONDS = 3600
+QUEUE_DECLARATION_LOCK_KEY = 1
 
 logger = logging.getLogger("zaguan.worker")
 
@@ -36,6 +41,17 @@ class Job:
     name: str
     interval_seconds: int
     run: Callable[[AsyncSession], Awaitable[None]]
+
+
+class ReconnectingScheduler(Scheduler):
+    """An in-memory scheduler that opens a broker connection for each task.
+
+    Celery's own keeps one channel, which never publishes again after PostgreSQL restarts.
+    """
+
+    def apply_entry(self, entry: ScheduleEntry, producer: Producer | None = None) -> None:
+        with self.app.connection_for_write() as connection:
+            super().apply_entry(entry, Producer(connection))
 
 
 def list_jobs(settings: Settings, mailer: Mailer) -> list[Job]:
@@ -60,8 +76,10 @@ def create_celery_app(settings: Settings, mailer: Mailer) -> Celery:
     app.conf.update(
         broker_connection_max_retries=None,
         task_ignore_result=True,
+        worker_cancel_long_running_tasks_on_connection_loss=True,
         worker_enable_remote_control=False,
         worker_hijack_root_logger=False,
+        worker_redirect_stdouts=False,
     )
     jobs = {job.name: job for job in list_jobs(settings, mailer)}
 
@@ -74,15 +92,24 @@ def create_celery_app(settings: Settings, mailer: Mailer) -> Celery:
     return app
 
 
+async def declare_queue(session: AsyncSession, *, app: Celery) -> None:
+    """Create the broker's tables and queue, which fails when two workers try it at once."""
+    await session.execute(select(func.pg_advisory_xact_lock(QUEUE_DECLARATION_LOCK_KEY)))
+    with app.connection_for_write() as connection:
+        app.amqp.default_queue.declare(channel=connection.default_channel)
+
+
 def run_worker(settings: Settings, mailer: Mailer) -> None:
     """Run the consumer and its scheduler in this one process, until it is signalled."""
     configure_logging()
     app = create_celery_app(settings, mailer)
+    # A worker that starts before PostgreSQL leaves the declaration to Celery, which waits for it.
+    with suppress(OperationalError):
+        run_in_session(settings.database_url, partial(declare_queue, app=app))
 
     @worker_ready.connect(weak=False)
     def start_scheduler(**_: object) -> None:
-        # The default scheduler would write its state to a file in the working directory.
-        scheduler = Service(app, scheduler_cls=Scheduler)
+        scheduler = Service(app, scheduler_cls=ReconnectingScheduler)
         Thread(target=scheduler.start, name="scheduler", daemon=True).start()
         logger.info("worker ready")
 

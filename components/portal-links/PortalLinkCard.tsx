@@ -38,7 +38,7 @@ export function PortalLinkCard({ credit }: { credit: CreditDetail }): ReactEleme
 
   const withUrl = (onSuccess: (url: string | null) => void): (() => void) =>
     requireOnline(() => resolveUrl.mutate(undefined, { onSuccess, onError: showErrorToast }));
-  const getOverlayProps = (name: OverlayName) => ({
+  const getOverlayProps = (name: OverlayName): { isVisible: boolean; onClose: () => void } => ({
     isVisible: openOverlay === name,
     onClose: () => setOpenOverlay(null),
   });

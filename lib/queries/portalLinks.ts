@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { z } from 'zod';
 
 import { createPortalLink, getCredit } from '@/lib/api/generated';
@@ -6,6 +6,8 @@ import { revokePortalLinkMutation } from '@/lib/api/generated/@tanstack/react-qu
 import { useDevice } from '@/lib/device/DeviceContext';
 import type { SecureStorageAdapter } from '@/lib/device/types';
 import { readSessionSecret, saveSessionSecret } from '@/lib/session/sessionSecrets';
+
+import type { MutationResult } from './results';
 
 // The server keeps only a hash of each link, so the phone that generates one keeps its URL.
 const savedLinkSchema = z.object({ id: z.string(), url: z.string() });
@@ -36,15 +38,19 @@ async function resolveUrl(
  * Resolves to the URL of the active link, which it generates if there is none, or to `null` if
  * this phone does not hold it. It never revokes a link that works.
  */
-export function useResolvePortalUrl(creditId: string) {
+export function useResolvePortalUrl(
+  creditId: string,
+): UseMutationResult<string | null, unknown, void> {
   const { secureStorage } = useDevice();
   return useMutation({ mutationFn: () => resolveUrl(secureStorage, creditId) });
 }
 
 /** Resolves to the URL of a new link. The previous link stops working. */
-export function useReplacePortalLink(creditId: string) {
+export function useReplacePortalLink(creditId: string): UseMutationResult<string, unknown, void> {
   const { secureStorage } = useDevice();
   return useMutation({ mutationFn: () => generateUrl(secureStorage, creditId) });
 }
 
-export const useRevokePortalLink = () => useMutation(revokePortalLinkMutation());
+export function useRevokePortalLink(): MutationResult<typeof revokePortalLinkMutation> {
+  return useMutation(revokePortalLinkMutation());
+}

@@ -1,0 +1,1 @@
+export { ImportRowsScreen as default } from '@/components/imports/ImportRowsScreen';

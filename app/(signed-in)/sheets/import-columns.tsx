@@ -1,0 +1,1 @@
+export { ImportColumnsSheet as default } from '@/components/imports/ImportColumnsSheet';

@@ -1,0 +1,1 @@
+export { FigureCreditsScreen as default } from '@/components/reports/FigureCreditsScreen';

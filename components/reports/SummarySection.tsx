@@ -1,0 +1,108 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AmountText } from '@/components/ui/AmountText';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { RADII, SPACING } from '@/constants/spacing';
+import type { ReportFigure } from '@/lib/api/generated';
+import type { ReportPeriod } from '@/lib/domain/reportPeriod';
+import { formatCount, getFirstName, pluralize } from '@/lib/domain/text';
+import { type ReportFilters, useReportSummary } from '@/lib/queries/reports';
+import { useIsAdmin } from '@/lib/session/useSession';
+
+import { FigureTile } from './FigureTile';
+import { FIGURE_LABELS, getFigureLabel, openFigureCredits } from './figures';
+import { SignedCard } from './SignedCard';
+
+interface SummarySectionProps {
+  filters: ReportFilters;
+  brokerName: string | undefined;
+}
+
+export function SummarySection({ filters, brokerName }: SummarySectionProps): ReactElement {
+  const query = useReportSummary(filters);
+  const isAdmin = useIsAdmin();
+
+  function openFigure(figure: ReportFigure, period?: ReportPeriod): void {
+    openFigureCredits({ ...filters, ...period, figure, ownerName: brokerName });
+  }
+
+  return (
+    <QueryBoundary query={query} skeleton={<SummarySkeleton />}>
+      {(summary) => (
+        <>
+          <SignedCard
+            key={`${summary.startDate}/${summary.endDate}`}
+            summary={summary}
+            onOpenCredits={(period) => openFigure('signed', period)}
+          />
+          <View style={styles.tiles}>
+            <FigureTile
+              label={FIGURE_LABELS.gross}
+              cents={summary.grossCents}
+              onPress={() => openFigure('gross')}
+            />
+            <FigureTile
+              label={getFigureLabel('share', brokerName && getFirstName(brokerName))}
+              cents={summary.userShareCents}
+              color="success"
+              onPress={() => openFigure('share')}
+            />
+          </View>
+          <RowGroup>
+            <ListRow
+              title={FIGURE_LABELS.receivable}
+              caption="De la comisión bruta"
+              leading={<IconTile icon="hourglass-outline" tone="warning" />}
+              trailing={<AmountText cents={summary.receivableCents} variant="heading" />}
+              onPress={() => openFigure('receivable')}
+            />
+          </RowGroup>
+          {summary.pendingRateCount > 0 && (
+            <Notice
+              tone="warning"
+              title={FIGURE_LABELS.pending_rate}
+              message={describePendingRates(summary.pendingRateCount)}
+              action={{
+                label: isAdmin ? 'Revisar y fijar la tasa' : 'Ver cuáles',
+                onPress: () => openFigure('pending_rate'),
+              }}
+            />
+          )}
+        </>
+      )}
+    </QueryBoundary>
+  );
+}
+
+function describePendingRates(creditCount: number): string {
+  const verb = pluralize(creditCount, 'tiene', 'tienen');
+  return `Las comisiones no incluyen ${formatCount(creditCount, 'crédito')} que aún no ${verb} tasa.`;
+}
+
+function SummarySkeleton(): ReactElement {
+  return (
+    <>
+      <Skeleton height={216} radius={RADII.card} />
+      <View style={styles.tiles}>
+        <Skeleton height={76} width="48%" radius={RADII.card} />
+        <Skeleton height={76} width="48%" radius={RADII.card} />
+      </View>
+      <Skeleton height={62} radius={RADII.card} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+});

@@ -1,0 +1,66 @@
+import {
+  useInfiniteQuery,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+} from '@tanstack/react-query';
+
+import type {
+  ListReportCreditsData,
+  PortfolioCell,
+  ReportCreditPage,
+  ReportSummary,
+  TeamReport,
+} from '@/lib/api/generated';
+import {
+  getPortfolioOptions,
+  getReportSummaryOptions,
+  getTeamReportOptions,
+  listReportCreditsInfiniteOptions,
+} from '@/lib/api/generated/@tanstack/react-query.gen';
+import type { ReportPeriod } from '@/lib/domain/reportPeriod';
+
+import { PERSISTED, READ_ONLY } from './meta';
+import { cursorPagination } from './pagination';
+import type { PagedResult, QueryResult } from './results';
+import { useFileTransfer } from './useFileTransfer';
+
+export interface ReportFilters extends ReportPeriod {
+  /** A user's identifier. Only an admin may name a colleague. */
+  broker?: string;
+}
+
+export function useReportSummary(filters: ReportFilters): QueryResult<ReportSummary> {
+  return useQuery({ ...getReportSummaryOptions({ query: filters }), meta: PERSISTED });
+}
+
+export function usePortfolio(broker: string | undefined): QueryResult<PortfolioCell[]> {
+  return useQuery({ ...getPortfolioOptions({ query: { broker } }), meta: PERSISTED });
+}
+
+export function useTeamReport({ startDate, endDate }: ReportPeriod): QueryResult<TeamReport> {
+  return useQuery({ ...getTeamReportOptions({ query: { startDate, endDate } }), meta: PERSISTED });
+}
+
+export function useReportCredits(
+  query: ListReportCreditsData['query'],
+): PagedResult<ReportCreditPage> {
+  return useInfiniteQuery({
+    ...listReportCreditsInfiniteOptions({ query }),
+    ...cursorPagination,
+    meta: PERSISTED,
+  });
+}
+
+export function useExportReport(): UseMutationResult<void, unknown, ReportFilters> {
+  const { shareDownload } = useFileTransfer();
+  return useMutation({
+    mutationFn: (filters: ReportFilters) =>
+      shareDownload({
+        path: '/reports/export.csv',
+        query: { ...filters },
+        fileName: `zaguan-firmados-${filters.startDate}-a-${filters.endDate}.csv`,
+      }),
+    meta: READ_ONLY,
+  });
+}

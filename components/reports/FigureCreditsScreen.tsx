@@ -43,7 +43,7 @@ export function FigureCreditsScreen(): ReactElement {
       <PagedList
         query={query}
         layout="rows"
-        getItemKey={(credit) => credit.key}
+        getItemKey={(credit, index) => credit.creditId ?? String(index)}
         renderItem={(credit) => <FigureCreditRow credit={credit} figure={figure} />}
         header={
           total &&

@@ -1,0 +1,1 @@
+export { DefaultSplitScreen as default } from '@/components/commissions/DefaultSplitScreen';

@@ -1,0 +1,1 @@
+export { CollectionFormScreen as default } from '@/components/commissions/CollectionFormScreen';

@@ -1,0 +1,1 @@
+export { CreditSplitFormScreen as default } from '@/components/commissions/CreditSplitFormScreen';

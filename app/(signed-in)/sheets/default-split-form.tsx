@@ -1,0 +1,1 @@
+export { DefaultSplitFormScreen as default } from '@/components/commissions/DefaultSplitFormScreen';

@@ -1,0 +1,60 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { closeScreen } from '@/components/ui/closeScreen';
+import { DateTimeField } from '@/components/ui/form/DateTimeField';
+import { FormSheet } from '@/components/ui/form/FormSheet';
+import { useForm } from '@/components/ui/form/useForm';
+import { Notice } from '@/components/ui/Notice';
+import { QuerySheet } from '@/components/ui/QuerySheet';
+import { showToast } from '@/components/ui/toast';
+import type { CreditDetail } from '@/lib/api/generated';
+import { createCollectionSchema } from '@/lib/domain/commissionForms';
+import { getToday } from '@/lib/domain/dates';
+import { useMarkCollected } from '@/lib/queries/commissions';
+import { useCredit } from '@/lib/queries/credits';
+
+import { GrossCard } from './GrossCard';
+
+const TITLE = 'Cobro de la comisión';
+
+export function CollectionFormScreen(): ReactElement {
+  const { creditId } = useLocalSearchParams<{ creditId: string }>();
+  return (
+    <QuerySheet title={TITLE} query={useCredit(creditId)}>
+      {(credit) => <CollectionForm credit={credit} />}
+    </QuerySheet>
+  );
+}
+
+function CollectionForm({ credit }: { credit: CreditDetail }): ReactElement {
+  const markCollected = useMarkCollected();
+  const today = getToday();
+  const signedAt = credit.signedAt ?? today;
+  const form = useForm({
+    schema: createCollectionSchema(signedAt),
+    initialValues: { collectedAt: today },
+    onSubmit: (body) => markCollected.mutateAsync({ path: { credit_id: credit.id }, body }),
+    onSuccess: () => {
+      closeScreen();
+      showToast('Comisión cobrada');
+    },
+  });
+
+  return (
+    <FormSheet form={form} title={TITLE} subtitle={credit.clientName} submitLabel="Guardar cobro">
+      <GrossCard commission={credit.commission} />
+      <DateTimeField
+        name="collectedAt"
+        label="Fecha de cobro"
+        mode="date"
+        minimumDate={signedAt}
+        maximumDate={today}
+      />
+      <Notice
+        icon="lock-closed-outline"
+        message="El monto, la tasa, el reparto y la etapa quedan fijos, salvo que deshagas el cobro."
+      />
+    </FormSheet>
+  );
+}

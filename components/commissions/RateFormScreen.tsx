@@ -1,0 +1,65 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { closeScreen } from '@/components/ui/closeScreen';
+import { FormSheet } from '@/components/ui/form/FormSheet';
+import { PercentField } from '@/components/ui/form/PercentField';
+import { useForm } from '@/components/ui/form/useForm';
+import { QuerySheet } from '@/components/ui/QuerySheet';
+import { showToast } from '@/components/ui/toast';
+import type { CreditDetail } from '@/lib/api/generated';
+import { calculateGrossCents } from '@/lib/domain/commission';
+import { commissionRateSchema } from '@/lib/domain/commissionForms';
+import { formatPercentInput } from '@/lib/domain/money';
+import { useSetCommissionRate } from '@/lib/queries/commissions';
+import { useCredit } from '@/lib/queries/credits';
+
+import { GrossCard } from './GrossCard';
+
+const TITLE = 'Tasa de comisión';
+
+export function RateFormScreen(): ReactElement {
+  const { creditId } = useLocalSearchParams<{ creditId: string }>();
+  return (
+    <QuerySheet title={TITLE} query={useCredit(creditId)}>
+      {(credit) => <RateForm credit={credit} />}
+    </QuerySheet>
+  );
+}
+
+function RateForm({ credit }: { credit: CreditDetail }): ReactElement {
+  const { commission } = credit;
+  const setRate = useSetCommissionRate();
+  const initialRatePct = commission.ratePct ?? commission.bankRatePct;
+  const form = useForm({
+    schema: commissionRateSchema,
+    initialValues: { ratePct: initialRatePct === null ? '' : formatPercentInput(initialRatePct) },
+    onSubmit: (body) => setRate.mutateAsync({ path: { credit_id: credit.id }, body }),
+    onSuccess: () => {
+      closeScreen();
+      showToast('Tasa guardada');
+    },
+  });
+  const ratePct = commissionRateSchema.safeParse(form.values).data?.ratePct;
+
+  return (
+    <FormSheet form={form} title={TITLE} subtitle={credit.clientName} submitLabel="Guardar tasa">
+      <PercentField
+        name="ratePct"
+        label="Tasa que paga el banco"
+        hint={`Aplica solo a este crédito. La tasa de ${credit.bankName} no cambia.`}
+        placeholder="De 0 a 5"
+        autoFocus
+      />
+      {ratePct !== undefined && (
+        <GrossCard
+          commission={{
+            ...commission,
+            ratePct,
+            grossCents: calculateGrossCents(commission.baseCents, ratePct),
+          }}
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,13 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { closeScreen } from '@/components/ui/closeScreen';
+import { closeWithToast } from '@/components/ui/closeWithToast';
 import { DateTimeField } from '@/components/ui/form/DateTimeField';
 import { FormSheet } from '@/components/ui/form/FormSheet';
 import { useForm } from '@/components/ui/form/useForm';
 import { Notice } from '@/components/ui/Notice';
 import { QuerySheet } from '@/components/ui/QuerySheet';
-import { showToast } from '@/components/ui/toast';
 import type { CreditDetail } from '@/lib/api/generated';
 import { createCollectionSchema } from '@/lib/domain/commissionForms';
 import { getToday } from '@/lib/domain/dates';
@@ -35,10 +34,7 @@ function CollectionForm({ credit }: { credit: CreditDetail }): ReactElement {
     schema: createCollectionSchema(signedAt),
     initialValues: { collectedAt: today },
     onSubmit: (body) => markCollected.mutateAsync({ path: { credit_id: credit.id }, body }),
-    onSuccess: () => {
-      closeScreen();
-      showToast('Comisión cobrada');
-    },
+    onSuccess: () => closeWithToast('Comisión cobrada'),
   });
 
   return (

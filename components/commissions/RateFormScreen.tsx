@@ -1,12 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { closeScreen } from '@/components/ui/closeScreen';
+import { closeWithToast } from '@/components/ui/closeWithToast';
 import { FormSheet } from '@/components/ui/form/FormSheet';
 import { PercentField } from '@/components/ui/form/PercentField';
 import { useForm } from '@/components/ui/form/useForm';
 import { QuerySheet } from '@/components/ui/QuerySheet';
-import { showToast } from '@/components/ui/toast';
 import type { CreditDetail } from '@/lib/api/generated';
 import { calculateGrossCents } from '@/lib/domain/commission';
 import { commissionRateSchema } from '@/lib/domain/commissionForms';
@@ -35,10 +34,7 @@ function RateForm({ credit }: { credit: CreditDetail }): ReactElement {
     schema: commissionRateSchema,
     initialValues: { ratePct: initialRatePct === null ? '' : formatPercentInput(initialRatePct) },
     onSubmit: (body) => setRate.mutateAsync({ path: { credit_id: credit.id }, body }),
-    onSuccess: () => {
-      closeScreen();
-      showToast('Tasa guardada');
-    },
+    onSuccess: () => closeWithToast('Tasa guardada'),
   });
   const ratePct = commissionRateSchema.safeParse(form.values).data?.ratePct;
 

@@ -2,12 +2,11 @@ import { FieldArray } from 'formik';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { closeScreen } from '@/components/ui/closeScreen';
+import { closeWithToast } from '@/components/ui/closeWithToast';
 import { FormSheet } from '@/components/ui/form/FormSheet';
 import { useForm } from '@/components/ui/form/useForm';
 import type { Option } from '@/components/ui/option';
 import { Text } from '@/components/ui/Text';
-import { showToast } from '@/components/ui/toast';
 import type { ParticipantResponse } from '@/lib/api/generated';
 import {
   calculateShareCents,
@@ -51,10 +50,7 @@ export function SplitFormSheet({
     schema: createSplitSchema(new Map(users.map((user) => [user.id, user.name]))),
     initialValues: { shares: shares.map(toShareValues) },
     onSubmit,
-    onSuccess: () => {
-      closeScreen();
-      showToast('Reparto guardado');
-    },
+    onSuccess: () => closeWithToast('Reparto guardado'),
   });
   const sharePcts = form.values.shares.map((share) => parsePercent(share.pct) ?? '0');
   const shareCents = grossCents === null ? [] : calculateShareCents(grossCents, sharePcts);

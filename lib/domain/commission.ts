@@ -1,5 +1,5 @@
 // Previews amounts while a split or a rate is being typed. The server decides the saved amounts.
-import BigNumber from 'bignumber.js';
+import { BigNumber } from 'bignumber.js';
 
 export const SPLIT_TOTAL_PCT = 100;
 

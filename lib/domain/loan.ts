@@ -1,4 +1,6 @@
-import BigNumber from 'bignumber.js';
+import { BigNumber } from 'bignumber.js';
+
+export const ESTIMATE_DISCLAIMER = 'Estimado antes de seguros y comisiones.';
 
 const MONTHS_PER_YEAR = 12;
 

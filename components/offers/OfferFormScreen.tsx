@@ -1,0 +1,41 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { QuerySheet } from '@/components/ui/QuerySheet';
+import { useBanks } from '@/lib/queries/banks';
+import { useCredit } from '@/lib/queries/credits';
+import { useOffers } from '@/lib/queries/offers';
+
+import { OfferForm } from './OfferForm';
+
+const TITLE = 'Oferta del banco';
+
+export function OfferFormScreen(): ReactElement {
+  const { creditId, bankId } = useLocalSearchParams<{ creditId: string; bankId?: string }>();
+  const creditQuery = useCredit(creditId);
+  const offersQuery = useOffers(creditId);
+  const banksQuery = useBanks();
+  return (
+    <QuerySheet title={TITLE} query={creditQuery}>
+      {(credit) => (
+        <QuerySheet title={TITLE} query={offersQuery}>
+          {(offers) => (
+            <QuerySheet title={TITLE} query={banksQuery}>
+              {(banks) => (
+                <OfferForm
+                  credit={credit}
+                  savedOffer={offers.find((offer) => offer.bankId === bankId)}
+                  availableBanks={banks.filter(
+                    (bank) =>
+                      (bank.active || bank.id === credit.bankId) &&
+                      !offers.some((offer) => offer.bankId === bank.id),
+                  )}
+                />
+              )}
+            </QuerySheet>
+          )}
+        </QuerySheet>
+      )}
+    </QuerySheet>
+  );
+}

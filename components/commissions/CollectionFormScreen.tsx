@@ -1,28 +1,25 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { CreditQuerySheet } from '@/components/credits/CreditQuerySheet';
 import { closeWithToast } from '@/components/ui/closeWithToast';
 import { DateTimeField } from '@/components/ui/form/DateTimeField';
 import { FormSheet } from '@/components/ui/form/FormSheet';
 import { useForm } from '@/components/ui/form/useForm';
 import { Notice } from '@/components/ui/Notice';
-import { QuerySheet } from '@/components/ui/QuerySheet';
 import type { CreditDetail } from '@/lib/api/generated';
 import { createCollectionSchema } from '@/lib/domain/commissionForms';
 import { getToday } from '@/lib/domain/dates';
 import { useMarkCollected } from '@/lib/queries/commissions';
-import { useCredit } from '@/lib/queries/credits';
 
 import { GrossCard } from './GrossCard';
 
 const TITLE = 'Cobro de la comisión';
 
 export function CollectionFormScreen(): ReactElement {
-  const { creditId } = useLocalSearchParams<{ creditId: string }>();
   return (
-    <QuerySheet title={TITLE} query={useCredit(creditId)}>
+    <CreditQuerySheet title={TITLE}>
       {(credit) => <CollectionForm credit={credit} />}
-    </QuerySheet>
+    </CreditQuerySheet>
   );
 }
 

@@ -1,10 +1,9 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { CreditQuerySheet } from '@/components/credits/CreditQuerySheet';
 import { QuerySheet } from '@/components/ui/QuerySheet';
 import { formatCents } from '@/lib/domain/money';
 import { useParticipants, useReplaceShares } from '@/lib/queries/commissions';
-import { useCredit } from '@/lib/queries/credits';
 
 import { getGrossLabel } from './GrossCard';
 import { SplitFormSheet } from './SplitFormSheet';
@@ -12,13 +11,11 @@ import { SplitFormSheet } from './SplitFormSheet';
 const TITLE = 'Reparto de la comisión';
 
 export function CreditSplitFormScreen(): ReactElement {
-  const { creditId } = useLocalSearchParams<{ creditId: string }>();
-  const creditQuery = useCredit(creditId);
   const usersQuery = useParticipants();
   const replaceShares = useReplaceShares();
   return (
-    <QuerySheet title={TITLE} query={creditQuery}>
-      {({ commission }) => (
+    <CreditQuerySheet title={TITLE}>
+      {({ id, commission }) => (
         <QuerySheet title={TITLE} query={usersQuery}>
           {(users) => (
             <SplitFormSheet
@@ -31,11 +28,11 @@ export function CreditSplitFormScreen(): ReactElement {
               shares={commission.shares}
               users={users}
               grossCents={commission.grossCents}
-              onSubmit={(body) => replaceShares.mutateAsync({ path: { credit_id: creditId }, body })}
+              onSubmit={(body) => replaceShares.mutateAsync({ path: { credit_id: id }, body })}
             />
           )}
         </QuerySheet>
       )}
-    </QuerySheet>
+    </CreditQuerySheet>
   );
 }

@@ -1,28 +1,25 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { CreditQuerySheet } from '@/components/credits/CreditQuerySheet';
 import { closeWithToast } from '@/components/ui/closeWithToast';
 import { FormSheet } from '@/components/ui/form/FormSheet';
 import { PercentField } from '@/components/ui/form/PercentField';
 import { useForm } from '@/components/ui/form/useForm';
-import { QuerySheet } from '@/components/ui/QuerySheet';
 import type { CreditDetail } from '@/lib/api/generated';
 import { calculateGrossCents } from '@/lib/domain/commission';
 import { commissionRateSchema } from '@/lib/domain/commissionForms';
 import { formatPercentInput } from '@/lib/domain/money';
 import { useSetCommissionRate } from '@/lib/queries/commissions';
-import { useCredit } from '@/lib/queries/credits';
 
 import { GrossCard } from './GrossCard';
 
 const TITLE = 'Tasa de comisión';
 
 export function RateFormScreen(): ReactElement {
-  const { creditId } = useLocalSearchParams<{ creditId: string }>();
   return (
-    <QuerySheet title={TITLE} query={useCredit(creditId)}>
+    <CreditQuerySheet title={TITLE}>
       {(credit) => <RateForm credit={credit} />}
-    </QuerySheet>
+    </CreditQuerySheet>
   );
 }
 

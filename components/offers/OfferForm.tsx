@@ -81,11 +81,13 @@ export function OfferForm({ credit, savedOffer, availableBanks }: OfferFormProps
       {offer && (
         <DeleteButton
           label="Eliminar oferta"
-          title={`¿Eliminar la oferta de ${offer.bankName}?`}
-          message="Saldrá de la comparación. El banco del crédito no cambia."
+          confirmTitle={`¿Eliminar la oferta de ${offer.bankName}?`}
+          confirmLabel="Eliminar"
+          mutation={deleteOffer}
+          confirmMessage="Saldrá de la comparación. El banco del crédito no cambia."
           successMessage="Oferta eliminada"
           onDelete={() =>
-            deleteOffer.mutateAsync({ path: { credit_id: credit.id, bank_id: offer.bankId } })
+            deleteOffer.mutate({ path: { credit_id: credit.id, bank_id: offer.bankId } })
           }
         />
       )}

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { CreditQuerySheet } from '@/components/credits/CreditQuerySheet';
 import { QuerySheet } from '@/components/ui/QuerySheet';
 import { useBanks } from '@/lib/queries/banks';
-import { useCredit } from '@/lib/queries/credits';
 import { useOffers } from '@/lib/queries/offers';
 
 import { OfferForm } from './OfferForm';
@@ -12,11 +12,10 @@ const TITLE = 'Oferta del banco';
 
 export function OfferFormScreen(): ReactElement {
   const { creditId, bankId } = useLocalSearchParams<{ creditId: string; bankId?: string }>();
-  const creditQuery = useCredit(creditId);
   const offersQuery = useOffers(creditId);
   const banksQuery = useBanks();
   return (
-    <QuerySheet title={TITLE} query={creditQuery}>
+    <CreditQuerySheet title={TITLE}>
       {(credit) => (
         <QuerySheet title={TITLE} query={offersQuery}>
           {(offers) => (
@@ -36,6 +35,6 @@ export function OfferFormScreen(): ReactElement {
           )}
         </QuerySheet>
       )}
-    </QuerySheet>
+    </CreditQuerySheet>
   );
 }

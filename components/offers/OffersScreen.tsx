@@ -11,6 +11,7 @@ import { useRequireOnline } from '@/components/ui/useRequireOnline';
 import type { CreditDetail, OfferResponse } from '@/lib/api/generated';
 import { useCredit } from '@/lib/queries/credits';
 import { useOffers } from '@/lib/queries/offers';
+import { useRefreshScreen } from '@/lib/queries/useRefreshScreen';
 
 import { OfferComparison } from './OfferComparison';
 import { OfferRow } from './OfferRow';
@@ -19,6 +20,7 @@ export function OffersScreen(): ReactElement {
   const { creditId } = useLocalSearchParams<{ creditId: string }>();
   const creditQuery = useCredit(creditId);
   const offersQuery = useOffers(creditId);
+  const refreshScreen = useRefreshScreen();
   const openForm = useRequireOnline()((bankId?: string) =>
     router.push({ pathname: '/sheets/offer-form', params: { creditId, bankId } }),
   );
@@ -54,7 +56,7 @@ export function OffersScreen(): ReactElement {
     <StackScreen
       title="Ofertas de bancos"
       subtitle={creditQuery.data?.clientName}
-      onRefresh={() => Promise.all([creditQuery.refetch(), offersQuery.refetch()])}
+      onRefresh={refreshScreen}
       footer={
         creditQuery.data?.isEditable && (
           <Button label="Agregar banco" icon="add" onPress={() => openForm()} />

@@ -1,9 +1,9 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { FormikProvider } from 'formik';
 import { type ReactElement, useState } from 'react';
 
 import { TabScreen } from '@/components/ui/TabScreen';
 import type { ParticipantResponse } from '@/lib/api/generated';
+import { useRefreshScreen } from '@/lib/queries/useRefreshScreen';
 import { useIsAdmin } from '@/lib/session/useSession';
 
 import { BrokerFilter } from './BrokerFilter';
@@ -16,7 +16,7 @@ import { usePeriodForm } from './usePeriodForm';
 
 export function ReportsScreen(): ReactElement {
   const isAdmin = useIsAdmin();
-  const queryClient = useQueryClient();
+  const refreshScreen = useRefreshScreen();
   const { form, period } = usePeriodForm();
   const [broker, setBroker] = useState<ParticipantResponse>();
   const filters = period && { ...period, broker: broker?.id };
@@ -25,7 +25,7 @@ export function ReportsScreen(): ReactElement {
     <TabScreen
       title="Números"
       actions={filters && <ExportButton filters={filters} />}
-      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+      onRefresh={refreshScreen}
     >
       <FormikProvider value={form}>
         <PeriodFilter />

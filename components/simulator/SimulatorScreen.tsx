@@ -76,7 +76,7 @@ export function SimulatorScreen(): ReactElement {
         <AmountField name="propertyValueCents" label="Valor del inmueble" />
         <DownPaymentField />
         <PercentField name="annualRatePct" label="Tasa anual" />
-        <TermField name="termYears" />
+        <TermField />
       </StackScreen>
     </FormikProvider>
   );

@@ -1,7 +1,7 @@
 import { BigNumber } from 'bignumber.js';
 import { z } from 'zod';
 
-import { termYearsField } from './creditForms';
+import { termYearsField } from './creditForm';
 import { amountField, createPercentField } from './fields';
 import { ESTIMATE_DISCLAIMER, estimateLoan } from './loan';
 import { formatCents, formatPercent, parseAmount } from './money';

@@ -13,7 +13,9 @@ test('acceptance check 8: a 60/40 split of a $20,000 commission, and a refused 6
   await page.getByRole('button', { name: 'Editar reparto' }).click();
   await page.getByLabel('Porcentaje del participante 1').fill('60');
   await page.getByRole('button', { name: 'Agregar participante' }).click();
-  await page.getByLabel('Participante 2', { exact: true }).selectOption({ label: 'La agencia u otro' });
+  await page
+    .getByLabel('Participante 2', { exact: true })
+    .selectOption({ label: 'La agencia u otro' });
   await page.getByLabel('Nombre del participante 2').fill('Agencia');
   await page.getByLabel('Porcentaje del participante 2').fill('30');
   await expect(page.getByText('El reparto debe sumar 100%')).toBeVisible();
@@ -51,7 +53,10 @@ test('an admin settles a pending rate from Números and collects the commission'
   await expect(page.getByRole('button', { name: /^Por cobrar/ })).toContainText('$0');
 });
 
-test('a new credit starts with the default split that the admin saved', async ({ page, agency }) => {
+test('a new credit starts with the default split that the admin saved', async ({
+  page,
+  agency,
+}) => {
   await openApp(page, agency.admin, '/settings/default-split');
 
   await page.getByRole('button', { name: 'Editar reparto' }).click();

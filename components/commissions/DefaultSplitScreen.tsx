@@ -21,7 +21,8 @@ export function DefaultSplitScreen(): ReactElement {
       footer={query.data && <Button label="Editar reparto" onPress={openEditor} />}
     >
       <Text color="secondaryText">
-        Cada solicitud nueva empieza con este reparto. Los créditos que ya existen conservan el suyo.
+        Cada solicitud nueva empieza con este reparto. Los créditos que ya existen conservan el
+        suyo.
       </Text>
       <QueryBoundary query={query}>{({ shares }) => <ShareList shares={shares} />}</QueryBoundary>
     </StackScreen>

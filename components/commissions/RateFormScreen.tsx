@@ -17,9 +17,7 @@ const TITLE = 'Tasa de comisión';
 
 export function RateFormScreen(): ReactElement {
   return (
-    <CreditQuerySheet title={TITLE}>
-      {(credit) => <RateForm credit={credit} />}
-    </CreditQuerySheet>
+    <CreditQuerySheet title={TITLE}>{(credit) => <RateForm credit={credit} />}</CreditQuerySheet>
   );
 }
 

@@ -18,7 +18,10 @@ export function SplitTotal({ sharePcts }: { sharePcts: string[] }): ReactElement
       {excessPct.isZero() ? (
         <Badge label="Completo" tone="success" />
       ) : (
-        <Badge label={`${excessPct.isNegative() ? 'Falta' : 'Sobra'} ${difference}`} tone="danger" />
+        <Badge
+          label={`${excessPct.isNegative() ? 'Falta' : 'Sobra'} ${difference}`}
+          tone="danger"
+        />
       )}
     </Row>
   );

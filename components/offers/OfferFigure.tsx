@@ -22,7 +22,11 @@ export function OfferFigure({
   isLowest = false,
 }: OfferFigureProps): ReactElement {
   return (
-    <View accessible role="group" aria-label={`${label}: ${value}${isLowest ? ', lo más bajo' : ''}`}>
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${value}${isLowest ? ', lo más bajo' : ''}`}
+    >
       <View style={styles.label}>
         <Text variant="caption" color="secondaryText">
           {label}

@@ -59,7 +59,11 @@ export function OfferForm({ credit, savedOffer, availableBanks }: OfferFormProps
           name="bankId"
           label="Banco"
           placeholder="Elige el banco"
-          hint={availableBanks.length === 0 ? 'Ya registraste todos los bancos de tu agencia.' : undefined}
+          hint={
+            availableBanks.length === 0
+              ? 'Ya registraste todos los bancos de tu agencia.'
+              : undefined
+          }
           options={availableBanks.map((bank) => ({ value: bank.id, label: bank.name }))}
         />
       )}

@@ -21,7 +21,10 @@ export function OfferRow({ offer, onPress }: OfferRowProps): ReactElement {
         offer.isChosen ? (
           <Badge label="Elegida" tone="success" />
         ) : (
-          <Badge label={OFFER_STATUS_LABELS[offer.status]} tone={OFFER_STATUS_TONES[offer.status]} />
+          <Badge
+            label={OFFER_STATUS_LABELS[offer.status]}
+            tone={OFFER_STATUS_TONES[offer.status]}
+          />
         )
       }
       onPress={onPress}

@@ -18,7 +18,12 @@ export function PeriodFilter(): ReactElement {
   const { value, setValue } = useFormField<PeriodPreset>('preset');
   return (
     <>
-      <SegmentedControl label="Periodo" options={PRESET_OPTIONS} value={value} onChange={setValue} />
+      <SegmentedControl
+        label="Periodo"
+        options={PRESET_OPTIONS}
+        value={value}
+        onChange={setValue}
+      />
       {value === 'custom' && (
         <Card>
           <DateTimeField name="startDate" label="Desde" mode="date" />

@@ -7,7 +7,10 @@ test('offers', async ({ page, sampleBroker }) => {
   await expect(page.getByText('Comparación')).toBeVisible();
   await captureScreen(page, 'offers', { height: 1100 });
 
-  await page.getByRole('button', { name: /^Elegir / }).first().click();
+  await page
+    .getByRole('button', { name: /^Elegir / })
+    .first()
+    .click();
   await captureScreen(page, 'offers-choose');
   await page.getByRole('button', { name: 'Cancelar' }).click();
 

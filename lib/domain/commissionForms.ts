@@ -80,7 +80,10 @@ export function createCollectionSchema(
   return z.object({
     collectedAt: z
       .string()
-      .refine((date) => date >= signedAt, `No puede ser antes de la firma, el ${formatDate(signedAt)}.`)
+      .refine(
+        (date) => date >= signedAt,
+        `No puede ser antes de la firma, el ${formatDate(signedAt)}.`,
+      )
       .refine((date) => date <= getToday(), 'La fecha no puede ser posterior a hoy.'),
   });
 }

@@ -58,7 +58,9 @@ export function compareOffers<Offer extends OfferTerms>(
       const estimate = estimateLoan({ principalCents: authorizedCents, annualRatePct, termYears });
       return [{ ...offer, ...estimate, authorizedCents, annualRatePct }];
     })
-    .sort((first, second) => new BigNumber(first.annualRatePct).comparedTo(second.annualRatePct) ?? 0);
+    .sort(
+      (first, second) => new BigNumber(first.annualRatePct).comparedTo(second.annualRatePct) ?? 0,
+    );
 }
 
 export function haveSameAmount(offers: ComparedOffer[]): boolean {
@@ -66,7 +68,11 @@ export function haveSameAmount(offers: ComparedOffer[]): boolean {
 }
 
 /** A smaller loan costs less by itself, so payment and interest rank only between equal amounts. */
-export function isLowest(offer: ComparedOffer, offers: ComparedOffer[], metric: OfferMetric): boolean {
+export function isLowest(
+  offer: ComparedOffer,
+  offers: ComparedOffer[],
+  metric: OfferMetric,
+): boolean {
   const dependsOnAmount = metric === 'monthlyPaymentCents' || metric === 'totalInterestCents';
   const value = offer[metric];
   if (value === null || (dependsOnAmount && !haveSameAmount(offers))) return false;

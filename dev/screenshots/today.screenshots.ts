@@ -75,6 +75,7 @@ test('Hoy with the longest values', async ({ page, agency: { broker } }) => {
     clientName: LONG_NAME,
     itemId: credit.id,
     itemCount: 1,
+    since: null,
     expiresOn: addCalendarDays(getToday(), 5),
   };
   const overview = {

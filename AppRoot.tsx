@@ -5,6 +5,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
+import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
@@ -22,7 +23,7 @@ interface AppRootProps {
   apiUrl: string | undefined;
 }
 
-export function AppRoot({ device, apiUrl }: AppRootProps) {
+export function AppRoot({ device, apiUrl }: AppRootProps): ReactElement {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
 
   if (!apiUrl) {

@@ -2,7 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { QuerySheet } from '@/components/ui/QuerySheet';
-import { useCredit, useTask } from '@/lib/queries/tasks';
+import { useCredit } from '@/lib/queries/credits';
+import { useTask } from '@/lib/queries/tasks';
 
 import { CreditPickerSheet } from './CreditPickerSheet';
 import { EDIT_TASK_TITLE, NEW_TASK_TITLE, TaskForm, type TaskFormProps } from './TaskForm';

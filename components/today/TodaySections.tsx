@@ -1,3 +1,6 @@
+import { router } from 'expo-router';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useRequireOnline } from '@/components/ui/useRequireOnline';
 import type { ReactElement } from 'react';
 
 import { MeetingRow } from '@/components/meetings/MeetingRow';
@@ -15,12 +18,15 @@ import { AlertRow } from './AlertRow';
 import { SectionPreview } from './SectionPreview';
 import { TodayTaskRow } from './TodayTaskRow';
 
+const NO_TASKS_TITLE = 'Nada pendiente hoy';
+
 interface TodaySectionsProps {
   overview: TodayResponse;
   scope: TodayScope;
 }
 
 export function TodaySections({ overview, scope }: TodaySectionsProps): ReactElement {
+  const requireOnline = useRequireOnline();
   const { overdueTasks, todayTasks, meetings } = overview;
   const alertSections: [AlertSectionName, AlertSection][] = [
     ['unreviewed_documents', overview.unreviewedDocuments],
@@ -39,13 +45,30 @@ export function TodaySections({ overview, scope }: TodaySectionsProps): ReactEle
       row: <MeetingRow key={meeting.id} meeting={meeting} />,
     })),
   ].sort((first, second) => Date.parse(first.time) - Date.parse(second.time));
+  const hasTasks = overdueTasks.count + todayTasks.count > 0;
+  const hasOtherRows = meetings.length > 0 || alertSections.some(([, { count }]) => count > 0);
+
+  if (!hasTasks && !hasOtherRows) {
+    return (
+      <EmptyState
+        icon="checkmark-done"
+        title={NO_TASKS_TITLE}
+        hint="Aquí verás tus tareas, tus sesiones y los documentos por revisar."
+        action={{
+          label: 'Agregar tarea',
+          icon: 'add',
+          onPress: requireOnline(() => router.push('/sheets/task-form')),
+        }}
+      />
+    );
+  }
 
   return (
     <>
-      {overdueTasks.count + todayTasks.count === 0 && (
+      {!hasTasks && (
         <RowGroup>
           <ListRow
-            title="Nada pendiente hoy"
+            title={NO_TASKS_TITLE}
             caption="No hay tareas vencidas ni para hoy."
             leading={<IconTile icon="checkmark-done" />}
           />

@@ -1,7 +1,7 @@
 import type { IconName } from '@/components/ui/Icon';
 import type { Tone } from '@/constants/palette';
 import type { AlertSectionName, CreditAlert, TaskSectionName } from '@/lib/api/generated';
-import { formatRelativeDay, formatTimeAgo, getToday } from '@/lib/domain/dates';
+import { countDaysBetween, formatRelativeDay, formatTimeAgo, getToday } from '@/lib/domain/dates';
 import { formatCount, joinCaption, pluralize } from '@/lib/domain/text';
 
 export type SectionName = TaskSectionName | AlertSectionName;
@@ -10,7 +10,7 @@ export const SECTION_HEADINGS: Record<SectionName, { title: string; tone: Tone }
   overdue: { title: 'Vencidas', tone: 'danger' },
   today: { title: 'Para hoy', tone: 'neutral' },
   unreviewed_documents: { title: 'Por revisar', tone: 'info' },
-  missing_documents: { title: 'Faltan hace más de 7 días', tone: 'warning' },
+  missing_documents: { title: 'Documentos atrasados', tone: 'warning' },
   expiring_documents: { title: 'Documentos por vencer', tone: 'warning' },
   expired_links: { title: 'Ligas vencidas', tone: 'warning' },
   expiring_offers: { title: 'Autorizaciones por vencer', tone: 'warning' },
@@ -30,7 +30,10 @@ export const ALERT_PRESENTATIONS: Record<AlertSectionName, AlertPresentation> = 
   missing_documents: {
     icon: 'time-outline',
     formatCaption: (alert) =>
-      joinCaption(formatItems(alert), alert.since && `desde ${formatRelativeDay(alert.since)}`),
+      joinCaption(
+        formatItems(alert),
+        alert.since && `hace ${formatCount(countDaysBetween(alert.since, getToday()), 'día')}`,
+      ),
   },
   expiring_documents: {
     icon: 'hourglass-outline',

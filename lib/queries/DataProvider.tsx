@@ -15,7 +15,7 @@ interface DataProviderProps extends ApiTransport {
 }
 
 /** Renders `children` once the session and its cache are restored, so they paint with data. */
-export function DataProvider({ baseUrl, fetch, children }: DataProviderProps) {
+export function DataProvider({ baseUrl, fetch, children }: DataProviderProps): ReactNode {
   const device = useDevice();
   const [queryClient] = useState(createQueryClient);
   const [isRestored, setIsRestored] = useState(false);
@@ -43,7 +43,7 @@ export function DataProvider({ baseUrl, fetch, children }: DataProviderProps) {
   );
 }
 
-function ServerSync() {
+function ServerSync(): null {
   useAutomaticRefresh();
   useSessionUserSync();
   return null;

@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { signIn, signOut, type SignInData } from '@/lib/api/generated';
@@ -11,10 +11,12 @@ import { READ_ONLY } from './meta';
 
 const SIGN_OUT_TIMEOUT_MS = 3_000;
 
-export function useSignIn() {
+type SignInVariables = Pick<SignInData, 'body'>;
+
+export function useSignIn(): UseMutationResult<void, unknown, SignInVariables> {
   const device = useDevice();
   return useMutation({
-    mutationFn: async ({ body }: Pick<SignInData, 'body'>) => {
+    mutationFn: async ({ body }: SignInVariables) => {
       const { data } = await signIn({ body, throwOnError: true });
       await startSession(device, data);
     },
@@ -23,7 +25,7 @@ export function useSignIn() {
 }
 
 /** Ends the session on the phone even when the server cannot be told. */
-export function useSignOut() {
+export function useSignOut(): UseMutationResult<void, unknown, void> {
   const device = useDevice();
   return useMutation({
     mutationFn: async () => {

@@ -1,4 +1,5 @@
 import {
+  keepPreviousData,
   useInfiniteQuery,
   useMutation,
   useMutationState,
@@ -6,11 +7,10 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 
-import { type TaskResponse, updateTask } from '@/lib/api/generated';
+import { type CreditPage, type TaskPage, type TaskResponse, updateTask } from '@/lib/api/generated';
 import {
   createTaskMutation,
   deleteTaskMutation,
-  getCreditOptions,
   getTaskOptions,
   listCreditsInfiniteOptions,
   listCreditTasksInfiniteOptions,
@@ -19,6 +19,7 @@ import {
 
 import { PERSISTED } from './meta';
 import { cursorPagination } from './pagination';
+import type { MutationResult, PagedResult, QueryResult } from './results';
 
 const COMPLETION_MUTATION_KEY = ['setTaskDone'];
 
@@ -27,7 +28,12 @@ interface CompletionChange {
   isDone: boolean;
 }
 
-export function useCreditTasks(creditId: string) {
+interface TaskCompletion {
+  isDone: boolean;
+  setDone: (isDone: boolean) => Promise<unknown>;
+}
+
+export function useCreditTasks(creditId: string): PagedResult<TaskPage> {
   return useInfiniteQuery({
     ...listCreditTasksInfiniteOptions({ path: { credit_id: creditId } }),
     ...cursorPagination,
@@ -36,37 +42,33 @@ export function useCreditTasks(creditId: string) {
 }
 
 /** Not cached, because the edit form takes its initial values from the first data it gets. */
-export function useTask(taskId: string) {
+export function useTask(taskId: string): QueryResult<TaskResponse> {
   return useQuery({ ...getTaskOptions({ path: { task_id: taskId } }), gcTime: 0 });
 }
 
 /** The credits that a new task can belong to. */
-export function useCreditSearch(searchText: string) {
+export function useCreditSearch(searchText: string): PagedResult<CreditPage> {
   return useInfiniteQuery({
     ...listCreditsInfiniteOptions({ query: { q: searchText } }),
     ...cursorPagination,
-    placeholderData: (previousData) => previousData,
+    placeholderData: keepPreviousData,
   });
 }
 
-export function useCredit(creditId: string) {
-  return useQuery({ ...getCreditOptions({ path: { credit_id: creditId } }), meta: PERSISTED });
-}
-
-export function useCreateTask() {
+export function useCreateTask(): MutationResult<typeof createTaskMutation> {
   return useMutation(createTaskMutation());
 }
 
-export function useUpdateTask() {
+export function useUpdateTask(): MutationResult<typeof updateTaskMutation> {
   return useMutation(updateTaskMutation());
 }
 
-export function useDeleteTask() {
+export function useDeleteTask(): MutationResult<typeof deleteTaskMutation> {
   return useMutation(deleteTaskMutation());
 }
 
 /** `isDone` follows a change at once, on every screen, and goes back if the request fails. */
-export function useTaskCompletion(task: TaskResponse) {
+export function useTaskCompletion(task: TaskResponse): TaskCompletion {
   const queryClient = useQueryClient();
   const mutation = useMutation({
     mutationKey: COMPLETION_MUTATION_KEY,
@@ -86,6 +88,6 @@ export function useTaskCompletion(task: TaskResponse) {
 
   return {
     isDone: latestChange?.isDone ?? task.doneAt !== null,
-    setDone: (isDone: boolean) => mutation.mutateAsync({ taskId: task.id, isDone }),
+    setDone: (isDone) => mutation.mutateAsync({ taskId: task.id, isDone }),
   };
 }

@@ -1,6 +1,14 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
-import type { AlertSectionName, TaskSectionName, TodayScope } from '@/lib/api/generated';
+import type {
+  AlertSection,
+  AlertSectionName,
+  TaskSection,
+  TaskSectionName,
+  TodayResponse,
+  TodayScope,
+} from '@/lib/api/generated';
 import {
   getTodayOptions,
   listTodayAlertsInfiniteOptions,
@@ -9,21 +17,34 @@ import {
 
 import { PERSISTED } from './meta';
 import { cursorPagination } from './pagination';
+import type { PagedResult, QueryResult } from './results';
 
 /** Tasks fall due and clients upload while the screen stays open. */
 const OVERVIEW_REFETCH_INTERVAL_MS = 60_000;
 
-export function useTodayOverview(scope: TodayScope, { isVisible }: { isVisible: boolean }) {
-  return useQuery({
+export function useTodayOverview(
+  scope: TodayScope,
+  { isVisible }: { isVisible: boolean },
+): QueryResult<TodayResponse> {
+  const query = useQuery({
     ...getTodayOptions({ query: { scope } }),
-    // A tab stays mounted while hidden. Subscribing again refetches, as mounting would.
-    subscribed: isVisible,
-    refetchInterval: OVERVIEW_REFETCH_INTERVAL_MS,
+    refetchInterval: isVisible && OVERVIEW_REFETCH_INTERVAL_MS,
     meta: PERSISTED,
   });
+
+  // A hidden tab stays mounted, so coming back to it would not refetch.
+  const { refetch } = query;
+  useEffect(() => {
+    if (isVisible) void refetch({ cancelRefetch: false });
+  }, [isVisible, refetch]);
+
+  return query;
 }
 
-export function useTodayTasks(section: TaskSectionName, scope: TodayScope) {
+export function useTodayTasks(
+  section: TaskSectionName,
+  scope: TodayScope,
+): PagedResult<TaskSection> {
   return useInfiniteQuery({
     ...listTodayTasksInfiniteOptions({ query: { section, scope } }),
     ...cursorPagination,
@@ -31,7 +52,10 @@ export function useTodayTasks(section: TaskSectionName, scope: TodayScope) {
   });
 }
 
-export function useTodayAlerts(section: AlertSectionName, scope: TodayScope) {
+export function useTodayAlerts(
+  section: AlertSectionName,
+  scope: TodayScope,
+): PagedResult<AlertSection> {
   return useInfiniteQuery({
     ...listTodayAlertsInfiniteOptions({ query: { section, scope } }),
     ...cursorPagination,

@@ -137,7 +137,7 @@ describe('alerts', () => {
       { itemCount: 3, since: '2027-01-21T15:48:00Z' },
       'INE y 2 más · hace 12 min',
     ],
-    ['missingDocuments', { since: '2027-01-12T16:00:00Z' }, 'INE · desde hace 9 días'],
+    ['missingDocuments', { since: '2027-01-12T16:00:00Z' }, 'INE · hace 9 días'],
     ['expiringDocuments', { expiresOn: '2027-01-21' }, 'INE · vence hoy'],
     ['expiredLinks', { since: '2027-01-20T16:00:00Z' }, 'Falta 1 documento · venció ayer'],
     ['expiringOffers', { itemLabel: 'HSBC', expiresOn: '2027-01-20' }, 'HSBC · venció ayer'],

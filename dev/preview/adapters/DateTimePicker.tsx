@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import type { DateTimePickerProps } from '@/lib/device/types';
 
 const INPUT_STYLE = {
@@ -8,7 +10,7 @@ const INPUT_STYLE = {
   font: '15px Cairo_400Regular',
 };
 
-export function DateTimePicker(props: DateTimePickerProps) {
+export function DateTimePicker(props: DateTimePickerProps): ReactElement {
   return (
     <input
       type={props.mode}

@@ -2,7 +2,7 @@ import NativeDateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
 import { format, parse } from 'date-fns';
-import { useEffect, useEffectEvent } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
 import type { DateTimePickerProps } from '../types';
@@ -11,8 +11,22 @@ const VALUE_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 // No time zone changes its clocks on this day, so every time of day exists on it.
 const REFERENCE_DATE = new Date(2001, 0, 15);
 
+interface NativeProps {
+  mode: DateTimePickerProps['mode'];
+  value: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
+  onValueChange: (event: unknown, date: Date) => void;
+}
+
 /** Converts between wall-clock text and the picker's dates, both in the phone's time zone. */
-function toNativeProps({ mode, value, minimumDate, maximumDate, onChange }: DateTimePickerProps) {
+function toNativeProps({
+  mode,
+  value,
+  minimumDate,
+  maximumDate,
+  onChange,
+}: DateTimePickerProps): NativeProps {
   const parseLimit = (limit: string | undefined): Date | undefined =>
     limit === undefined ? undefined : parse(limit, VALUE_FORMATS.date, REFERENCE_DATE);
   return {
@@ -20,11 +34,11 @@ function toNativeProps({ mode, value, minimumDate, maximumDate, onChange }: Date
     value: parse(value, VALUE_FORMATS[mode], REFERENCE_DATE),
     minimumDate: parseLimit(minimumDate),
     maximumDate: parseLimit(maximumDate),
-    onValueChange: (_event: unknown, date: Date) => onChange(format(date, VALUE_FORMATS[mode])),
+    onValueChange: (_event, date) => onChange(format(date, VALUE_FORMATS[mode])),
   };
 }
 
-function InlinePicker(props: DateTimePickerProps) {
+function InlinePicker(props: DateTimePickerProps): ReactElement {
   return (
     <NativeDateTimePicker
       {...toNativeProps(props)}
@@ -38,7 +52,7 @@ function InlinePicker(props: DateTimePickerProps) {
 }
 
 /** Uses the imperative API, since the component reopens its dialog whenever a callback changes. */
-function DialogPicker(props: DateTimePickerProps) {
+function DialogPicker(props: DateTimePickerProps): null {
   const openDialog = useEffectEvent(() => {
     const nativeProps = toNativeProps(props);
     DateTimePickerAndroid.open({

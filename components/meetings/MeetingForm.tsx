@@ -9,8 +9,8 @@ import { FormSheet } from '@/components/ui/form/FormSheet';
 import { SelectField } from '@/components/ui/form/SelectField';
 import { useForm } from '@/components/ui/form/useForm';
 import { showToast } from '@/components/ui/toast';
-import { PRODUCT_LABELS } from '@/constants/labels';
 import type { ClientDetail, MeetingResponse } from '@/lib/api/generated';
+import { formatCreditName } from '@/lib/domain/creditText';
 import {
   combineDateAndTime,
   formatDuration,
@@ -23,6 +23,7 @@ import {
   DEFAULT_MEETING_DURATION_MIN,
   getDefaultMeetingStart,
   MEETING_DURATIONS_MIN,
+  type MeetingFormValues,
   NO_CREDIT,
 } from '@/lib/domain/meetings';
 import { formatCents } from '@/lib/domain/money';
@@ -44,7 +45,7 @@ interface MeetingFormProps {
   meeting?: MeetingResponse;
 }
 
-function getInitialValues(meeting: MeetingResponse | undefined) {
+function getInitialValues(meeting: MeetingResponse | undefined): MeetingFormValues {
   const start = meeting
     ? { date: toCalendarDate(meeting.startsAt), time: formatTime(meeting.startsAt) }
     : getDefaultMeetingStart(new Date());
@@ -76,9 +77,9 @@ export function MeetingForm({ title, client, meeting }: MeetingFormProps): React
     },
   });
 
-  const creditOptions = client.credits.map(({ id, bankName, product, requestedCents }) => ({
-    value: id,
-    label: joinCaption(bankName, PRODUCT_LABELS[product], formatCents(requestedCents)),
+  const creditOptions = client.credits.map((credit) => ({
+    value: credit.id,
+    label: joinCaption(formatCreditName(credit), formatCents(credit.requestedCents)),
   }));
 
   return (

@@ -5,16 +5,15 @@ import { Avatar } from '@/components/ui/Avatar';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { PRODUCT_LABELS } from '@/constants/labels';
 import type { MeetingResponse } from '@/lib/api/generated';
+import { formatCreditName } from '@/lib/domain/creditText';
 import { formatPhone } from '@/lib/domain/phone';
-import { joinCaption } from '@/lib/domain/text';
 import { useCurrentUser } from '@/lib/session/useSession';
 
 /** The meeting's client, its credit, and its host when that is someone else. */
 export function MeetingParties({ meeting }: { meeting: MeetingResponse }): ReactElement {
   const user = useCurrentUser();
-  const { creditId, creditBankName, creditProduct } = meeting;
+  const { creditId, creditBankName: bankName, creditProduct: product } = meeting;
   return (
     <RowGroup>
       <ListRow
@@ -23,9 +22,9 @@ export function MeetingParties({ meeting }: { meeting: MeetingResponse }): React
         leading={<Avatar name={meeting.clientName} />}
         onPress={() => router.push(`/clients/${meeting.clientId}`)}
       />
-      {creditId !== null && (
+      {bankName !== null && product !== null && (
         <ListRow
-          title={joinCaption(creditBankName, creditProduct && PRODUCT_LABELS[creditProduct])}
+          title={formatCreditName({ bankName, product })}
           caption="Crédito"
           leading={<IconTile icon="home-outline" />}
           onPress={() => router.push(`/credits/${creditId}`)}

@@ -7,7 +7,18 @@ import { useDevice } from '@/lib/device/DeviceContext';
 import { buildCancellationMessage, buildInvitationMessage } from '@/lib/domain/meetings';
 import { buildWhatsAppUrl } from '@/lib/domain/phone';
 
-export function useMeetingActions(meeting: MeetingResponse) {
+interface MeetingActions {
+  joinCall: () => void;
+  shareInvitation: () => void;
+  sendInvitation: () => void;
+  sendCancellation: () => void;
+  openRescheduleForm: () => void;
+  openNewMeetingForm: () => void;
+  copyLink: () => void;
+  addToCalendar: () => void;
+}
+
+export function useMeetingActions(meeting: MeetingResponse): MeetingActions {
   const { calendar, clipboard, linking, sharing } = useDevice();
   const openUrl = useOpenUrl();
 

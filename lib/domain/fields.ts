@@ -18,7 +18,7 @@ function formatMaxLengthMessage(maxLength: number): string {
   return `Usa máximo ${formatCount(maxLength, 'carácter', 'caracteres')}.`;
 }
 
-function createTextField(requiredMessage: string, maxLength: number) {
+function createTextField(requiredMessage: string, maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
@@ -30,7 +30,7 @@ function createTextField(requiredMessage: string, maxLength: number) {
 function createParsedField<Value>(
   parse: (text: string) => Value | null,
   messages: { required: string; invalid: string },
-) {
+): z.ZodType<Value, string> {
   return z.string().transform((text, context) => {
     const value = parse(text);
     if (value !== null) return value;
@@ -40,7 +40,9 @@ function createParsedField<Value>(
 }
 
 /** Makes `field` optional: blank text outputs null. */
-export function makeOptional<Value>(field: z.ZodType<Value, string>) {
+export function makeOptional<Value>(
+  field: z.ZodType<Value, string>,
+): z.ZodType<Value | null, string> {
   return z
     .string()
     .transform((text) => (text.trim() === '' ? null : text))
@@ -48,12 +50,12 @@ export function makeOptional<Value>(field: z.ZodType<Value, string>) {
 }
 
 /** A required name, label or title. */
-export function createNameField(requiredMessage = 'Escribe el nombre.') {
+export function createNameField(requiredMessage = 'Escribe el nombre.'): z.ZodString {
   return createTextField(requiredMessage, MAX_NAME_LENGTH);
 }
 
 /** A required note or reason. */
-export function createNoteField(requiredMessage = 'Escribe una nota.') {
+export function createNoteField(requiredMessage = 'Escribe una nota.'): z.ZodString {
   return createTextField(requiredMessage, MAX_NOTE_LENGTH);
 }
 
@@ -85,7 +87,10 @@ export const amountField = createParsedField(parseAmount, {
   );
 
 /** A percentage from 0 to `max`; outputs a decimal string. */
-export function createPercentField({ max = 100, decimalPlaces = 2 } = {}) {
+export function createPercentField({ max = 100, decimalPlaces = 2 } = {}): z.ZodType<
+  string,
+  string
+> {
   return createParsedField(parsePercent, {
     required: 'Escribe el porcentaje.',
     invalid: 'Escribe el porcentaje con punto decimal, como 1.15.',

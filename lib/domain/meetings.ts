@@ -34,6 +34,19 @@ interface MeetingInvitation {
   joinUrl: string;
 }
 
+export interface MeetingFormValues {
+  date: CalendarDate;
+  time: TimeOfDay;
+  durationMin: number;
+  creditId: string;
+}
+
+interface MeetingSchedule {
+  startsAt: string;
+  durationMin: number;
+  creditId: string | null;
+}
+
 export function getMeetingPhase(meeting: CallWindow, now: Date): MeetingPhase {
   if (meeting.cancelledAt !== null) return 'cancelled';
   if (isBefore(now, meeting.opensAt)) return 'upcoming';
@@ -49,7 +62,7 @@ export function sortMeetings<Meeting extends CallWindow>(
   meetings: Meeting[],
   now: Date,
 ): Meeting[] {
-  const isActive = (meeting: Meeting) => isActivePhase(getMeetingPhase(meeting, now));
+  const isActive = (meeting: Meeting): boolean => isActivePhase(getMeetingPhase(meeting, now));
   const soonestFirst = [...meetings].sort((a, b) => Date.parse(a.opensAt) - Date.parse(b.opensAt));
   return [
     ...soonestFirst.filter(isActive),
@@ -86,7 +99,9 @@ export function buildCancellationMessage(meeting: MeetingInvitation): string {
 }
 
 /** A started meeting may keep `currentStartsAt`, although it is in the past. */
-export function createMeetingFormSchema(currentStartsAt?: string) {
+export function createMeetingFormSchema(
+  currentStartsAt?: string,
+): z.ZodType<MeetingSchedule, MeetingFormValues> {
   function isAllowedStart(startsAt: string): boolean {
     const now = new Date();
     const currentMinute = combineDateAndTime(toCalendarDate(now), formatTime(now));

@@ -1,0 +1,1 @@
+export { MeetingFormSheet as default } from '@/components/meetings/MeetingFormSheet';

@@ -14,6 +14,8 @@ export interface Palette extends Record<Tone, string> {
   onPrimary: string;
   /** Chart bars that are not selected. */
   primaryMuted: string;
+  /** The track of a switch that is off. */
+  switchTrack: string;
   scrim: string;
   shadow: string;
   tints: Record<Tone, string>;
@@ -30,6 +32,7 @@ export const PALETTES: Record<ColorScheme, Palette> = {
     primary: '#047857',
     onPrimary: '#FFFFFF',
     primaryMuted: '#ABE6D3',
+    switchTrack: '#94A3B8',
     scrim: '#0F172A80',
     shadow: '#0F172A2E',
     neutral: '#475569',
@@ -55,6 +58,7 @@ export const PALETTES: Record<ColorScheme, Palette> = {
     primary: '#10B981',
     onPrimary: '#090E17',
     primaryMuted: '#11534B',
+    switchTrack: '#475569',
     scrim: '#000000B3',
     shadow: '#00000080',
     neutral: '#9CA3AF',

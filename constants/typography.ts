@@ -26,7 +26,8 @@ export const TYPOGRAPHY = {
   body: createTextMetrics(FONT_FAMILIES.regular, 15),
   captionStrong: createTextMetrics(FONT_FAMILIES.bold, 13),
   caption: createTextMetrics(FONT_FAMILIES.regular, 13),
-  label: createTextMetrics(FONT_FAMILIES.semiBold, 12),
+  chip: createTextMetrics(FONT_FAMILIES.semiBold, 13),
+  label: createTextMetrics(FONT_FAMILIES.bold, 12),
 };
 
 export type TextVariant = keyof typeof TYPOGRAPHY;

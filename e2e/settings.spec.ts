@@ -1,6 +1,18 @@
-import { advanceCredit, createAgency, createClient, createCredit, expect, findBank, openApp, test } from './support';
+import {
+  advanceCredit,
+  createAgency,
+  createClient,
+  createCredit,
+  expect,
+  findBank,
+  openApp,
+  test,
+} from './support';
 
-test('acceptance check 4: Hoy shows 50% after signing half of the goal', async ({ page, agency: { admin, broker } }) => {
+test('acceptance check 4: Hoy shows 50% after signing half of the goal', async ({
+  page,
+  agency: { admin, broker },
+}) => {
   await openApp(page, admin, '/settings');
   await page.getByRole('button', { name: 'Metas' }).click();
   await page.getByRole('button', { name: broker.name }).click();
@@ -35,11 +47,15 @@ test('deactivating a broker hands the clients to the successor', async ({ page, 
 
   await page.getByRole('button', { name: agency.broker.name }).click();
   await page.getByRole('button', { name: 'Desactivar' }).click();
-  await page.getByLabel('¿Quién se queda con sus clientes?').selectOption({ label: agency.otherBroker.name });
+  await page
+    .getByLabel('¿Quién se queda con sus clientes?')
+    .selectOption({ label: agency.otherBroker.name });
   await page.getByRole('button', { name: 'Desactivar a Mariana' }).click();
 
   await expect(page.getByRole('heading', { name: 'Desactivados' })).toBeVisible();
-  expect((await agency.admin.api.get(`/clients/${client.id}`)).ownerUserId).toBe(agency.otherBroker.id);
+  expect((await agency.admin.api.get(`/clients/${client.id}`)).ownerUserId).toBe(
+    agency.otherBroker.id,
+  );
 });
 
 test('an admin reassigns one client', async ({ page, agency }) => {
@@ -50,7 +66,9 @@ test('an admin reassigns one client', async ({ page, agency }) => {
   await page.getByRole('button', { name: 'Reasignar' }).click();
 
   await expect(page.getByText('Cliente reasignado')).toBeVisible();
-  expect((await agency.admin.api.get(`/clients/${client.id}`)).ownerUserId).toBe(agency.otherBroker.id);
+  expect((await agency.admin.api.get(`/clients/${client.id}`)).ownerUserId).toBe(
+    agency.otherBroker.id,
+  );
 });
 
 test('a document added to a template appears in new credits only', async ({ page, agency }) => {
@@ -64,11 +82,18 @@ test('a document added to a template appears in new credits only', async ({ page
 
   const newCredit = await createCredit(agency.broker);
   const addedDocument = expect.objectContaining({ label: 'Acta de matrimonio' });
-  expect((await agency.broker.api.get(`/credits/${newCredit.id}`)).documents).toContainEqual(addedDocument);
-  expect((await agency.broker.api.get(`/credits/${oldCredit.id}`)).documents).not.toContainEqual(addedDocument);
+  expect((await agency.broker.api.get(`/credits/${newCredit.id}`)).documents).toContainEqual(
+    addedDocument,
+  );
+  expect((await agency.broker.api.get(`/credits/${oldCredit.id}`)).documents).not.toContainEqual(
+    addedDocument,
+  );
 });
 
-test('deleting an edited bank closes its sheet with no further prompt', async ({ page, agency }) => {
+test('deleting an edited bank closes its sheet with no further prompt', async ({
+  page,
+  agency,
+}) => {
   await openApp(page, agency.admin, '/settings/banks');
   await page.getByRole('button', { name: 'Afirme' }).click();
   await page.getByLabel('Tasa de comisión').fill('1');

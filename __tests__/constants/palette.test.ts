@@ -7,14 +7,17 @@ const TONES: Tone[] = ['neutral', 'success', 'danger', 'warning', 'info'];
 function calculateLuminance(hexColor: string) {
   return [0.2126, 0.7152, 0.0722].reduce((sum, weight, index) => {
     const channel = parseInt(hexColor.slice(1 + 2 * index, 3 + 2 * index), 16) / 255;
-    return sum + weight * (channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4);
+    return (
+      sum + weight * (channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4)
+    );
   }, 0);
 }
 
 function findLowestContrast(foregrounds: readonly string[], backgrounds: readonly string[]) {
   const ratios = foregrounds.flatMap((foreground) =>
     backgrounds.map((background) => {
-      const ratio = (calculateLuminance(foreground) + 0.05) / (calculateLuminance(background) + 0.05);
+      const ratio =
+        (calculateLuminance(foreground) + 0.05) / (calculateLuminance(background) + 0.05);
       return Math.max(ratio, 1 / ratio);
     }),
   );
@@ -29,11 +32,15 @@ describe.each(Object.entries(PALETTES))('%s palette', (_scheme, colors) => {
   });
 
   it.each(TONES)('keeps text readable on the %s tint', (tone) => {
-    expect(findLowestContrast([colors[tone], colors.text], [colors.tints[tone]])).toBeGreaterThan(MIN_TEXT_CONTRAST);
+    expect(findLowestContrast([colors[tone], colors.text], [colors.tints[tone]])).toBeGreaterThan(
+      MIN_TEXT_CONTRAST,
+    );
   });
 
   it('keeps the label of a primary button readable', () => {
-    expect(findLowestContrast([colors.onPrimary], [colors.primary])).toBeGreaterThan(MIN_TEXT_CONTRAST);
+    expect(findLowestContrast([colors.onPrimary], [colors.primary])).toBeGreaterThan(
+      MIN_TEXT_CONTRAST,
+    );
   });
 });
 

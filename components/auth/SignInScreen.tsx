@@ -10,7 +10,6 @@ import { EmailField } from '@/components/ui/form/EmailField';
 import { PasswordField } from '@/components/ui/form/PasswordField';
 import { SubmitButton } from '@/components/ui/form/SubmitButton';
 import { useForm } from '@/components/ui/form/useForm';
-import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/spacing';
 import { signInSchema } from '@/lib/domain/accountForms';
@@ -37,7 +36,6 @@ export function SignInScreen(): ReactElement {
   return (
     <CenteredScreen>
       <BrandHeader title="Zaguán" caption="Tus créditos, del prospecto a la firma" />
-      <OfflineBanner />
       <FormikProvider value={form}>
         <Card style={styles.card}>
           <EmailField

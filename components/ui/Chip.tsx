@@ -45,7 +45,7 @@ export function Chip({
       style={styles.touchTarget}
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
-        <Text variant={isSelected ? 'captionStrong' : 'caption'} color={color} style={styles.label}>
+        <Text variant="chip" color={color} style={styles.label}>
           {label}
         </Text>
         {icon && <Icon name={icon} size={16} color={color} />}

@@ -30,7 +30,7 @@ export function SwitchRow({
       trailingControl={
         <Switch
           aria-label={title}
-          trackColor={{ false: colors.secondaryText, true: colors.primary }}
+          trackColor={{ false: colors.switchTrack, true: colors.primary }}
           thumbColor={BRAND_COLORS.foreground}
           hitSlop={12}
           {...switchProps}

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -10,6 +10,7 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { type ToastContent, useToastStore } from './toast';
+import { useTabBarOffset } from './useTabBarOffset';
 import { WindowOverlay } from './WindowOverlay';
 
 const SHORT_DURATION_MS = 3000;
@@ -29,6 +30,8 @@ const TOAST_CONFIG: ToastConfig = {
 export function ToastHost(): ReactElement | null {
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();
+  // Clears the tab bar and a footer's button alike.
+  const bottomOffset = useTabBarOffset() + SIZES.tabBar + SPACING.xl;
 
   useEffect(() => {
     if (!toast) return;
@@ -36,6 +39,7 @@ export function ToastHost(): ReactElement | null {
     Toast.show({
       type: 'notice',
       props: toast,
+      position: Keyboard.isVisible() ? 'top' : 'bottom',
       visibilityTime: needsMoreTime ? LONG_DURATION_MS : SHORT_DURATION_MS,
     });
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -45,7 +49,12 @@ export function ToastHost(): ReactElement | null {
   // The key remounts the overlay for each toast, which puts it above sheets opened since the last.
   return (
     <WindowOverlay key={toast.id}>
-      <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACING.sm} />
+      <Toast
+        config={TOAST_CONFIG}
+        topOffset={insets.top + SPACING.sm}
+        bottomOffset={bottomOffset}
+        avoidKeyboard={false}
+      />
     </WindowOverlay>
   );
 }

@@ -1,7 +1,16 @@
 import type { Page } from '@playwright/test';
 
 import { findMailCode, signIn } from '../../e2e/support/auth';
-import { abortRequests, captureScreen, createAgency, expect, holdRequests, openApp, runPythonModule, test } from './support';
+import {
+  abortRequests,
+  captureScreen,
+  createAgency,
+  expect,
+  holdRequests,
+  openApp,
+  runPythonModule,
+  test,
+} from './support';
 
 function pressButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true }).click();

@@ -1,7 +1,17 @@
 import type { Page } from '@playwright/test';
 
 import { addCalendarMonths, getToday, toCalendarMonth } from '../../lib/domain/dates';
-import { captureScreen, createAgency, createClient, expect, failRequests, holdRequests, openApp, setOffline, test } from './support';
+import {
+  captureScreen,
+  createAgency,
+  createClient,
+  expect,
+  failRequests,
+  holdRequests,
+  openApp,
+  setOffline,
+  test,
+} from './support';
 
 const LONG_NAME = 'María Guadalupe de la Concepción Villaseñor Montes de Oca Rey';
 

@@ -9,10 +9,10 @@ export async function signIn(page: Page, { email, password }: { email: string; p
   await page.getByRole('button', { name: 'Entrar', exact: true }).click();
 }
 
-/** Returns the one-time code of the newest message to `recipient`, as the message prints it. */
+/** Returns the one-time code of the newest message to `recipient`. */
 export async function findMailCode(recipient: string): Promise<string> {
   const { text } = await waitForMail(recipient);
-  const code = /^\s*(\d{4} ?\d{4})\s*$/m.exec(text)?.[1];
+  const code = /Tu código: (\d{8})/.exec(text)?.[1];
   if (!code) throw new Error(`The message to ${recipient} has no 8-digit code: ${text}`);
   return code;
 }

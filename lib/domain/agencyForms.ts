@@ -44,7 +44,9 @@ export const invitationSchema = z.object({
   role: z.enum(ROLES),
 });
 
-export function createDeactivationSchema(needsSuccessor: boolean) {
+export function createDeactivationSchema(
+  needsSuccessor: boolean,
+): z.ZodType<{ successorUserId: string | null }, { successorUserId: string }> {
   return z.object({
     successorUserId: makeOptional(z.string()).refine(
       (userId) => userId !== null || !needsSuccessor,

@@ -39,7 +39,11 @@ it('accepts a code pasted with spaces', async () => {
   await submitCode(' 1234 5678 ');
   await submitPassword();
   await waitFor(() =>
-    expect(server.getRequests('POST /auth/reset/confirm')[0]?.body).toEqual({ email: BROKER.email, code: '12345678', password: PASSWORD }),
+    expect(server.getRequests('POST /auth/reset/confirm')[0]?.body).toEqual({
+      email: BROKER.email,
+      code: '12345678',
+      password: PASSWORD,
+    }),
   );
 });
 
@@ -58,7 +62,9 @@ it('requests another code for the same address', async () => {
 });
 
 it('leaves the flow when the password is saved but signing in fails', async () => {
-  await renderCodeStep({ 'POST /auth/login': () => createErrorResponse(503, { message: 'Intenta más tarde.' }) });
+  await renderCodeStep({
+    'POST /auth/login': () => createErrorResponse(503, { message: 'Intenta más tarde.' }),
+  });
   await submitCode();
   await submitPassword();
   await screen.findByText('Guardamos tu contraseña. Intenta más tarde.');

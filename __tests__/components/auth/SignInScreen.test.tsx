@@ -8,7 +8,10 @@ import { SignInScreen } from '@/components/auth/SignInScreen';
 import { useSession } from '@/lib/session/useSession';
 
 function renderSignIn(handleLogin: RouteHandler = () => ({ token: 'new-token', user: BROKER })) {
-  return renderScreen(<SignInScreen />, { user: null, routes: { 'POST /auth/login': handleLogin } });
+  return renderScreen(<SignInScreen />, {
+    user: null,
+    routes: { 'POST /auth/login': handleLogin },
+  });
 }
 
 async function submitCredentials() {
@@ -21,7 +24,10 @@ it('normalizes the e-mail and sends the password as typed', async () => {
   const { server } = renderSignIn();
   await submitCredentials();
   await waitFor(() =>
-    expect(server.getRequests('POST /auth/login')[0]?.body).toEqual({ email: 'mariana@example.com', password: ' con espacios ' }),
+    expect(server.getRequests('POST /auth/login')[0]?.body).toEqual({
+      email: 'mariana@example.com',
+      password: ' con espacios ',
+    }),
   );
 });
 

@@ -18,7 +18,11 @@ it('hides the agency section from a broker', async () => {
 });
 
 it('points an admin to the active banks that have no rate', async () => {
-  const items = [buildBank(), buildBank({ commissionRatePct: null }), buildBank({ commissionRatePct: null, active: false })];
+  const items = [
+    buildBank(),
+    buildBank({ commissionRatePct: null }),
+    buildBank({ commissionRatePct: null, active: false }),
+  ];
   renderScreen(<SettingsScreen />, {
     user: ADMIN,
     routes: { 'GET /team': () => buildTeam(), 'GET /banks': () => ({ items, nextCursor: null }) },
@@ -50,7 +54,9 @@ it('keeps the session when signing out is canceled', async () => {
 });
 
 it("updates the session's user with the saved profile", async () => {
-  renderScreen(<ProfileSheet />, { routes: { 'PATCH /me': ({ body }) => ({ ...BROKER, ...(body as object) }) } });
+  renderScreen(<ProfileSheet />, {
+    routes: { 'PATCH /me': ({ body }) => ({ ...BROKER, ...(body as object) }) },
+  });
   useSession.setState({ expiresAt: '2999-01-01T00:00:00Z' });
   await fillField('WhatsApp (opcional)', '+52 55 5550 0142');
   await pressButton('Guardar perfil');
@@ -59,7 +65,15 @@ it("updates the session's user with the saved profile", async () => {
 
 it('lists only the pending set-up steps', () => {
   renderScreen(
-    <SetupCard progress={{ hasBankRates: true, hasGoal: false, hasPrivacyDetails: true, hasTeam: true, hasClient: true }} />,
+    <SetupCard
+      progress={{
+        hasBankRates: true,
+        hasGoal: false,
+        hasPrivacyDetails: true,
+        hasTeam: true,
+        hasClient: true,
+      }}
+    />,
   );
   expect(screen.getByRole('button')).toHaveTextContent(/Fija la meta del mes/);
 });

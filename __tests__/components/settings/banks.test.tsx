@@ -10,7 +10,10 @@ function renderSheet(bank = buildBank()) {
   return renderScreen(<BankSheet />, {
     user: ADMIN,
     params: { bankId: bank.id },
-    routes: { 'GET /banks': () => ({ items: [bank], nextCursor: null }), 'PATCH /banks/:bankId': () => bank },
+    routes: {
+      'GET /banks': () => ({ items: [bank], nextCursor: null }),
+      'PATCH /banks/:bankId': () => bank,
+    },
   });
 }
 

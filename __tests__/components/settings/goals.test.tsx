@@ -7,7 +7,10 @@ import { GoalSheet } from '@/components/settings/goals/GoalSheet';
 import { GoalsScreen } from '@/components/settings/goals/GoalsScreen';
 
 function buildGoals(goalCents: number | null, previousGoalCents: number | null = null) {
-  return { month: '2027-01', items: [{ userId: BROKER.id, userName: BROKER.name, goalCents, previousGoalCents }] };
+  return {
+    month: '2027-01',
+    items: [{ userId: BROKER.id, userName: BROKER.name, goalCents, previousGoalCents }],
+  };
 }
 
 it('opens on the current month of Mexico City', async () => {
@@ -31,17 +34,25 @@ it("shows last month's goals after copying them", async () => {
     },
   });
   await pressButton('Copiar las de diciembre');
-  await waitFor(() => expect(screen.getByRole('button', { name: BROKER.name })).toHaveTextContent(/\$5,000,000/));
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: BROKER.name })).toHaveTextContent(/\$5,000,000/),
+  );
 });
 
 it('removes the goal when the amount is left empty', async () => {
   const { server } = renderScreen(<GoalSheet />, {
     user: ADMIN,
     params: { userId: BROKER.id, month: '2027-01' },
-    routes: { 'GET /goals/2027-01': () => buildGoals(500_000_000), 'DELETE /goals/:userId/:month': () => undefined },
+    routes: {
+      'GET /goals/2027-01': () => buildGoals(500_000_000),
+      'DELETE /goals/:userId/:month': () => undefined,
+    },
   });
   await fillField('Monto por firmar', '');
   await pressButton('Guardar meta');
   await screen.findByText('Quedó sin meta');
-  expect(server.getRequests('DELETE /goals/:userId/:month')[0]?.params).toEqual({ userId: BROKER.id, month: '2027-01' });
+  expect(server.getRequests('DELETE /goals/:userId/:month')[0]?.params).toEqual({
+    userId: BROKER.id,
+    month: '2027-01',
+  });
 });

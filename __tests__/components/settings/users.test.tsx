@@ -11,7 +11,10 @@ import { UsersScreen } from '@/components/settings/users/UsersScreen';
 const DEACTIVATE_ROUTE = 'POST /users/:userId/deactivate';
 
 function renderUsers(team = buildTeam(), routes: Routes = {}) {
-  return renderScreen(<UsersScreen />, { user: ADMIN, routes: { 'GET /team': () => team, ...routes } });
+  return renderScreen(<UsersScreen />, {
+    user: ADMIN,
+    routes: { 'GET /team': () => team, ...routes },
+  });
 }
 
 function renderDeactivation(needsSuccessor: boolean) {
@@ -32,12 +35,16 @@ it('shows the seats in use', async () => {
 });
 
 it('promotes a broker after a confirmation', async () => {
-  const { server } = renderUsers(buildTeam(), { 'PATCH /users/:userId': () => buildMember({ role: 'admin' }) });
+  const { server } = renderUsers(buildTeam(), {
+    'PATCH /users/:userId': () => buildMember({ role: 'admin' }),
+  });
   await pressButton(BROKER.name);
   await pressButton('Cambiar a administrador');
   await pressButton('Cambiar rol');
   await screen.findByText('Mariana ahora es administrador');
-  expect(server.getRequests('PATCH /users/:userId')).toMatchObject([{ params: { userId: BROKER.id }, body: { role: 'admin' } }]);
+  expect(server.getRequests('PATCH /users/:userId')).toMatchObject([
+    { params: { userId: BROKER.id }, body: { role: 'admin' } },
+  ]);
 });
 
 it('shows the refusal to demote the last admin', async () => {
@@ -51,7 +58,8 @@ it('shows the refusal to demote the last admin', async () => {
 
 it('shows the seat message when reactivating is refused', async () => {
   renderUsers(buildTeam({ users: [buildMember({ active: false })] }), {
-    'POST /users/:userId/reactivate': () => createErrorResponse(409, { message: 'Tu plan permite 1 usuario' }),
+    'POST /users/:userId/reactivate': () =>
+      createErrorResponse(409, { message: 'Tu plan permite 1 usuario' }),
   });
   await pressButton(BROKER.name);
   await pressButton('Reactivar');

@@ -15,7 +15,12 @@ const schema = z.object({ amountCents: amountField, bankId: z.string() });
 
 function renderForm(onSubmit = jest.fn(), onSuccess: () => void = closeScreen) {
   function SampleSheet() {
-    const form = useForm({ schema, initialValues: { amountCents: '', bankId: '' }, onSubmit, onSuccess });
+    const form = useForm({
+      schema,
+      initialValues: { amountCents: '', bankId: '' },
+      onSubmit,
+      onSuccess,
+    });
     return (
       <FormSheet form={form} title="Monto nuevo" submitLabel="Guardar">
         <AmountField name="amountCents" label="Monto" />
@@ -39,7 +44,9 @@ it('submits the output of the schema', async () => {
   const { onSubmit } = renderForm();
   await selectOption('Banco', 'hsbc');
   await submitAmount();
-  await waitFor(() => expect(onSubmit).toHaveBeenCalledWith({ amountCents: 260_000_000, bankId: 'hsbc' }));
+  await waitFor(() =>
+    expect(onSubmit).toHaveBeenCalledWith({ amountCents: 260_000_000, bankId: 'hsbc' }),
+  );
 });
 
 it('shows a validation error and does not submit', async () => {

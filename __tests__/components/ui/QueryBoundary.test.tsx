@@ -8,7 +8,9 @@ import { ApiError, ConnectionError } from '@/lib/api/errors';
 
 function renderBoundary(state: Partial<QueryState<string>>, { isOffline = false } = {}) {
   const query = { data: undefined, error: null, isFetching: false, refetch: jest.fn(), ...state };
-  renderScreen(<QueryBoundary query={query}>{(name) => <Text>{name}</Text>}</QueryBoundary>, { isOffline });
+  renderScreen(<QueryBoundary query={query}>{(name) => <Text>{name}</Text>}</QueryBoundary>, {
+    isOffline,
+  });
   return query;
 }
 

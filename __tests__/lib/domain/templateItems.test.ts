@@ -20,5 +20,9 @@ it('leaves an item with the same label in another group when removing', () => {
 });
 
 it('sorts an item that the new order does not know to the end', () => {
-  expect(sortItemsByKeys([deed, ine, curp], [curp, ine].map(getItemKey))).toEqual([curp, ine, deed]);
+  expect(sortItemsByKeys([deed, ine, curp], [curp, ine].map(getItemKey))).toEqual([
+    curp,
+    ine,
+    deed,
+  ]);
 });

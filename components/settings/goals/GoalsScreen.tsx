@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AmountText } from '@/components/ui/AmountText';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
@@ -32,8 +33,9 @@ export function GoalsScreen(): ReactElement {
   const query = useGoals(month);
   return (
     <StackScreen title="Metas" subtitle="Monto por firmar cada mes" onRefresh={query.refetch}>
-      <View style={styles.monthPicker}>
+      <Card style={styles.monthPicker}>
         <IconButton
+          variant="plain"
           icon="chevron-back"
           label="Mes anterior"
           onPress={() => setMonth(addCalendarMonths(month, -1))}
@@ -42,11 +44,12 @@ export function GoalsScreen(): ReactElement {
           {capitalize(formatMonth(month))}
         </Text>
         <IconButton
+          variant="plain"
           icon="chevron-forward"
           label="Mes siguiente"
           onPress={() => setMonth(addCalendarMonths(month, 1))}
         />
-      </View>
+      </Card>
       <QueryBoundary query={query}>
         {(goals) => <MonthGoals month={month} goals={goals} />}
       </QueryBoundary>
@@ -121,6 +124,6 @@ function MonthGoals({ month, goals }: MonthGoalsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  monthPicker: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  monthPicker: { flexDirection: 'row', alignItems: 'center', padding: SPACING.xs },
   monthName: { flex: 1 },
 });

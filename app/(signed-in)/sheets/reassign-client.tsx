@@ -1,0 +1,1 @@
+export { ReassignClientSheet as default } from '@/components/settings/users/ReassignClientSheet';

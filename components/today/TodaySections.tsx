@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { useRequireOnline } from '@/components/ui/useRequireOnline';
 import type { ReactElement } from 'react';
 
 import { MeetingRow } from '@/components/meetings/MeetingRow';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { useRequireOnline } from '@/components/ui/useRequireOnline';
 import type {
   AlertSection,
   AlertSectionName,

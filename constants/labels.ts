@@ -57,20 +57,6 @@ export const PRODUCT_LABELS: Record<(typeof PRODUCTS)[number], string> = {
   cofinavit: 'Cofinavit',
 };
 
-export const DOCUMENT_STATUS_LABELS = {
-  missing: 'Falta',
-  uploaded: 'Por revisar',
-  approved: 'Aprobado',
-  rejected: 'Rechazado',
-} as const;
-
-export const DOCUMENT_STATUS_TONES: Record<keyof typeof DOCUMENT_STATUS_LABELS, Tone> = {
-  missing: 'warning',
-  uploaded: 'info',
-  approved: 'success',
-  rejected: 'danger',
-};
-
 export const ROLES = ['broker', 'admin'] as const;
 
 export const ROLE_LABELS: Record<(typeof ROLES)[number], string> = {

@@ -6,11 +6,12 @@ import { StyleSheet } from 'react-native';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import { useRequireOnline } from '@/components/ui/useRequireOnline';
 import { BRAND_COLORS } from '@/constants/palette';
 import { SIZES } from '@/constants/spacing';
 import { useDevice } from '@/lib/device/DeviceContext';
 
-const QUICK_ACTIONS: SheetAction[] = [
+const CREATE_ACTIONS: SheetAction[] = [
   {
     label: 'Nuevo cliente',
     caption: 'Basta su nombre y teléfono',
@@ -38,19 +39,25 @@ const QUICK_ACTIONS: SheetAction[] = [
     tone: 'info',
     onPress: () => router.push('/sheets/meeting-form'),
   },
-  {
-    label: 'Simulador',
-    caption: 'Calcula una mensualidad',
-    icon: 'calculator-outline',
-    tone: 'neutral',
-    onPress: () => router.push('/simulator'),
-  },
 ];
+
+const SIMULATOR_ACTION: SheetAction = {
+  label: 'Simulador',
+  caption: 'Calcula una mensualidad',
+  icon: 'calculator-outline',
+  tone: 'neutral',
+  onPress: () => router.push('/simulator'),
+};
 
 /** The raised button in the centre of the tab bar, with the sheet that it opens. */
 export function QuickActionsButton(): ReactElement {
   const { haptics } = useDevice();
   const [isOpen, setIsOpen] = useState(false);
+  const requireOnline = useRequireOnline();
+  const createActions = CREATE_ACTIONS.map((action) => ({
+    ...action,
+    onPress: requireOnline(action.onPress),
+  }));
 
   function openSheet(): void {
     haptics.play('light');
@@ -66,7 +73,7 @@ export function QuickActionsButton(): ReactElement {
       </Touchable>
       <ActionSheet
         title="¿Qué quieres hacer?"
-        actions={QUICK_ACTIONS}
+        actions={[...createActions, SIMULATOR_ACTION]}
         isVisible={isOpen}
         onClose={() => setIsOpen(false)}
       />

@@ -42,7 +42,7 @@ it('turns the mail switch back when saving fails', async () => {
   });
   fireEvent(screen.getByLabelText('Aviso por correo'), 'valueChange', false);
   await screen.findByText('Intenta más tarde.');
-  expect(screen.getByLabelText('Aviso por correo')).toBeChecked();
+  await waitFor(() => expect(screen.getByLabelText('Aviso por correo')).toBeChecked());
 });
 
 it('keeps the session when signing out is canceled', async () => {

@@ -1,4 +1,4 @@
-import { screen, waitFor } from 'expo-router/testing-library';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 import { z } from 'zod';
 
 import { fillField, pressButton, selectOption } from '@/__tests__/support/interactions';
@@ -101,6 +101,13 @@ it('plays the error haptic when saving fails', async () => {
   const { device } = renderForm(jest.fn().mockRejectedValue(new ConnectionError(false)));
   await submitAmount();
   await waitFor(() => expect(device.haptics.play).toHaveBeenCalledWith('error'));
+});
+
+it('disables saving while offline and says why', async () => {
+  const { device } = renderForm();
+  await act(async () => device.emitConnected(false));
+  expect(screen.getByRole('button', { name: 'Guardar' })).toBeDisabled();
+  expect(screen.getByText('Necesitas conexión para guardar.')).toBeOnTheScreen();
 });
 
 it('closes with no prompt when nothing was edited', async () => {

@@ -1,6 +1,8 @@
 import { FormikProvider, type FormikValues } from 'formik';
 import type { ReactElement, ReactNode } from 'react';
 
+import { useIsOnline } from '@/lib/session/useIsOnline';
+
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 import { DiscardPrompt } from './DiscardPrompt';
@@ -13,7 +15,7 @@ interface FormSheetProps<Values extends FormikValues> {
   subtitle?: string;
   submitLabel: string;
   isDestructive?: boolean;
-  /** Disables the submit button and says why. */
+  /** Disables the submit button and says why. It is also disabled while offline. */
   disabledReason?: string;
   /** Displayed above the submit button, such as a running total. */
   footer?: ReactNode;
@@ -28,8 +30,10 @@ export function FormSheet<Values extends FormikValues>({
   submitLabel,
   footer,
   children,
-  ...submitProps
+  isDestructive,
+  disabledReason,
 }: FormSheetProps<Values>): ReactElement {
+  const offlineReason = useIsOnline() ? undefined : 'Necesitas conexión para guardar.';
   const hasInvalidFields = form.submitCount > 0 && !form.isValid;
   return (
     <FormikProvider value={form}>
@@ -44,7 +48,12 @@ export function FormSheet<Values extends FormikValues>({
                 Revisa los datos marcados.
               </Text>
             )}
-            <SubmitButton form={form} label={submitLabel} {...submitProps} />
+            <SubmitButton
+              form={form}
+              label={submitLabel}
+              isDestructive={isDestructive}
+              disabledReason={disabledReason ?? offlineReason}
+            />
           </>
         }
       >

@@ -42,10 +42,12 @@ def _create_front_matter(cover: PackageCover, entries: Sequence[IndexEntry]) -> 
 def _add_bookmarks(
     writer: PdfWriter, entries: Sequence[IndexEntry], *, first_page_index: int
 ) -> None:
-    writer.add_outline_item("Portada e índice", page_number=0)
+    writer.add_outline_item(title="Portada e índice", page_number=0)
     page_index = first_page_index
     for group_title, group_entries in groupby(entries, lambda entry: entry.group_title):
-        group_bookmark = writer.add_outline_item(group_title, page_number=page_index)
+        group_bookmark = writer.add_outline_item(title=group_title, page_number=page_index)
         for entry in group_entries:
-            writer.add_outline_item(entry.label, page_number=page_index, parent=group_bookmark)
+            writer.add_outline_item(
+                title=entry.label, page_number=page_index, parent=group_bookmark
+            )
             page_index += entry.page_count

@@ -1,0 +1,1 @@
+export { CoBorrowerSheet as default } from '@/components/documents/checklist/CoBorrowerSheet';

@@ -1,0 +1,1 @@
+export { RequirementFormSheet as default } from '@/components/documents/checklist/RequirementFormSheet';

@@ -1,0 +1,1 @@
+export { PackageSheet as default } from '@/components/documents/package/PackageSheet';

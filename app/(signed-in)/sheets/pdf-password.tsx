@@ -1,0 +1,1 @@
+export { PdfPasswordSheet as default } from '@/components/documents/upload/PdfPasswordSheet';

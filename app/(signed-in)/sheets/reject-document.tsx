@@ -1,0 +1,1 @@
+export { RejectionSheet as default } from '@/components/documents/viewer/RejectionSheet';

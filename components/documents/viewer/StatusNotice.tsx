@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import { Notice } from '@/components/ui/Notice';
+import { formatExpiry, getExpiryState } from '@/lib/domain/documents';
+import { capitalize } from '@/lib/domain/text';
+
+import { getRequirementPresentation } from '../presentation';
+import type { RequirementScope } from '../requirementScope';
+
+/** What the reviewer needs to know about the item, above its pages. */
+export function StatusNotice({ credit, requirement }: RequirementScope): ReactElement | null {
+  const message = credit.isEditable && describeStatus({ credit, requirement });
+  if (!message) return null;
+  const { tone, icon } = getRequirementPresentation(credit, requirement);
+  return <Notice tone={tone} icon={icon} message={message} />;
+}
+
+function describeStatus({ requirement }: RequirementScope): string | null {
+  const { status, expiresOn, rejectReason, hint, files } = requirement;
+  switch (status) {
+    case 'uploaded':
+      return hint && `Se pidió así: ${hint}`;
+    case 'rejected':
+      return `Rechazado: ${rejectReason}`;
+    case 'approved':
+      if (expiresOn === null) return null;
+      return getExpiryState(requirement) === 'valid'
+        ? `${capitalize(formatExpiry(expiresOn))}.`
+        : `${capitalize(formatExpiry(expiresOn))}. Pídelo de nuevo para tener uno reciente.`;
+    case 'missing':
+      return files.length > 0 ? 'Se pidió de nuevo. Estos son los archivos anteriores.' : null;
+    case 'not_applicable':
+      return 'No aplica: no se pide ni entra al expediente.';
+  }
+}

@@ -20,7 +20,7 @@ export interface TestFile {
 /** `call` is a Python call to a function of the server tests' `sample_files` module. */
 function generateFile(name: string, mimeType: string, call: string): TestFile {
   const script = `import sys; from tests.sample_files import *; sys.stdout.buffer.write(${call})`;
-  const buffer = execFileSync(PYTHON_PATH, ['-c', script], {
+  const buffer = execFileSync(path.join(ROOT_DIRECTORY, PYTHON_PATH), ['-c', script], {
     cwd: path.join(ROOT_DIRECTORY, 'server'),
     maxBuffer: Infinity,
   });

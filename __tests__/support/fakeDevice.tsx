@@ -24,6 +24,7 @@ export function createFakeDevice(server: InMemoryServer) {
   const tapEmitter = createEmitter<string>();
 
   const adapters: DeviceAdapters = {
+    appearance: { setColorScheme: jest.fn() },
     appState: { subscribe: appStateEmitter.subscribe },
     appSwitcher: { setContentHidden: jest.fn(async () => {}) },
     biometrics: { isAvailable: jest.fn(async () => true), authenticate: jest.fn(async () => true) },

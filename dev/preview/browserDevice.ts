@@ -15,6 +15,7 @@ function subscribeToEvents(target: EventTarget, types: string[], listener: () =>
 }
 
 export const browserDevice: DeviceAdapters = {
+  appearance: { setColorScheme: () => {} },
   appState: {
     subscribe: (listener) =>
       subscribeToEvents(document, ['visibilitychange'], () => listener(!document.hidden)),

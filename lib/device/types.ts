@@ -132,6 +132,11 @@ export interface AppSwitcherAdapter {
   setContentHidden(isHidden: boolean): Promise<void>;
 }
 
+export interface AppearanceAdapter {
+  /** Applies the app's theme to native interfaces, such as pickers and the share sheet. */
+  setColorScheme(scheme: 'light' | 'dark' | 'system'): void;
+}
+
 export interface NetworkAdapter {
   subscribe(listener: (isConnected: boolean) => void): Unsubscribe;
 }
@@ -161,6 +166,7 @@ export interface DateTimePickerProps {
 
 /** Everything that the app needs from the device. The entry point supplies the implementation. */
 export interface DeviceAdapters {
+  appearance: AppearanceAdapter;
   appState: AppStateAdapter;
   appSwitcher: AppSwitcherAdapter;
   biometrics: BiometricsAdapter;

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { addDays, isPast } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { isPast } from 'date-fns/isPast';
 import { z } from 'zod';
 
 import { zGetProfileResponse } from '@/lib/api/generated/zod.gen';

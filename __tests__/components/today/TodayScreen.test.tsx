@@ -1,5 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { buildMeeting } from '@/__tests__/support/fixtures/meetings';
 import { ADMIN } from '@/__tests__/support/fixtures/sessionUsers';
 import { buildTask } from '@/__tests__/support/fixtures/tasks';
 import { buildAlert, buildSection, buildTodayOverview } from '@/__tests__/support/fixtures/today';
@@ -79,6 +80,21 @@ describe('tasks', () => {
     renderWithOverdueTask();
 
     expect(await screen.findByText('Venció ayer')).toHaveStyle({ color: PALETTES.light.danger });
+  });
+
+  it("orders today's tasks and meetings by time", async () => {
+    renderToday({
+      todayTasks: buildSection([
+        buildTask({ dueAt: '2027-01-21T18:00:00Z' }),
+        buildTask({ dueAt: '2027-01-21T22:00:00Z' }),
+      ]),
+      meetings: [buildMeeting({ startsAt: '2027-01-21T20:00:00Z' })],
+    });
+
+    const captions = await screen.findAllByText(/^\d\d:\d\d · /);
+
+    expect(captions).toHaveLength(3);
+    expect(captions[1]).toHaveTextContent(/^14:00/);
   });
 
   it('opens the credit of a task', async () => {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { DeviceAdapters } from '../types';
+import { appearance } from './appearance';
 import { appState } from './appState';
 import { appSwitcher } from './appSwitcher';
 import { biometrics } from './biometrics';
@@ -17,6 +18,7 @@ import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
 
 export const nativeDevice: DeviceAdapters = {
+  appearance,
   appState,
   appSwitcher,
   biometrics,

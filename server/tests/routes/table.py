@@ -167,7 +167,9 @@ ROUTES = [
     Route(STAFF, f"POST {CREDIT}/notes", {"note": "Nota"}),
     Route(STAFF, f"GET {CREDIT}/offers"),
     Route(
-        STAFF, f"PUT {CREDIT}/offers/{{bank_id}}", {"status": "authorized", "authorizedCents": 100}
+        STAFF,
+        f"PUT {CREDIT}/offers/{{bank_id}}",
+        {"status": "authorized", "authorizedCents": 100, "annualRatePct": "10"},
     ),
     Route(STAFF, f"DELETE {CREDIT}/offers/{{bank_id}}"),
     Route(STAFF, f"POST {CREDIT}/offers/{{bank_id}}/choose"),

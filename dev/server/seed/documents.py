@@ -5,16 +5,17 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from io import BytesIO
+from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.server import sample_documents
-from dev.server.seed.pipeline import SampleData
 from zaguan.adapters.document_renderer.messages import JPEG_MIME, PDF_MIME
 from zaguan.adapters.file_storage import FileStorage
 from zaguan.core.clock import get_now
 from zaguan.features.documents.rules import apply_status
+from zaguan.models.clients import Client
 from zaguan.models.credits import Credit, Stage
 from zaguan.models.documents import DocumentFile, DocumentRequirement, FileStatus, Uploader
 
@@ -64,11 +65,16 @@ class SampleFile:
 
 
 async def seed_documents(
-    session: AsyncSession, data: SampleData, file_storage: FileStorage
+    session: AsyncSession, *, file_storage: FileStorage, agency_id: UUID
 ) -> None:
-    for index, (client_name, credit) in enumerate(data.credits_by_client_name.items()):
-        if credit.stage in (Stage.PROSPECTO, Stage.CANCELADO):
-            continue
+    rows = await session.execute(
+        select(Credit, Client.full_name)
+        .join(Client)
+        .where(Credit.agency_id == agency_id)
+        .where(Credit.stage.not_in([Stage.PROSPECTO, Stage.CANCELADO]))
+        .order_by(Credit.id)
+    )
+    for index, (credit, client_name) in enumerate(rows):
         scenario = choose_scenario(credit, client_name, index)
         requirements = await session.scalars(
             select(DocumentRequirement).where(DocumentRequirement.credit_id == credit.id)

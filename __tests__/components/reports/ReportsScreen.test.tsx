@@ -1,0 +1,197 @@
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { PARTICIPANTS } from '@/__tests__/support/fixtures/commissions';
+import { createId } from '@/__tests__/support/fixtures/ids';
+import { ADMIN, BROKER } from '@/__tests__/support/fixtures/sessionUsers';
+import { createErrorResponse } from '@/__tests__/support/inMemoryServer';
+import { renderScreen } from '@/__tests__/support/renderScreen';
+import { ReportsScreen } from '@/components/reports/ReportsScreen';
+import type { PortfolioCell, ReportSummary, TeamReport } from '@/lib/api/generated';
+
+const SUMMARY_ROUTE = 'GET /reports/summary';
+const EXPORT_ROUTE = 'GET /reports/export.csv';
+const JANUARY = { startDate: '2027-01-01', endDate: '2027-01-31' };
+const BANORTE = { bankId: createId(), bankName: 'Banorte' };
+const HSBC = { bankId: createId(), bankName: 'HSBC' };
+
+const SUMMARY: ReportSummary = {
+  ...JANUARY,
+  signedCents: 250_000_000,
+  signedCount: 1,
+  grossCents: 2_875_000,
+  userShareCents: 1_725_000,
+  receivableCents: 2_000_050,
+  pendingRateCount: 0,
+  months: [
+    { month: '2026-11', signedCents: 0, signedCount: 0 },
+    { month: '2026-12', signedCents: 12_345_678_950, signedCount: 3 },
+    { month: '2027-01', signedCents: 250_000_000, signedCount: 1 },
+  ],
+};
+const PORTFOLIO: PortfolioCell[] = [
+  { ...BANORTE, stage: 'prospecto', creditCount: 2, requestedCents: 500_000_000 },
+  { ...BANORTE, stage: 'avaluo', creditCount: 1, requestedCents: 100_000_000 },
+  { ...HSBC, stage: 'prospecto', creditCount: 1, requestedCents: 200_000_000 },
+];
+const TEAM: TeamReport = {
+  hasWholeMonths: true,
+  brokers: [
+    {
+      userId: BROKER.id,
+      name: BROKER.name,
+      signedCents: 250_000_000,
+      signedCount: 1,
+      goalCents: 500_000_000,
+      progressPct: 50,
+    },
+  ],
+  participants: [{ userId: null, name: 'Agencia', shareCents: 1_150_000, receivableCents: 0 }],
+};
+
+async function renderReports({ user = BROKER, summary = SUMMARY } = {}) {
+  const result = renderScreen(<ReportsScreen />, {
+    user,
+    now: '2027-02-01T01:30:00Z',
+    routes: {
+      [SUMMARY_ROUTE]: () => summary,
+      'GET /reports/portfolio': () => PORTFOLIO,
+      'GET /reports/team': () => TEAM,
+      'GET /commission-participants': () => PARTICIPANTS,
+      [EXPORT_ROUTE]: () => new Response('Cliente\r\n'),
+    },
+  });
+  await screen.findByText('Firmado en enero de 2027');
+  return { ...result, getLastQuery: (route: string) => result.server.getRequests(route).at(-1)?.query };
+}
+
+const press = async (role: 'button' | 'tab' | 'radio', name: string | RegExp) =>
+  userEvent.press(await screen.findByRole(role, { name }));
+
+it('starts on the current month of Mexico City', async () => {
+  const { getLastQuery } = await renderReports();
+
+  expect(getLastQuery(SUMMARY_ROUTE)).toEqual(JANUARY);
+});
+
+it.each([
+  [/^Firmado en enero de 2027: \$2,500,000/, 'signed'],
+  ['Comisión bruta: $28,750', 'gross'],
+  ['Tu parte: $17,250', 'share'],
+  [/^Por cobrar.*\$20,000\.50/, 'receivable'],
+])('opens the credits behind %s', async (name, figure) => {
+  await renderReports();
+
+  await press('button', name);
+
+  expect(screen).toHavePathname('/reports/credits');
+  expect(screen).toHaveSearchParams(expect.objectContaining({ ...JANUARY, figure }));
+});
+
+it('says that the totals leave out pending rates', async () => {
+  await renderReports({ summary: { ...SUMMARY, pendingRateCount: 2 } });
+
+  const message = 'Las comisiones no incluyen 2 créditos que aún no tienen tasa.';
+  expect(screen.getByText(message)).toBeOnTheScreen();
+});
+
+it('names an empty month for screen readers', async () => {
+  await renderReports();
+
+  expect(screen.getByLabelText('Noviembre de 2026: $0, 0 créditos')).toBeOnTheScreen();
+});
+
+it("shows a month's full amount when its bar is tapped", async () => {
+  await renderReports();
+
+  await press('button', /^Diciembre de 2026/);
+
+  expect(screen.getByText('$123,456,789.50')).toBeOnTheScreen();
+});
+
+it('requests a custom range', async () => {
+  const { getLastQuery } = await renderReports();
+
+  await press('tab', 'Otro');
+  await press('button', /^Desde/);
+  fireEvent.changeText(screen.getByTestId('date-picker'), '2026-11-15');
+
+  await waitFor(() => expect(getLastQuery(SUMMARY_ROUTE)?.startDate).toBe('2026-11-15'));
+});
+
+it('shows no figures for a reversed range', async () => {
+  await renderReports();
+
+  await press('tab', 'Otro');
+  await press('button', /^Desde/);
+  fireEvent.changeText(screen.getByTestId('date-picker'), '2027-03-01');
+
+  expect(await screen.findByText(/no puede ser anterior a la inicial/)).toBeOnTheScreen();
+  expect(screen.queryByText('Tu parte')).not.toBeOnTheScreen();
+});
+
+it("opens the client list from a stage's bank", async () => {
+  await renderReports();
+
+  await press('button', 'Prospecto: 3 créditos, $7,000,000');
+  await press('button', 'HSBC: 1 crédito, $2,000,000');
+
+  expect(screen).toHavePathname('/clients');
+  expect(screen).toHaveSearchParams(
+    expect.objectContaining({ stage: 'prospecto', bank: HSBC.bankId }),
+  );
+});
+
+it('flips the portfolio to group by bank', async () => {
+  await renderReports();
+
+  await press('button', 'Ver por banco');
+
+  expect(screen.getByLabelText('Banorte: 3 créditos, $6,000,000')).toBeOnTheScreen();
+});
+
+it('shows a broker neither the broker filter nor the team', async () => {
+  await renderReports();
+
+  expect(screen.queryByText(/^(Toda la agencia|Asesores)$/)).not.toBeOnTheScreen();
+});
+
+it('shows an admin each broker against their goal', async () => {
+  await renderReports({ user: ADMIN });
+
+  expect(await screen.findByText('50% de $5,000,000')).toBeOnTheScreen();
+});
+
+it("opens a label's shares from the totals per participant", async () => {
+  await renderReports({ user: ADMIN });
+
+  await press('button', /^Agencia/);
+
+  expect(screen).toHaveSearchParams(
+    expect.objectContaining({ figure: 'share', partyLabel: 'Agencia' }),
+  );
+});
+
+it('shares a dated file for the current filters', async () => {
+  const { device, getLastQuery } = await renderReports({ user: ADMIN });
+  await press('tab', 'Mes pasado');
+  await press('radio', 'Mariana Solís');
+
+  await press('button', 'Exportar CSV');
+
+  const name = 'zaguan-firmados-2026-12-01-a-2026-12-31.csv';
+  await waitFor(() =>
+    expect(device.sharing.shareFile).toHaveBeenCalledWith(expect.objectContaining({ name })),
+  );
+  const expectedQuery = { startDate: '2026-12-01', endDate: '2026-12-31', broker: BROKER.id };
+  expect(getLastQuery(EXPORT_ROUTE)).toEqual(expectedQuery);
+});
+
+it('reports a failed export', async () => {
+  const { server } = await renderReports();
+  const message = 'Usa una fecha entre 1990 y 2100.';
+  server.setRoutes({ [EXPORT_ROUTE]: () => createErrorResponse(422, { message }) });
+
+  await press('button', 'Exportar CSV');
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+});

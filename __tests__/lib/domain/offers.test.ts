@@ -1,0 +1,40 @@
+import { buildOffer } from '@/__tests__/support/fixtures/offers';
+import type { OfferResponse } from '@/lib/api/generated';
+import { compareOffers, isLowest, type OfferMetric } from '@/lib/domain/offers';
+
+function listLowest(metric: OfferMetric, ...fields: Partial<OfferResponse>[]) {
+  const offers = compareOffers(fields.map(buildOffer), 20);
+  return offers.map((offer) => isLowest(offer, offers, metric));
+}
+
+describe('compareOffers', () => {
+  it('orders by the numeric rate', () => {
+    const offers = ['10.10', '9.90'].map((annualRatePct) => buildOffer({ annualRatePct }));
+
+    expect(compareOffers(offers, 20).map((offer) => offer.annualRatePct)).toEqual(['9.90', '10.10']);
+  });
+
+  it('leaves out an offer without terms', () => {
+    const offer = buildOffer({ status: 'sent', authorizedCents: null, annualRatePct: null });
+
+    expect(compareOffers([offer], 20)).toEqual([]);
+  });
+});
+
+describe('isLowest', () => {
+  it('marks the lower payment for equal amounts', () => {
+    expect(listLowest('monthlyPaymentCents', {}, { annualRatePct: '11' })).toEqual([true, false]);
+  });
+
+  it('does not reward a smaller loan for its lower payment', () => {
+    expect(listLowest('monthlyPaymentCents', {}, { authorizedCents: 100 })).toEqual([false, false]);
+  });
+
+  it('marks nothing when all values are equal', () => {
+    expect(listLowest('annualRatePct', {}, {})).toEqual([false, false]);
+  });
+
+  it('does not rank a CAT against a missing one', () => {
+    expect(listLowest('catPct', {}, { catPct: null })).toEqual([false, false]);
+  });
+});

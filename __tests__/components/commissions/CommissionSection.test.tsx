@@ -1,8 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildCommission } from '@/__tests__/support/fixtures/commissions';
 import { buildSignedCredit } from '@/__tests__/support/fixtures/credits';
 import { ADMIN, BROKER } from '@/__tests__/support/fixtures/sessionUsers';
+import { pressButton } from '@/__tests__/support/interactions';
 import { renderScreen } from '@/__tests__/support/renderScreen';
 import { CommissionSection } from '@/components/commissions/CommissionSection';
 import type { CommissionResponse } from '@/lib/api/generated';
@@ -20,8 +21,6 @@ function renderSection(
     routes: { [UNDO_ROUTE]: () => buildCommission(), 'GET /me': () => user },
   });
 }
-
-const pressButton = (name: string) => userEvent.press(screen.getByRole('button', { name }));
 
 it.each(['$20,000', '1% de $2,000,000 firmados, antes de IVA.', '$12,000', '$8,000'])(
   'shows %s for a signed credit',

@@ -1,6 +1,7 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildCommission, PARTICIPANTS } from '@/__tests__/support/fixtures/commissions';
+import { fillField, pressButton } from '@/__tests__/support/interactions';
 import { renderScreen } from '@/__tests__/support/renderScreen';
 import { SplitFormSheet } from '@/components/commissions/SplitFormSheet';
 
@@ -21,14 +22,10 @@ function renderEditor() {
   return onSubmit;
 }
 
-const pressButton = (name: string) => userEvent.press(screen.getByRole('button', { name }));
-const replaceText = (label: string, text: string) =>
-  userEvent.paste(screen.getByLabelText(label), text);
-
 it('previews the amount and the total while typing', async () => {
   renderEditor();
 
-  await replaceText('Porcentaje del participante 2', '30');
+  await fillField('Porcentaje del participante 2', '30');
 
   expect(screen.getByText('$6,000')).toBeOnTheScreen();
   expect(screen.getByText('Total: 90%')).toBeOnTheScreen();
@@ -37,7 +34,7 @@ it('previews the amount and the total while typing', async () => {
 it.each(['30', '40.01', ''])('blocks a 60/%s split', async (pct) => {
   renderEditor();
 
-  await replaceText('Porcentaje del participante 2', pct);
+  await fillField('Porcentaje del participante 2', pct);
 
   expect(screen.getByText('El reparto debe sumar 100%')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Guardar reparto' })).toBeDisabled();
@@ -45,7 +42,7 @@ it.each(['30', '40.01', ''])('blocks a 60/%s split', async (pct) => {
 
 it('gives a new participant the percentage that is left', async () => {
   renderEditor();
-  await replaceText('Porcentaje del participante 2', '33.33');
+  await fillField('Porcentaje del participante 2', '33.33');
 
   await pressButton('Agregar participante');
 
@@ -67,7 +64,7 @@ it('saves without a removed participant', async () => {
   const onSubmit = renderEditor();
 
   await pressButton('Quitar al participante 1');
-  await replaceText('Porcentaje del participante 1', '100');
+  await fillField('Porcentaje del participante 1', '100');
   await pressButton('Guardar reparto');
 
   await waitFor(() =>
@@ -78,7 +75,7 @@ it('saves without a removed participant', async () => {
 it('requires the name of a participant who is not a user', async () => {
   renderEditor();
 
-  await replaceText('Nombre del participante 2', ' ');
+  await fillField('Nombre del participante 2', ' ');
   await pressButton('Guardar reparto');
 
   expect(await screen.findByText('Escribe el nombre.')).toBeOnTheScreen();

@@ -1,9 +1,10 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
 import { buildCommission } from '@/__tests__/support/fixtures/commissions';
 import { buildSignedCredit } from '@/__tests__/support/fixtures/credits';
 import { ADMIN } from '@/__tests__/support/fixtures/sessionUsers';
+import { fillField, pressButton } from '@/__tests__/support/interactions';
 import { renderScreen } from '@/__tests__/support/renderScreen';
 import { CollectionFormScreen } from '@/components/commissions/CollectionFormScreen';
 import { RateFormScreen } from '@/components/commissions/RateFormScreen';
@@ -20,9 +21,6 @@ function renderForm(form: ReactElement, commission = buildCommission()) {
   });
 }
 
-const pressButton = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
-
 describe('RateFormScreen', () => {
   it("proposes the bank's current rate for a pending commission", async () => {
     renderForm(<RateFormScreen />, buildCommission({ grossCents: null, bankRatePct: '1.150' }));
@@ -33,7 +31,7 @@ describe('RateFormScreen', () => {
   it('refuses a rate above 5%', async () => {
     renderForm(<RateFormScreen />);
 
-    await userEvent.paste(await screen.findByLabelText('Tasa que paga el banco'), '5.5');
+    await fillField('Tasa que paga el banco', '5.5');
     await pressButton('Guardar tasa');
 
     expect(await screen.findByText('Debe estar entre 0% y 5%.')).toBeOnTheScreen();

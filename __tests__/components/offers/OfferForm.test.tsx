@@ -2,6 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildCredit } from '@/__tests__/support/fixtures/credits';
 import { buildOffer } from '@/__tests__/support/fixtures/offers';
+import { fillField, pressButton } from '@/__tests__/support/interactions';
 import { renderScreen } from '@/__tests__/support/renderScreen';
 import { OfferForm } from '@/components/offers/OfferForm';
 import type { OfferResponse } from '@/lib/api/generated';
@@ -24,7 +25,6 @@ function renderForm(savedOffer?: OfferResponse) {
   );
 }
 
-const pressButton = (name: string) => userEvent.press(screen.getByRole('button', { name }));
 const waitForClose = () => waitFor(() => expect(screen).toHavePathname('/'));
 
 it("records the credit's own bank as sent by default", async () => {
@@ -49,7 +49,7 @@ it('requires the rate of an authorized offer', async () => {
 it('keeps the other terms when one is edited', async () => {
   const { server } = renderForm(buildOffer({ expiresOn: '2027-06-30' }));
 
-  await userEvent.paste(screen.getByLabelText('Tasa anual'), '9.95');
+  await fillField('Tasa anual', '9.95');
   await pressButton('Guardar oferta');
 
   await waitForClose();

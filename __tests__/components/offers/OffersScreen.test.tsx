@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildCredit, buildSignedCredit } from '@/__tests__/support/fixtures/credits';
 import { buildOffer } from '@/__tests__/support/fixtures/offers';
+import { pressButton } from '@/__tests__/support/interactions';
 import { renderScreen } from '@/__tests__/support/renderScreen';
 import { OffersScreen } from '@/components/offers/OffersScreen';
 import type { OfferResponse } from '@/lib/api/generated';
@@ -30,8 +31,8 @@ it('chooses an offer after a confirmation', async () => {
   const offer = buildOffer();
   const { server } = renderOffers([offer]);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Elegir HSBC' }));
-  await userEvent.press(screen.getByRole('button', { name: 'Elegir oferta' }));
+  await pressButton('Elegir HSBC');
+  await pressButton('Elegir oferta');
 
   expect(await screen.findByText('El crédito sigue con HSBC')).toBeOnTheScreen();
   expect(server.getRequests(CHOOSE_ROUTE)[0]?.params.bankId).toBe(offer.bankId);

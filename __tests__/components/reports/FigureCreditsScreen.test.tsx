@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createId } from '@/__tests__/support/fixtures/ids';
+import { pressButton } from '@/__tests__/support/interactions';
 import { renderScreen } from '@/__tests__/support/renderScreen';
 import { FigureCreditsScreen } from '@/components/reports/FigureCreditsScreen';
 import type { ReportCredit, ReportCreditPage } from '@/lib/api/generated';
@@ -37,7 +38,7 @@ it("shows the server's total for all pages", async () => {
 it('opens a credit from its row', async () => {
   renderList(CREDIT);
 
-  await userEvent.press(await screen.findByRole('button', { name: /Ángela Núñez Ríos/ }));
+  await pressButton(/Ángela Núñez Ríos/);
 
   expect(screen).toHavePathname(`/credits/${CREDIT.creditId}`);
 });

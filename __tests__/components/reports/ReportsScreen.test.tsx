@@ -4,6 +4,7 @@ import { PARTICIPANTS } from '@/__tests__/support/fixtures/commissions';
 import { createId } from '@/__tests__/support/fixtures/ids';
 import { ADMIN, BROKER } from '@/__tests__/support/fixtures/sessionUsers';
 import { createErrorResponse } from '@/__tests__/support/inMemoryServer';
+import { pressButton } from '@/__tests__/support/interactions';
 import { renderScreen } from '@/__tests__/support/renderScreen';
 import { ReportsScreen } from '@/components/reports/ReportsScreen';
 import type { PortfolioCell, ReportSummary, TeamReport } from '@/lib/api/generated';
@@ -61,10 +62,13 @@ async function renderReports({ user = BROKER, summary = SUMMARY } = {}) {
     },
   });
   await screen.findByText('Firmado en enero de 2027');
-  return { ...result, getLastQuery: (route: string) => result.server.getRequests(route).at(-1)?.query };
+  return {
+    ...result,
+    getLastQuery: (route: string) => result.server.getRequests(route).at(-1)?.query,
+  };
 }
 
-const press = async (role: 'button' | 'tab' | 'radio', name: string | RegExp) =>
+const selectChoice = async (role: 'tab' | 'radio', name: string | RegExp) =>
   userEvent.press(await screen.findByRole(role, { name }));
 
 it('starts on the current month of Mexico City', async () => {
@@ -77,11 +81,11 @@ it.each([
   [/^Firmado en enero de 2027: \$2,500,000/, 'signed'],
   ['Comisión bruta: $28,750', 'gross'],
   ['Tu parte: $17,250', 'share'],
-  [/^Por cobrar.*\$20,000\.50/, 'receivable'],
+  [/Por cobrar.*\$20,000\.50/, 'receivable'],
 ])('opens the credits behind %s', async (name, figure) => {
   await renderReports();
 
-  await press('button', name);
+  await pressButton(name);
 
   expect(screen).toHavePathname('/reports/credits');
   expect(screen).toHaveSearchParams(expect.objectContaining({ ...JANUARY, figure }));
@@ -103,7 +107,7 @@ it('names an empty month for screen readers', async () => {
 it("shows a month's full amount when its bar is tapped", async () => {
   await renderReports();
 
-  await press('button', /^Diciembre de 2026/);
+  await pressButton(/^Diciembre de 2026/);
 
   expect(screen.getByText('$123,456,789.50')).toBeOnTheScreen();
 });
@@ -111,8 +115,8 @@ it("shows a month's full amount when its bar is tapped", async () => {
 it('requests a custom range', async () => {
   const { getLastQuery } = await renderReports();
 
-  await press('tab', 'Otro');
-  await press('button', /^Desde/);
+  await selectChoice('tab', 'Otro');
+  await pressButton(/^Desde/);
   fireEvent.changeText(screen.getByTestId('date-picker'), '2026-11-15');
 
   await waitFor(() => expect(getLastQuery(SUMMARY_ROUTE)?.startDate).toBe('2026-11-15'));
@@ -121,8 +125,8 @@ it('requests a custom range', async () => {
 it('shows no figures for a reversed range', async () => {
   await renderReports();
 
-  await press('tab', 'Otro');
-  await press('button', /^Desde/);
+  await selectChoice('tab', 'Otro');
+  await pressButton(/^Desde/);
   fireEvent.changeText(screen.getByTestId('date-picker'), '2027-03-01');
 
   expect(await screen.findByText(/no puede ser anterior a la inicial/)).toBeOnTheScreen();
@@ -132,8 +136,8 @@ it('shows no figures for a reversed range', async () => {
 it("opens the client list from a stage's bank", async () => {
   await renderReports();
 
-  await press('button', 'Prospecto: 3 créditos, $7,000,000');
-  await press('button', 'HSBC: 1 crédito, $2,000,000');
+  await pressButton('Prospecto: 3 créditos, $7,000,000');
+  await pressButton('HSBC: 1 crédito, $2,000,000');
 
   expect(screen).toHavePathname('/clients');
   expect(screen).toHaveSearchParams(
@@ -144,7 +148,7 @@ it("opens the client list from a stage's bank", async () => {
 it('flips the portfolio to group by bank', async () => {
   await renderReports();
 
-  await press('button', 'Ver por banco');
+  await pressButton('Ver por banco');
 
   expect(screen.getByLabelText('Banorte: 3 créditos, $6,000,000')).toBeOnTheScreen();
 });
@@ -164,7 +168,7 @@ it('shows an admin each broker against their goal', async () => {
 it("opens a label's shares from the totals per participant", async () => {
   await renderReports({ user: ADMIN });
 
-  await press('button', /^Agencia/);
+  await pressButton(/^Agencia/);
 
   expect(screen).toHaveSearchParams(
     expect.objectContaining({ figure: 'share', partyLabel: 'Agencia' }),
@@ -173,10 +177,10 @@ it("opens a label's shares from the totals per participant", async () => {
 
 it('shares a dated file for the current filters', async () => {
   const { device, getLastQuery } = await renderReports({ user: ADMIN });
-  await press('tab', 'Mes pasado');
-  await press('radio', 'Mariana Solís');
+  await selectChoice('tab', 'Mes pasado');
+  await selectChoice('radio', 'Mariana Solís');
 
-  await press('button', 'Exportar CSV');
+  await pressButton('Exportar CSV');
 
   const name = 'zaguan-firmados-2026-12-01-a-2026-12-31.csv';
   await waitFor(() =>
@@ -191,7 +195,7 @@ it('reports a failed export', async () => {
   const message = 'Usa una fecha entre 1990 y 2100.';
   server.setRoutes({ [EXPORT_ROUTE]: () => createErrorResponse(422, { message }) });
 
-  await press('button', 'Exportar CSV');
+  await pressButton('Exportar CSV');
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });

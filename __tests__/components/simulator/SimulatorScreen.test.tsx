@@ -1,14 +1,13 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { fillField, pressButton } from '@/__tests__/support/interactions';
 import { renderScreen } from '@/__tests__/support/renderScreen';
 import { SimulatorScreen } from '@/components/simulator/SimulatorScreen';
 
-const pressButton = (name: string) => userEvent.press(screen.getByRole('button', { name }));
-
 async function fillSimulation() {
-  await userEvent.paste(screen.getByLabelText('Valor del inmueble'), '2000000');
+  await fillField('Valor del inmueble', '2000000');
   await userEvent.press(screen.getByRole('radio', { name: '20% de enganche' }));
-  await userEvent.paste(screen.getByLabelText('Tasa anual'), '12');
+  await fillField('Tasa anual', '12');
 }
 
 it('shows the payment and the interest while offline', async () => {

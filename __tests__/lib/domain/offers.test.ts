@@ -11,7 +11,10 @@ describe('compareOffers', () => {
   it('orders by the numeric rate', () => {
     const offers = ['10.10', '9.90'].map((annualRatePct) => buildOffer({ annualRatePct }));
 
-    expect(compareOffers(offers, 20).map((offer) => offer.annualRatePct)).toEqual(['9.90', '10.10']);
+    expect(compareOffers(offers, 20).map((offer) => offer.annualRatePct)).toEqual([
+      '9.90',
+      '10.10',
+    ]);
   });
 
   it('leaves out an offer without terms', () => {

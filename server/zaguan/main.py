@@ -4,7 +4,6 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
-from fastapi.staticfiles import StaticFiles
 
 from zaguan.adapters.container import Adapters, create_adapters
 from zaguan.core.body_limit import BodyLimitMiddleware
@@ -14,7 +13,7 @@ from zaguan.core.request_logging import RequestLoggingMiddleware, configure_logg
 from zaguan.core.schemas import ErrorResponse
 from zaguan.core.settings import Settings
 from zaguan.routers import ROUTERS
-from zaguan.web.pages import STATIC_DIRECTORY
+from zaguan.web.delivery import register_web_delivery
 
 
 @asynccontextmanager
@@ -38,11 +37,11 @@ def build_api() -> FastAPI:
         telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     register_error_handlers(app)
+    register_web_delivery(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLoggingMiddleware)
     for router in ROUTERS:
         app.include_router(router)
-    app.mount("/static", StaticFiles(directory=STATIC_DIRECTORY), name="static")
     return app
 
 

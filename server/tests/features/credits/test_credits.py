@@ -130,6 +130,16 @@ async def test_edit_compares_the_new_property_value_with_the_stored_amount(broke
     assert list(response.json()["fieldErrors"]) == ["requestedCents"]
 
 
+async def test_changing_the_product_switches_the_checklist(broker_api, body):
+    credit_id = (await broker_api.post("/credits", json=body)).json()["id"]
+
+    response = await broker_api.patch(f"/credits/{credit_id}", json={"product": "mejora"})
+
+    labels = {document["label"] for document in response.json()["documents"]}
+    assert "Carta saldo" in labels
+    assert "Constancia de uso de suelo" not in labels
+
+
 async def test_edit_records_only_what_changed(broker_api, credit, bank):
     changes = {"bankId": str(bank.id), "requestedCents": 2_000_000_00, "termYears": 20}
 

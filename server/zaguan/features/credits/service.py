@@ -20,7 +20,7 @@ from zaguan.features.credits.schemas import (
     CreditCreateRequest,
     CreditUpdateRequest,
 )
-from zaguan.features.documents.checklist import create_checklist
+from zaguan.features.documents.checklist import create_checklist, switch_product
 from zaguan.features.history.events import record_event
 from zaguan.features.offers.service import clear_chosen_offer
 from zaguan.features.reassignment.service import reassign_client
@@ -93,7 +93,8 @@ async def update_credit(
         await clear_chosen_offer(session, credit_id=credit.id)
         descriptions.append(f"banco {bank.name}")
     if request.product and request.product != credit.product:
-        credit.product = request.product
+        previous_product, credit.product = credit.product, request.product
+        await switch_product(session, credit=credit, previous_product=previous_product)
         descriptions.append(f"producto {PRODUCT_LABELS[credit.product]}")
     if request.requested_cents and request.requested_cents != credit.requested_cents:
         credit.requested_cents = request.requested_cents

@@ -72,7 +72,9 @@ export function MeetingForm({ title, client, meeting }: MeetingFormProps): React
     onSuccess: ({ id }) => {
       if (meeting) closeScreen();
       else router.replace(`/meetings/${id}`);
-      showToast(meeting ? 'Sesión reagendada. La liga es la misma.' : 'Sesión agendada');
+      showToast(
+        meeting ? 'Sesión reagendada con la misma liga. Avísale a tu cliente.' : 'Sesión agendada',
+      );
       offerReminders();
     },
   });

@@ -5,7 +5,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { MeetingResponse } from '@/lib/api/generated';
 import { formatDuration, formatLongDate, formatRelativeDay, formatTime } from '@/lib/domain/dates';
-import type { MeetingPhase } from '@/lib/domain/meetings';
+import { formatTimePhrase, type MeetingPhase } from '@/lib/domain/meetings';
 import { capitalize } from '@/lib/domain/text';
 
 interface MeetingHeroProps {
@@ -15,7 +15,7 @@ interface MeetingHeroProps {
 
 export function MeetingHero({ meeting, phase }: MeetingHeroProps): ReactElement {
   const statusText = {
-    upcoming: `La sala abre ${formatRelativeDay(meeting.opensAt)}, ${formatTime(meeting.opensAt)}`,
+    upcoming: `La sala abre ${formatRelativeDay(meeting.opensAt)} ${formatTimePhrase(meeting.opensAt)}`,
     open: 'La sala está abierta',
     ended: 'Terminó',
     cancelled: 'Cancelada',

@@ -11,7 +11,7 @@ import { useMeeting } from '@/lib/queries/meetings';
 import { MeetingDetail } from './MeetingDetail';
 import { MeetingFooter } from './MeetingFooter';
 
-const HERO_HEIGHT = 140;
+const HERO_HEIGHT = 130;
 
 export function MeetingScreen(): ReactElement {
   const { meetingId } = useLocalSearchParams<{ meetingId: string }>();

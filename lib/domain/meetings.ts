@@ -14,7 +14,7 @@ import {
 } from './dates';
 import { getFirstName } from './text';
 
-export const MEETING_DURATIONS_MIN = [15, 30, 45, 60, 90];
+export const MEETING_DURATIONS_MIN = [15, 30, 45, 60];
 export const DEFAULT_MEETING_DURATION_MIN = 30;
 /** The form's `creditId` for a meeting that is about no credit. */
 export const NO_CREDIT = 'none';
@@ -76,10 +76,14 @@ export function getDefaultMeetingStart(now: Date): { date: CalendarDate; time: T
   return { date: toCalendarDate(nextHour), time: formatDatePattern(nextHour, 'HH:00') };
 }
 
-/** "el jueves 21 de enero a las 17:30" */
+/** "a las 17:30", or "a la 01:30" */
+export function formatTimePhrase(instant: string): string {
+  const time = formatTime(instant);
+  return `a ${time.startsWith('01:') ? 'la' : 'las'} ${time}`;
+}
+
 function formatMeetingStart(startsAt: string): string {
-  const time = formatTime(startsAt);
-  return `el ${formatLongDate(startsAt)} a ${time.startsWith('01:') ? 'la' : 'las'} ${time}`;
+  return `el ${formatLongDate(startsAt)} ${formatTimePhrase(startsAt)}`;
 }
 
 export function buildInvitationMessage(meeting: MeetingInvitation): string {

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from typing import Protocol
 
-ROOM_TOKEN_BYTES = 24
+ROOM_TOKEN_BYTES = 16
 
 
 @dataclass(frozen=True)
@@ -26,5 +26,6 @@ class MeetingPageProvider:
 
     async def create(self, starts_at: datetime, duration_min: int) -> MeetingRoom:
         # The page reads the schedule from the meeting row, so a reschedule keeps the URL.
-        token = secrets.token_urlsafe(ROOM_TOKEN_BYTES)
+        # Hexadecimal, because chat apps can cut a link at a trailing "-" or "_".
+        token = secrets.token_hex(ROOM_TOKEN_BYTES)
         return MeetingRoom(join_url=f"{self._public_url}/meet/{token}", external_event_id=token)

@@ -1,7 +1,7 @@
 """What the holder of a join URL is told about a meeting. It includes no client data."""
 
 from dataclasses import dataclass
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 from math import ceil
 
 from icalendar import Alarm, Calendar, Event
@@ -52,7 +52,7 @@ def build_page_context(invitation: Invitation, now: datetime) -> dict[str, objec
         "date_text": f"{WEEKDAY_NAMES[day.weekday()]} {format_long_date(day)}",
         "start_time_text": format_local_time(meeting.starts_at),
         "end_time_text": format_local_time(get_end_time(meeting.starts_at, meeting.duration_min)),
-        "opening_time_text": format_local_time(opens_at),
+        "open_before_start_min": OPEN_BEFORE_START // timedelta(minutes=1),
         "opens_in_seconds": ceil((opens_at - now).total_seconds()),
         "calendar_url": f"/meet/{meeting.external_event_id}/event.ics",
     }

@@ -22,7 +22,7 @@
   <a class="button" href="{{ calendar_url }}">{{ icon("calendar-outline") }}Agregar a mi calendario</a>
   <h2 class="subheading">Cómo entrar</h2>
   <ol class="card meeting-steps">
-    <li><span class="icon-tile">1</span>Abre esta misma liga ese día, a partir de las {{ opening_time_text }}.</li>
+    <li><span class="icon-tile">1</span>Abre esta misma liga ese día, desde {{ open_before_start_min }} minutos antes.</li>
     <li><span class="icon-tile">2</span>Permite el uso de la cámara y el micrófono.</li>
     <li><span class="icon-tile">3</span>Toca «Entrar a la sesión». No necesitas cuenta ni instalar nada.</li>
   </ol>

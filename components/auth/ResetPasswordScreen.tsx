@@ -59,6 +59,13 @@ function EmailStep({ email, onSent }: EmailStepProps): ReactElement {
     onSuccess: (_reply, body) => onSent(body.email),
   });
 
+  // A new code would replace the one that the user left the app to read.
+  function skipSending(): void {
+    const { data } = resetRequestSchema.safeParse(form.values);
+    if (data) onSent(data.email);
+    else void form.setFieldTouched('email');
+  }
+
   return (
     <AuthStep
       position={{ ...FLOW, stepNumber: 1 }}
@@ -75,6 +82,7 @@ function EmailStep({ email, onSent }: EmailStepProps): ReactElement {
         enterKeyHint="send"
         onSubmitEditing={form.submit}
       />
+      <Button variant="text" label="Ya tengo un código" onPress={skipSending} />
     </AuthStep>
   );
 }

@@ -70,3 +70,13 @@ it('leaves the flow when the password is saved but signing in fails', async () =
   await screen.findByText('Guardamos tu contraseña. Intenta más tarde.');
   expect(screen).toHavePathname('/');
 });
+
+it('goes to the code step without a new code when the user already has one', async () => {
+  const { server } = renderScreen(<ResetPasswordScreen />, {
+    user: null,
+    params: { email: BROKER.email },
+  });
+  await pressButton('Ya tengo un código');
+  expect(screen.getByLabelText('Código de 8 dígitos')).toBeOnTheScreen();
+  expect(server.getRequests('POST /auth/reset')).toEqual([]);
+});

@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
+import { RequirementTermsFields } from '@/components/documents/RequirementTermsFields';
 import { closeWithToast } from '@/components/ui/closeWithToast';
 import { ChipsField } from '@/components/ui/form/ChipsField';
 import { DeleteButton } from '@/components/ui/form/DeleteButton';
 import { FormSheet } from '@/components/ui/form/FormSheet';
-import { NumberField } from '@/components/ui/form/NumberField';
 import { TextField } from '@/components/ui/form/TextField';
 import { useForm } from '@/components/ui/form/useForm';
 import { QuerySheet } from '@/components/ui/QuerySheet';
@@ -63,18 +63,7 @@ function TemplateItemForm({ product, initialItem }: TemplateItemFormProps): Reac
     >
       <TextField name="label" label="Nombre del documento" autoFocus={!item} />
       <ChipsField name="group" label="Grupo" options={TEMPLATE_GROUPS} />
-      <TextField
-        name="hint"
-        label="Indicación (opcional)"
-        placeholder="Por ejemplo: por ambos lados"
-        hint="Tu cliente la lee en su liga, debajo del nombre."
-      />
-      <NumberField
-        name="validityDays"
-        label="Vigencia (opcional)"
-        unit="días"
-        hint="Déjala vacía si el documento no vence."
-      />
+      <RequirementTermsFields />
       {item && (
         <DeleteButton
           label="Quitar de la lista"

@@ -1,23 +1,20 @@
-import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
+import { CreditQuerySheet } from '@/components/credits/CreditQuerySheet';
 import { closeWithToast } from '@/components/ui/closeWithToast';
 import { DeleteButton } from '@/components/ui/form/DeleteButton';
 import { FormSheet } from '@/components/ui/form/FormSheet';
 import { TextField } from '@/components/ui/form/TextField';
 import { useForm } from '@/components/ui/form/useForm';
-import { QuerySheet } from '@/components/ui/QuerySheet';
 import type { CreditDetail } from '@/lib/api/generated';
 import { coBorrowerSchema, describeFileLoss } from '@/lib/domain/documents';
-import { useCredit } from '@/lib/queries/credits';
 import { useRemoveCoBorrower, useSetCoBorrower } from '@/lib/queries/documents';
 
 export function CoBorrowerSheet(): ReactElement {
-  const { creditId } = useLocalSearchParams<{ creditId: string }>();
   return (
-    <QuerySheet title="Coacreditado" query={useCredit(creditId)}>
+    <CreditQuerySheet title="Coacreditado">
       {(credit) => <CoBorrowerForm credit={credit} />}
-    </QuerySheet>
+    </CreditQuerySheet>
   );
 }
 

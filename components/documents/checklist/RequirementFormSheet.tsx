@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
+import { CreditQuerySheet } from '@/components/credits/CreditQuerySheet';
 import { closeWithToast } from '@/components/ui/closeWithToast';
 import { ChipsField } from '@/components/ui/form/ChipsField';
 import { DeleteButton } from '@/components/ui/form/DeleteButton';
@@ -8,11 +9,9 @@ import { FormSheet } from '@/components/ui/form/FormSheet';
 import { TextField } from '@/components/ui/form/TextField';
 import { useForm } from '@/components/ui/form/useForm';
 import { createOptions } from '@/components/ui/option';
-import { QuerySheet } from '@/components/ui/QuerySheet';
 import type { CreditDetail } from '@/lib/api/generated';
 import { templateItemSchema } from '@/lib/domain/agencyForms';
 import { describeFileLoss } from '@/lib/domain/documents';
-import { useCredit } from '@/lib/queries/credits';
 import {
   useAddRequirement,
   useRemoveRequirement,
@@ -25,14 +24,13 @@ import { getRequirementPath } from '../requirementScope';
 import { RequirementTermsFields } from '../RequirementTermsFields';
 
 export function RequirementFormSheet(): ReactElement {
-  const { creditId, requirementId } = useLocalSearchParams<{
-    creditId: string;
+  const { requirementId } = useLocalSearchParams<{
     requirementId?: string;
   }>();
   return (
-    <QuerySheet title="Documento" query={useCredit(creditId)}>
+    <CreditQuerySheet title="Documento">
       {(credit) => <RequirementForm credit={credit} requirementId={requirementId} />}
-    </QuerySheet>
+    </CreditQuerySheet>
   );
 }
 

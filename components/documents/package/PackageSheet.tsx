@@ -1,11 +1,10 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { CreditQuerySheet } from '@/components/credits/CreditQuerySheet';
 import { Badge } from '@/components/ui/Badge';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
-import { QuerySheet } from '@/components/ui/QuerySheet';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Sheet } from '@/components/ui/Sheet';
@@ -13,7 +12,6 @@ import { Text } from '@/components/ui/Text';
 import type { CreditDetail, DocumentRequirementResponse } from '@/lib/api/generated';
 import { formatItemLabel, getExpiryState, isApplicable } from '@/lib/domain/documents';
 import { formatCount, joinList, pluralize } from '@/lib/domain/text';
-import { useCredit } from '@/lib/queries/credits';
 
 import { getRequirementPresentation } from '../presentation';
 import { PackageFooter } from './PackageFooter';
@@ -21,11 +19,10 @@ import { PackageFooter } from './PackageFooter';
 const TITLE = 'Expediente para el banco';
 
 export function PackageSheet(): ReactElement {
-  const { creditId } = useLocalSearchParams<{ creditId: string }>();
   return (
-    <QuerySheet title={TITLE} query={useCredit(creditId)}>
+    <CreditQuerySheet title={TITLE}>
       {(credit) => <PackageSummary credit={credit} />}
-    </QuerySheet>
+    </CreditQuerySheet>
   );
 }
 

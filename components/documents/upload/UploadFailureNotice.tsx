@@ -24,7 +24,8 @@ export function UploadFailureNotice({ failure, uploads }: UploadFailureNoticePro
   const subject =
     uploads.length > 1 ? formatCount(uploads.length, 'archivo') : firstUpload?.file.name;
   const actions = {
-    retry: { label: 'Reintentar', onPress: requireOnline(() => retryUploads(uploads)) },
+    // The failure itself marks the app offline, so a retry is how it finds the server again.
+    retry: { label: 'Reintentar', onPress: () => retryUploads(uploads) },
     password: {
       label: 'Escribir contraseña',
       onPress: requireOnline(() =>

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
+import { CreditQuerySheet } from '@/components/credits/CreditQuerySheet';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { closeScreen } from '@/components/ui/closeScreen';
@@ -9,11 +10,9 @@ import { ChipsField } from '@/components/ui/form/ChipsField';
 import { FormSheet } from '@/components/ui/form/FormSheet';
 import { TextField } from '@/components/ui/form/TextField';
 import { useForm } from '@/components/ui/form/useForm';
-import { QuerySheet } from '@/components/ui/QuerySheet';
 import { Sheet } from '@/components/ui/Sheet';
 import { listPages } from '@/lib/domain/documentFiles';
 import { formatItemLabel, isCurrentFile, rejectionSchema } from '@/lib/domain/documents';
-import { useCredit } from '@/lib/queries/credits';
 import { useReviewRequirement } from '@/lib/queries/documents';
 
 import { getRequirementPath, type RequirementScope } from '../requirementScope';
@@ -32,7 +31,6 @@ const COMMON_REASONS = [
 ];
 
 type RejectionParams = {
-  creditId: string;
   requirementId: string;
   /** The files that the viewer showed, separated by commas. */
   fileIds: string;
@@ -40,9 +38,9 @@ type RejectionParams = {
 };
 
 export function RejectionSheet(): ReactElement {
-  const { creditId, requirementId } = useLocalSearchParams<RejectionParams>();
+  const { requirementId } = useLocalSearchParams<RejectionParams>();
   return (
-    <QuerySheet title={TITLE} query={useCredit(creditId)}>
+    <CreditQuerySheet title={TITLE}>
       {(credit) => {
         const requirement = credit.documents.find(({ id }) => id === requirementId);
         if (requirement) return <RejectionForm credit={credit} requirement={requirement} />;
@@ -52,7 +50,7 @@ export function RejectionSheet(): ReactElement {
           </Sheet>
         );
       }}
-    </QuerySheet>
+    </CreditQuerySheet>
   );
 }
 

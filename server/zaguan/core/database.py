@@ -1,3 +1,5 @@
+from functools import lru_cache
+
 from sqlalchemy import URL, make_url
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
@@ -11,6 +13,10 @@ POOL_TIMEOUT_SECONDS = 10
 CONNECT_TIMEOUT_SECONDS = 5
 
 SessionFactory = async_sessionmaker[AsyncSession]
+
+# Building a statement with several joins takes longer than PostgreSQL takes to run it, so hot
+# paths reuse theirs. Only the SQL is kept, never a result; times must be bound parameters.
+cache_statement = lru_cache(maxsize=128)
 
 
 def build_driver_url(database_url: str) -> URL:

@@ -3,7 +3,7 @@
 import re
 from typing import Any, ClassVar
 
-from pydantic import BaseModel, ConfigDict, field_validator
+from pydantic import AliasGenerator, BaseModel, ConfigDict, field_validator
 from pydantic.alias_generators import to_camel
 
 from zaguan.core.validation import build_validation_error
@@ -38,8 +38,8 @@ class PatchModel(RequestModel):
 
 class ResponseModel(BaseModel):
     model_config = ConfigDict(
-        alias_generator=to_camel,
-        validate_by_name=True,
+        # A validation alias too would make each field of each row try a missing attribute first.
+        alias_generator=AliasGenerator(serialization_alias=to_camel),
         from_attributes=True,
         json_schema_serialization_defaults_required=True,
     )

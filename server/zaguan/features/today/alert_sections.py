@@ -3,13 +3,14 @@
 from datetime import datetime, timedelta
 from typing import Any
 
-from sqlalchemy import Select, func
-from sqlalchemy.dialects.postgresql import distinct_on
+from sqlalchemy import ColumnElement, Date, DateTime, Select, SQLColumnExpression, bindparam, func
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zaguan.access.current_user import CurrentUser
 from zaguan.access.scopes import select_visible_offers, select_visible_requirements
 from zaguan.core.clock import get_local_date
+from zaguan.core.database import cache_statement
 from zaguan.core.pagination import ID_KEY, decode_cursor, split_page
 from zaguan.features.today.schemas import (
     MAX_SECTION_COUNT,
@@ -25,87 +26,90 @@ from zaguan.models.offers import BankOffer
 from zaguan.models.portal_links import PortalLink
 
 MISSING_DOCUMENT_THRESHOLD = timedelta(days=7)
-DOCUMENT_EXPIRY_WARNING = timedelta(days=7)
-OFFER_EXPIRY_WARNING = timedelta(days=15)
+DOCUMENT_EXPIRY_WARNING_DAYS = 7
+OFFER_EXPIRY_WARNING_DAYS = 15
 
-# Selects the item columns of `CreditAlert`, ordered by credit and then most urgent item first.
+NOW = bindparam("now", type_=DateTime(timezone=True))
+TODAY = bindparam("today", type_=Date)
+
+# Selects the item columns of `CreditAlert`, as aggregates over one credit's items.
 ItemStatement = Select[*tuple[Any, ...]]
 
 IS_OPEN = Credit.stage.in_(OPEN_STAGES)
 IS_MISSING = DocumentRequirement.status.in_(MISSING_STATUSES)
 
 
-def select_documents(user: CurrentUser) -> ItemStatement:
-    return (
-        select_visible_requirements(user)
-        .with_only_columns(
-            DocumentRequirement.id.label("item_id"), DocumentRequirement.label.label("item_label")
-        )
-        .order_by(Credit.id)
+def pick_first(
+    column: SQLColumnExpression[Any], *order: SQLColumnExpression[Any]
+) -> ColumnElement[Any]:
+    first_value: ColumnElement[Any] = func.array_agg(aggregate_order_by(column, *order))[1]
+    return first_value
+
+
+def select_documents(user: CurrentUser, *, urgency: SQLColumnExpression[Any]) -> ItemStatement:
+    order = (urgency, DocumentRequirement.position, DocumentRequirement.id)
+    return select_visible_requirements(user).with_only_columns(
+        pick_first(DocumentRequirement.id, *order).label("item_id"),
+        pick_first(DocumentRequirement.label, *order).label("item_label"),
     )
 
 
-def select_unreviewed_documents(user: CurrentUser, now: datetime) -> ItemStatement:
+def select_unreviewed_documents(user: CurrentUser) -> ItemStatement:
     return (
-        select_documents(user)
-        .add_columns(DocumentRequirement.updated_at.label("since"))
+        select_documents(user, urgency=DocumentRequirement.updated_at)
+        .add_columns(func.min(DocumentRequirement.updated_at).label("since"))
         .where(
             DocumentRequirement.agency_id == user.agency_id,
             DocumentRequirement.status == RequirementStatus.UPLOADED,
             Credit.stage.not_in(FINAL_STAGES),
         )
-        .order_by(DocumentRequirement.updated_at, DocumentRequirement.position)
     )
 
 
-def select_missing_documents(user: CurrentUser, now: datetime) -> ItemStatement:
+def select_missing_documents(user: CurrentUser) -> ItemStatement:
     return (
-        select_documents(user)
-        .add_columns(DocumentRequirement.requested_at.label("since"))
+        select_documents(user, urgency=DocumentRequirement.requested_at)
+        .add_columns(func.min(DocumentRequirement.requested_at).label("since"))
         .where(
-            IS_OPEN, IS_MISSING, DocumentRequirement.requested_at < now - MISSING_DOCUMENT_THRESHOLD
+            IS_OPEN, IS_MISSING, DocumentRequirement.requested_at < NOW - MISSING_DOCUMENT_THRESHOLD
         )
-        .order_by(DocumentRequirement.requested_at, DocumentRequirement.position)
     )
 
 
-def select_expiring_documents(user: CurrentUser, now: datetime) -> ItemStatement:
+def select_expiring_documents(user: CurrentUser) -> ItemStatement:
     return (
-        select_documents(user)
-        .add_columns(DocumentRequirement.expires_on)
+        select_documents(user, urgency=DocumentRequirement.expires_on)
+        .add_columns(func.min(DocumentRequirement.expires_on).label("expires_on"))
         .where(
             IS_OPEN,
             DocumentRequirement.agency_id == user.agency_id,
-            DocumentRequirement.expires_on <= get_local_date(now) + DOCUMENT_EXPIRY_WARNING,
+            DocumentRequirement.expires_on <= TODAY + DOCUMENT_EXPIRY_WARNING_DAYS,
         )
-        .order_by(DocumentRequirement.expires_on, DocumentRequirement.position)
     )
 
 
-def select_expired_links(user: CurrentUser, now: datetime) -> ItemStatement:
+def select_expired_links(user: CurrentUser) -> ItemStatement:
     """The items are the documents that the client still owes."""
     return (
-        select_documents(user)
+        select_documents(user, urgency=DocumentRequirement.requested_at)
         .join_from(Credit, PortalLink)
-        .add_columns(PortalLink.expires_at.label("since"))
-        .where(IS_OPEN, IS_MISSING, ~PortalLink.revoked, PortalLink.expires_at <= now)
-        .order_by(DocumentRequirement.position)
+        .add_columns(func.min(PortalLink.expires_at).label("since"))
+        .where(IS_OPEN, IS_MISSING, ~PortalLink.revoked, PortalLink.expires_at <= NOW)
     )
 
 
-def select_expiring_offers(user: CurrentUser, now: datetime) -> ItemStatement:
+def select_expiring_offers(user: CurrentUser) -> ItemStatement:
     return (
         select_visible_offers(user)
         .join_from(BankOffer, Bank)
         .with_only_columns(
-            BankOffer.id.label("item_id"), Bank.name.label("item_label"), BankOffer.expires_on
+            pick_first(BankOffer.id, BankOffer.expires_on).label("item_id"),
+            func.min(Bank.name).label("item_label"),
+            func.min(BankOffer.expires_on).label("expires_on"),
         )
         .where(
-            IS_OPEN,
-            BankOffer.is_chosen,
-            BankOffer.expires_on <= get_local_date(now) + OFFER_EXPIRY_WARNING,
+            IS_OPEN, BankOffer.is_chosen, BankOffer.expires_on <= TODAY + OFFER_EXPIRY_WARNING_DAYS
         )
-        .order_by(Credit.id)
     )
 
 
@@ -118,6 +122,24 @@ SELECT_ITEMS_BY_SECTION = {
 }
 
 
+@cache_statement
+def select_alerts(user: CurrentUser, name: AlertSectionName, scope: TodayScope) -> ItemStatement:
+    statement = (
+        SELECT_ITEMS_BY_SECTION[name](user)
+        .add_columns(
+            Credit.id.label("credit_id"),
+            func.min(Client.full_name).label("client_name"),
+            func.count().label("item_count"),
+        )
+        .group_by(Credit.id)
+        .order_by(Credit.id)
+        .limit(MAX_SECTION_COUNT)
+    )
+    return (
+        statement.where(Credit.broker_user_id == user.id) if scope is TodayScope.MINE else statement
+    )
+
+
 async def get_alert_section(
     session: AsyncSession,
     *,
@@ -128,20 +150,10 @@ async def get_alert_section(
     page_size: int,
     cursor: str | None = None,
 ) -> AlertSection:
-    statement = (
-        SELECT_ITEMS_BY_SECTION[name](user, now)
-        .add_columns(
-            Credit.id.label("credit_id"),
-            Client.full_name.label("client_name"),
-            func.count().over(partition_by=Credit.id).label("item_count"),
-        )
-        .ext(distinct_on(Credit.id))
-    )
-    if scope is TodayScope.MINE:
-        statement = statement.where(Credit.broker_user_id == user.id)
+    statement = select_alerts(user, name, scope)
     if cursor:
         statement = statement.where(Credit.id > decode_cursor(cursor, ID_KEY))
 
-    rows = (await session.execute(statement.limit(MAX_SECTION_COUNT))).all()
+    rows = (await session.execute(statement, {"now": now, "today": get_local_date(now)})).all()
     items, next_cursor = split_page(rows, lambda row: row.credit_id, page_size)
     return AlertSection(items=items, next_cursor=next_cursor, count=len(rows))

@@ -39,6 +39,13 @@ async def test_user_without_password_is_invited(run_command, session, agency, an
     assert (await anonymous_api.post("/auth/invitation/accept", json=body)).status_code == 204
 
 
+async def test_created_user_takes_the_seat_of_their_invitation(run_command, agency):
+    await run_command(build_create_user_command(agency.id, options=""))
+    await run_command(build_create_user_command(agency.id), stdin=PASSWORD)
+
+    assert "\t1/3\t" in (await run_command("list-agencies")).stdout
+
+
 async def test_short_password_is_refused(run_command, agency):
     result = await run_command(build_create_user_command(agency.id), stdin="corta\n")
 

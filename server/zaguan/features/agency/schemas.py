@@ -1,9 +1,7 @@
 from uuid import UUID
 
-from pydantic import Field
-
 from zaguan.core.fields import Name, OptionalName, OptionalNote
-from zaguan.core.schemas import RequestModel, ResponseModel
+from zaguan.core.schemas import PatchModel, ResponseModel
 
 
 class AgencyResponse(ResponseModel):
@@ -14,10 +12,10 @@ class AgencyResponse(ResponseModel):
     privacy_contact: str | None
 
 
-class UpdateAgencyRequest(RequestModel):
-    """An omitted field keeps its value."""
+class UpdateAgencyRequest(PatchModel):
+    clearable_fields = frozenset({"address", "privacy_contact"})
 
-    name: Name = Field(default_factory=str)
+    name: Name | None = None
     address: OptionalNote = None
     privacy_contact: OptionalName = None
 

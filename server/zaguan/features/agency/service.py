@@ -1,7 +1,6 @@
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zaguan.access.current_user import CurrentUser
-from zaguan.core.updates import apply_changes
 from zaguan.features.agency.schemas import UpdateAgencyRequest
 from zaguan.models.agencies import Agency
 
@@ -14,5 +13,5 @@ async def update_agency(
     session: AsyncSession, *, user: CurrentUser, changes: UpdateAgencyRequest
 ) -> Agency:
     agency = await get_agency(session, user=user)
-    apply_changes(agency, changes)
+    agency.apply_changes(changes.get_changes())
     return agency

@@ -1,11 +1,9 @@
 from decimal import Decimal
 from uuid import UUID
 
-from pydantic import Field
-
 from zaguan.core.fields import CommissionRatePct, Name
 from zaguan.core.pagination import Page
-from zaguan.core.schemas import RequestModel, ResponseModel
+from zaguan.core.schemas import PatchModel, RequestModel, ResponseModel
 
 
 class CreateBankRequest(RequestModel):
@@ -13,12 +11,12 @@ class CreateBankRequest(RequestModel):
     commission_rate_pct: CommissionRatePct | None = None
 
 
-class UpdateBankRequest(RequestModel):
-    """An omitted field keeps its value."""
+class UpdateBankRequest(PatchModel):
+    clearable_fields = frozenset({"commission_rate_pct"})
 
-    name: Name = Field(default_factory=str)
+    name: Name | None = None
     commission_rate_pct: CommissionRatePct | None = None
-    active: bool = Field(default_factory=bool)
+    active: bool | None = None
 
 
 class BankResponse(ResponseModel):

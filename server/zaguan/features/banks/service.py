@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -10,7 +10,6 @@ from zaguan.access.scopes import select_visible_banks
 from zaguan.core.errors import ConflictError, InvalidFieldError
 from zaguan.core.pagination import PAGE_SIZE
 from zaguan.core.text import fold_text
-from zaguan.core.updates import apply_changes
 from zaguan.features.agency.seats import lock_agency
 from zaguan.features.banks.schemas import BankResponse, CreateBankRequest, UpdateBankRequest
 from zaguan.models.agencies import Bank
@@ -23,15 +22,10 @@ MAX_BANK_COUNT = PAGE_SIZE
 
 async def list_banks(session: AsyncSession, *, user: CurrentUser) -> list[BankResponse]:
     """Return every bank, deactivated ones too, by name."""
-    # Ordered by the columns of `ix_credits_bank_filter`, so that an unused bank costs no scan.
-    first_credit_id = (
-        select(Credit.id)
-        .where(Credit.bank_id == Bank.id)
-        .order_by(Credit.client_id, Credit.id)
-        .limit(1)
-        .scalar_subquery()
+    can_delete = and_(
+        _has_no_rows(Credit.bank_id, Credit.client_id),
+        _has_no_rows(BankOffer.bank_id, BankOffer.credit_id),
     )
-    can_delete = first_credit_id.is_(None) & ~exists().where(BankOffer.bank_id == Bank.id)
     rows = await session.execute(
         select_visible_banks(user).with_only_columns(
             Bank.id,
@@ -71,7 +65,7 @@ async def update_bank(
     if changes.name:
         banks = await list_banks(session, user=user)
         _require_unused_name(changes.name, [other for other in banks if other.id != bank_id])
-    apply_changes(bank, changes)
+    bank.apply_changes(changes.get_changes())
     return await _describe_bank(session, user, bank)
 
 
@@ -85,6 +79,14 @@ async def delete_bank(session: AsyncSession, *, user: CurrentUser, bank_id: UUID
             code="bank_in_use",
             user_message="Este banco ya tiene créditos. Desactívalo en lugar de eliminarlo.",
         ) from error
+
+
+def _has_no_rows(
+    bank_id: SQLColumnExpression[UUID], next_index_column: SQLColumnExpression[UUID]
+) -> ColumnElement[bool]:
+    """Order by the index's next column, since NOT EXISTS scans the table for an unused bank."""
+    first_row = select(bank_id).where(bank_id == Bank.id).order_by(next_index_column).limit(1)
+    return first_row.scalar_subquery().is_(None)
 
 
 def _require_unused_name(name: str, other_banks: list[BankResponse]) -> None:

@@ -1,27 +1,20 @@
-from typing import Annotated
-
 from pydantic import Field, field_validator
 
-from zaguan.core.fields import Name, OptionalName
 from zaguan.core.schemas import RequestModel, ResponseModel
 from zaguan.core.text import fold_text
 from zaguan.core.validation import build_validation_error
+from zaguan.features.documents.rules import MAX_REQUIREMENTS_PER_CREDIT
+from zaguan.features.documents.schemas import CreateRequirementRequest
 from zaguan.models.credits import Product
 from zaguan.models.documents import DocumentGroup
 
-MAX_TEMPLATE_ITEMS = 100
-MAX_VALIDITY_DAYS = 3650
 
-
-class TemplateItemRequest(RequestModel):
-    label: Name
-    hint: OptionalName = None
-    validity_days: Annotated[int, Field(strict=True, ge=1, le=MAX_VALIDITY_DAYS)] | None = None
-    group: DocumentGroup = DocumentGroup.CLIENT
+class TemplateItemRequest(CreateRequirementRequest):
+    pass
 
 
 class SaveDocumentTemplateRequest(RequestModel):
-    items: list[TemplateItemRequest] = Field(max_length=MAX_TEMPLATE_ITEMS)
+    items: list[TemplateItemRequest] = Field(max_length=MAX_REQUIREMENTS_PER_CREDIT)
 
     @field_validator("items")
     @classmethod

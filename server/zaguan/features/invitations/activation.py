@@ -25,7 +25,6 @@ async def accept_invitation(
     session: AsyncSession, *, email: str, code: str, password: str, settings: Settings
 ) -> None:
     invitation = await _match_invitation(session, email, code, settings)
-    await session.delete(invitation)
     await add_member(
         session,
         agency_id=invitation.agency_id,

@@ -1,16 +1,14 @@
-from pydantic import Field
-
 from zaguan.core.fields import Name, OptionalPhone
-from zaguan.core.schemas import RequestModel
+from zaguan.core.schemas import PatchModel, RequestModel
 from zaguan.features.auth.schemas import CurrentPassword, NewPassword
 
 
-class UpdateProfileRequest(RequestModel):
-    """An omitted field keeps its value."""
+class UpdateProfileRequest(PatchModel):
+    clearable_fields = frozenset({"phone"})
 
-    name: Name = Field(default_factory=str)
+    name: Name | None = None
     phone: OptionalPhone = None
-    upload_mail_enabled: bool = Field(default_factory=bool)
+    upload_mail_enabled: bool | None = None
 
 
 class ChangePasswordRequest(RequestModel):

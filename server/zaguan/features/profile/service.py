@@ -3,7 +3,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from zaguan.access.current_user import CurrentUser
 from zaguan.access.lookups import get_visible_user
 from zaguan.core.errors import InvalidFieldError
-from zaguan.core.updates import apply_changes
 from zaguan.features.auth.accounts import authenticate_account, replace_password
 from zaguan.features.profile.schemas import UpdateProfileRequest
 
@@ -11,7 +10,8 @@ from zaguan.features.profile.schemas import UpdateProfileRequest
 async def update_profile(
     session: AsyncSession, *, user: CurrentUser, changes: UpdateProfileRequest
 ) -> None:
-    apply_changes(await get_visible_user(session, user, user.id), changes)
+    member = await get_visible_user(session, user, user.id)
+    member.apply_changes(changes.get_changes())
 
 
 async def change_password(

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, insert, select, update
+from sqlalchemy import ColumnElement, func, insert, literal, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zaguan.access.current_user import CurrentUser, require_admin
@@ -30,7 +30,7 @@ async def reassign_client(
     if client.owner_user_id == new_owner_user_id:
         return
 
-    credit_ids = await _move_clients(
+    await _move_clients(
         session,
         Client.id == client_id,
         from_user=await session.get_one(User, client.owner_user_id),
@@ -38,6 +38,7 @@ async def reassign_client(
         by_user_id=user.id,
     )
     if revoke_portal_links:
+        credit_ids = await session.scalars(select(Credit.id).filter_by(client_id=client_id))
         await portal_links_service.revoke_portal_links(session, credit_ids=credit_ids)
 
 
@@ -90,18 +91,24 @@ async def _move_clients(
     from_user: User,
     to_user: User,
     by_user_id: UUID,
-) -> list[UUID]:
-    """Move the clients that match `is_moved`, and return the identifiers of the moved credits."""
+) -> None:
+    """Move the clients that match `is_moved`, with their unsigned credits and pending tasks."""
     await session.execute(
         select(Client.id).where(is_moved).order_by(Client.id).with_for_update(key_share=True)
     )
     is_credit_of_client = Credit.client_id.in_(select(Client.id).where(is_moved))
-    credit_ids = list(
-        await session.scalars(
-            update(Credit)
-            .where(is_credit_of_client, Credit.stage != Stage.FIRMADO)
-            .values(broker_user_id=to_user.id)
-            .returning(Credit.id)
+    is_moved_credit = is_credit_of_client & (Credit.stage != Stage.FIRMADO)
+    await session.execute(update(Credit).where(is_moved_credit).values(broker_user_id=to_user.id))
+    event_values = {
+        "id": func.gen_random_uuid(),
+        "credit_id": Credit.id,
+        "kind": literal(EventKind.REASSIGNED.value),
+        "summary": literal(f"Cambio de asesor: de {from_user.name} a {to_user.name}"),
+        "by_user_id": literal(by_user_id),
+    }
+    await session.execute(
+        insert(CreditEvent).from_select(
+            list(event_values), select(*event_values.values()).where(is_moved_credit)
         )
     )
     await session.execute(
@@ -114,14 +121,3 @@ async def _move_clients(
         .values(assignee_user_id=to_user.id)
     )
     await session.execute(update(Client).where(is_moved).values(owner_user_id=to_user.id))
-
-    if credit_ids:
-        event = {
-            "kind": EventKind.REASSIGNED,
-            "summary": f"Cambio de asesor: de {from_user.name} a {to_user.name}",
-            "by_user_id": by_user_id,
-        }
-        await session.execute(
-            insert(CreditEvent), [{**event, "credit_id": credit_id} for credit_id in credit_ids]
-        )
-    return credit_ids

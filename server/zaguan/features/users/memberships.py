@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, exists, select
+from sqlalchemy import Select, delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zaguan.access.lookups import get_one
@@ -12,6 +12,7 @@ from zaguan.features.agency.seats import enforce_seat_limit, lock_agency
 from zaguan.features.auth.accounts import lock_account, replace_password
 from zaguan.features.reassignment.service import hand_over_portfolio
 from zaguan.features.users.service import release_responsibilities, revoke_access
+from zaguan.models.one_time_codes import Invitation
 from zaguan.models.users import Account, Role, User
 
 
@@ -25,13 +26,16 @@ async def add_member(
     password: str,
     user_id: UUID | None = None,
 ) -> User:
-    """Create an active user. An account that belongs to no agency is reused with `password`."""
+    """Create an active user, who takes the seat of the agency's invitation to `email`, if any.
+
+    An account that belongs to no agency is reused, with `password` as its new password.
+    """
     agency = await lock_agency(session, agency_id=agency_id)
     account = await lock_account(session, email=email) or Account(id=generate_id(), email=email)
     await require_no_membership(session, email=email)
     await replace_password(session, account=account, password=password)
     session.add(account)
-    await session.flush()
+    await session.execute(delete(Invitation).filter_by(agency_id=agency_id, email=email))
 
     colleagues = list(await session.scalars(select(User).where(User.agency_id == agency_id)))
     member = User(

@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { Button, Text } from 'react-native';
+import { Text } from 'react-native';
 
 import { renderScreen } from '@/__tests__/support/renderScreen';
 import { client } from '@/lib/api/generated/client.gen';
@@ -19,8 +19,8 @@ function FigureScreen() {
     <>
       <Text>{String(figure.data)}</Text>
       <Text>{useIsOnline() ? 'online' : 'offline'}</Text>
-      <Button title="write" onPress={() => write.mutate()} />
-      <Button title="read" onPress={() => read.mutate()} />
+      <Text onPress={() => write.mutate()}>write</Text>
+      <Text onPress={() => read.mutate()}>read</Text>
     </>
   );
 }
@@ -35,7 +35,7 @@ async function renderStaleFigure() {
 it('refetches after any write', async () => {
   await renderStaleFigure();
 
-  await userEvent.press(screen.getByText(/write/i));
+  await userEvent.press(screen.getByText('write'));
 
   expect(await screen.findByText('fresh')).toBeOnTheScreen();
 });
@@ -43,7 +43,7 @@ it('refetches after any write', async () => {
 it('does not refetch after a read-only mutation', async () => {
   const { server } = await renderStaleFigure();
 
-  await userEvent.press(screen.getByText(/read/i));
+  await userEvent.press(screen.getByText('read'));
   await act(() => jest.advanceTimersByTimeAsync(100));
 
   expect(server.getRequests('GET /figure')).toHaveLength(1);
@@ -69,7 +69,7 @@ it('refetches when the network returns', async () => {
 it('recovers by itself from an unreachable server', async () => {
   const { server } = await renderStaleFigure();
   server.setReachable(false);
-  await userEvent.press(screen.getByText(/write/i));
+  await userEvent.press(screen.getByText('write'));
   await screen.findByText('offline');
 
   server.setReachable(true);

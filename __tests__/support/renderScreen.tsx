@@ -18,6 +18,7 @@ import { BROKER } from './fixtures/sessionUsers';
 import { API_URL, createInMemoryServer, type Routes } from './inMemoryServer';
 
 export const SESSION_TOKEN = 'session-token';
+const SESSION_EXPIRY = '2100-01-01T00:00:00Z';
 
 interface RenderOptions {
   /** `null` renders signed out. */
@@ -48,7 +49,7 @@ export function renderScreen(screenElement: ReactElement, options: RenderOptions
   prepareDevice?.(device);
   connectApiClient(device, { baseUrl: API_URL, fetch: server.fetch });
   useSession.setState(
-    user ? { ...SIGNED_OUT_STATE, token: SESSION_TOKEN, user } : SIGNED_OUT_STATE,
+    user ? { token: SESSION_TOKEN, user, expiresAt: SESSION_EXPIRY } : SIGNED_OUT_STATE,
   );
   useToastStore.setState({ toast: null });
   useConnectivity.setState({ isDeviceConnected: !isOffline, isServerReachable: true });

@@ -1,15 +1,14 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
+import { NextPageButton } from '@/components/ui/NextPageButton';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
-import { showErrorToast } from '@/components/ui/toast';
 import { useRequireOnline } from '@/components/ui/useRequireOnline';
 import type { CreditDetail, TaskResponse } from '@/lib/api/generated';
 import { flattenPages } from '@/lib/queries/pagination';
@@ -38,15 +37,7 @@ export function CreditTasksSection({ credit }: { credit: Pick<CreditDetail, 'id'
       <QueryBoundary query={query} skeleton={<RowsSkeleton rowCount={2} />}>
         {(data) => <TaskGroups tasks={flattenPages(data)} onAdd={addTask} onSelect={selectTask} />}
       </QueryBoundary>
-      {query.hasNextPage && (
-        <Button
-          variant="secondary"
-          size="small"
-          label="Ver más tareas"
-          isLoading={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage({ throwOnError: true }).catch(showErrorToast)}
-        />
-      )}
+      <NextPageButton query={query} label="Ver más tareas" />
       {selectedTask && (
         <TaskActions
           task={selectedTask}
@@ -70,7 +61,7 @@ function TaskGroups({ tasks, onAdd, onSelect }: TaskGroupsProps): ReactElement {
       <EmptyState
         icon="checkmark-circle-outline"
         title="Sin tareas"
-        hint="Anota el siguiente paso y lo verás en Hoy el día que toque."
+        hint="Anota el siguiente paso y lo verás en Hoy."
         action={{ label: 'Agregar tarea', icon: 'add', onPress: onAdd }}
       />
     );

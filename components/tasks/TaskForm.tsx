@@ -65,7 +65,7 @@ export function TaskForm({ credit, task }: TaskFormProps): ReactElement {
       <TextField
         name="title"
         label="¿Qué hay que hacer?"
-        placeholder="Llamar a la notaría"
+        placeholder="Por ejemplo, llamar a la notaría"
         autoFocus={!task}
       />
       <ChipsField

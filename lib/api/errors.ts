@@ -70,10 +70,6 @@ export function getErrorCode(error: unknown): string | null {
   return getErrorBody(error)?.code ?? null;
 }
 
-export function getErrorStatus(error: unknown): number | null {
-  return error instanceof ApiError ? error.status : null;
-}
-
 /** Whether sending the same request again may succeed: true for everything but a 4xx. */
 export function isRetryableError(error: unknown): boolean {
   return !(error instanceof ApiError) || error.status >= 500;

@@ -29,7 +29,7 @@ class CommissionShare(ShareColumns, Base):
     __tablename__ = "commission_shares"
     __table_args__ = (
         CheckConstraint("pct > 0 AND pct <= 100", name="pct"),
-        Index(None, "credit_id", postgresql_include=["user_id", "amount_cents"]),
+        Index(None, "credit_id", postgresql_include=["user_id", "party_label", "amount_cents"]),
         Index(None, "user_id", "credit_id", postgresql_include=["amount_cents"]),
     )
 

@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, and_, case, func, select, tuple_
+from sqlalchemy import ColumnElement, Select, and_, case, func, select, true, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zaguan.access.current_user import require_admin
@@ -92,12 +92,16 @@ def _select_amounts(
             return gross.where(is_rate_pending(scope))
         case ReportFigure.SHARE:
             # A user may hold two shares of one credit: as its broker, and by name.
-            return (
-                select(Credit.id, func.sum(CommissionShare.amount_cents).label("amount_cents"))
-                .join_from(Credit, CommissionShare)
-                .where(_is_participant_share(scope, party_label))
-                .group_by(Credit.signed_at, Credit.id)
+            shares = (
+                select(func.sum(CommissionShare.amount_cents).label("amount_cents"))
+                .where(
+                    CommissionShare.credit_id == Credit.id,
+                    _is_participant_share(scope, party_label),
+                )
+                .having(func.count() > 0)
+                .lateral()
             )
+            return select(Credit.id, shares.c.amount_cents).join_from(Credit, shares, true())
 
 
 def _is_participant_share(scope: ReportScope, party_label: str | None) -> ColumnElement[bool]:

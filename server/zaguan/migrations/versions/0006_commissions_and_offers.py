@@ -89,7 +89,7 @@ def upgrade() -> None:
         op.f("ix_commission_shares_credit_id"),
         "commission_shares",
         ["credit_id"],
-        postgresql_include=["user_id", "amount_cents"],
+        postgresql_include=["user_id", "party_label", "amount_cents"],
     )
     op.create_index(
         op.f("ix_commission_shares_user_id_credit_id"),

@@ -59,5 +59,5 @@ function describeCalculation({ ratePct, baseCents, isEstimate }: CommissionRespo
   }
   return isEstimate
     ? 'Verás el estimado cuando un administrador fije la tasa de este banco.'
-    : 'No cuenta en Números hasta que un administrador fije su tasa.';
+    : 'Esta comisión contará en Números cuando un administrador fije su tasa.';
 }

@@ -16,13 +16,13 @@ interface FigureCreditRowProps {
 }
 
 export function FigureCreditRow({ credit, figure }: FigureCreditRowProps): ReactElement {
-  const { creditId, clientName, bankName, signedAt, isCollected, amountCents } = credit;
+  const { creditId, clientName, bankName, brokerName, signedAt, isCollected, amountCents } = credit;
   const openCredit = creditId
     ? () => router.push(`/credits/${creditId}?section=commission`)
     : undefined;
   return (
     <ListRow
-      title={clientName ?? 'Cliente de otro asesor'}
+      title={clientName ?? `Crédito de ${brokerName}`}
       titleColor={clientName === null ? 'secondaryText' : 'text'}
       caption={joinCaption(
         bankName,

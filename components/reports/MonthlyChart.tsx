@@ -67,7 +67,7 @@ export function MonthlyChart({
             barWidth={width / bars.length - BAR_GAP}
             barBorderRadius={BAR_RADIUS}
             spacing={BAR_GAP}
-            initialSpacing={BAR_GAP / 2}
+            initialSpacing={0}
             endSpacing={0}
             yAxisLabelWidth={0}
             yAxisThickness={0}
@@ -105,7 +105,7 @@ const styles = StyleSheet.create({
   bars: {
     position: 'absolute',
     top: -CHART_TOP_PADDING,
-    left: 0,
+    left: BAR_GAP / 2,
     right: 0,
     height: CHART_TOP_PADDING + BAR_AREA_HEIGHT,
     overflow: 'hidden',

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { FormikProvider } from 'formik';
 import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { TermField } from '@/components/credits/TermField';
@@ -53,8 +54,9 @@ export function SimulatorScreen(): ReactElement {
     isKeyboardVisible && simulation ? (
       // The keyboard scrolls the result card out of view.
       <Row>
-        <Text color="secondaryText">Mensualidad estimada</Text>
-        <AmountText cents={simulation.monthlyPaymentCents} variant="subtitle" color="success" />
+        <Text color="secondaryText">Mensualidad</Text>
+        <AmountText cents={simulation.monthlyPaymentCents} variant="subtitle" />
+        <Button variant="text" label="Listo" onPress={Keyboard.dismiss} />
       </Row>
     ) : (
       <ButtonRow>

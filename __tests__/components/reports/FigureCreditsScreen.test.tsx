@@ -44,9 +44,9 @@ it('opens a credit from its row', async () => {
 });
 
 it("lists a colleague's credit with no link", async () => {
-  renderList({ ...CREDIT, creditId: null, clientName: null });
+  renderList({ ...CREDIT, creditId: null, clientName: null, brokerName: 'Diego Herrera' });
 
-  expect(await screen.findByText('Cliente de otro asesor')).toBeOnTheScreen();
+  expect(await screen.findByText('Crédito de Diego Herrera')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Banorte/ })).not.toBeOnTheScreen();
 });
 

@@ -21,6 +21,7 @@ class BankOffer(Base):
         UniqueConstraint("credit_id", "bank_id"),
         CheckConstraint(build_enum_check("status", OfferStatus), name="status"),
         CheckConstraint("status = 'authorized' OR NOT is_chosen", name="chosen_is_authorized"),
+        Index(None, "bank_id", "credit_id"),
         Index(
             "ix_bank_offers_one_chosen_per_credit",
             "credit_id",

@@ -56,6 +56,9 @@ def upgrade() -> None:
         sa.UniqueConstraint("credit_id", "bank_id", name=op.f("uq_bank_offers_credit_id_bank_id")),
     )
     op.create_index(
+        op.f("ix_bank_offers_bank_id_credit_id"), "bank_offers", ["bank_id", "credit_id"]
+    )
+    op.create_index(
         "ix_bank_offers_one_chosen_per_credit",
         "bank_offers",
         ["credit_id"],

@@ -19,3 +19,14 @@ export async function selectOption(label: string, value: string) {
   await act(async () => fireEvent(pickers.at(-1)!, 'valueChange', value));
   if (Platform.OS === 'ios') await pressButton('Listo');
 }
+
+export async function setSwitch(label: string, isOn: boolean) {
+  const toggle = await screen.findByLabelText(label);
+  await act(async () => fireEvent(toggle, 'valueChange', isOn));
+}
+
+/** `toBeChecked` does not recognize Android's switch, which keeps its state in the `on` prop. */
+export function isSwitchOn(label: string): boolean {
+  const { props } = screen.getByLabelText(label);
+  return Platform.OS === 'ios' ? props.value : props.on;
+}

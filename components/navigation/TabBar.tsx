@@ -1,4 +1,5 @@
 import { BlurView } from 'expo-blur';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -23,9 +24,9 @@ const TABS = [
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
-  const { scheme } = useTheme();
+  const { colors, scheme } = useTheme();
   const { haptics } = useDevice();
-  const position = { bottom: useTabBarOffset() };
+  const bottomPadding = { paddingBottom: useTabBarOffset() };
 
   function openTab(routeName: string): void {
     const route = state.routes.find((candidate) => candidate.name === routeName);
@@ -56,7 +57,12 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   }
 
   return (
-    <View style={[styles.container, position]}>
+    <View style={[styles.container, bottomPadding]}>
+      <LinearGradient
+        colors={[`${colors.background}00`, colors.background]}
+        locations={[0, 0.6]}
+        style={styles.fade}
+      />
       <View role="tablist" style={styles.bar}>
         {Platform.OS === 'ios' && <BlurView intensity={80} tint={scheme} style={styles.backdrop} />}
         <View style={[styles.backdrop, styles.surface]} />
@@ -73,11 +79,15 @@ const useStyles = createThemedStyles((colors) => ({
   // The top padding keeps the raised button inside the bounds that receive touches.
   container: {
     position: 'absolute',
-    left: SPACING.lg,
-    right: SPACING.lg,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: SPACING.lg,
     paddingTop: 10,
     pointerEvents: 'box-none',
   },
+  // Separates the bar from the cards that scroll under it, which have the same colour.
+  fade: { ...StyleSheet.absoluteFill, top: -SPACING.xxl, pointerEvents: 'none' },
   bar: {
     flexDirection: 'row',
     height: SIZES.tabBar,

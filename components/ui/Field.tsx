@@ -26,7 +26,7 @@ export function Field({
       </Text>
       {children}
       {Boolean(error) && (
-        <Text role="alert" aria-live="polite" variant="caption" color="danger">
+        <Text role="alert" accessibilityLiveRegion="polite" variant="caption" color="danger">
           {error}
         </Text>
       )}

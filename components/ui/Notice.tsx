@@ -37,7 +37,11 @@ export function Notice({ message, title, tone = 'info', icon, action }: NoticePr
             {title}
           </Text>
         )}
-        <Text variant="caption" role={tone === 'danger' ? 'alert' : undefined} aria-live="polite">
+        <Text
+          variant="caption"
+          role={tone === 'danger' ? 'alert' : undefined}
+          accessibilityLiveRegion="polite"
+        >
           {message}
         </Text>
         {action && (

@@ -14,7 +14,7 @@ export function OfflineBanner(): ReactElement | null {
   return (
     <View style={styles.banner}>
       <Icon name="cloud-offline-outline" size={16} color="warning" />
-      <Text variant="captionStrong" color="warning" aria-live="polite">
+      <Text variant="captionStrong" color="warning" accessibilityLiveRegion="polite">
         Sin conexión
       </Text>
     </View>

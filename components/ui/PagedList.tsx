@@ -86,7 +86,7 @@ function NextPageStatus<Item>({ query }: { query: PagedQuery<Item> }): ReactElem
   const { colors } = useTheme();
   if (!query.hasNextPage) return null;
 
-  let status = <ActivityIndicator color={colors.secondaryText} aria-label="Cargando más" />;
+  let status = <ActivityIndicator color={colors.secondaryText} accessibilityLabel="Cargando más" />;
   if (query.isFetchNextPageError && !query.isFetching) {
     status = (
       <Notice

@@ -29,7 +29,7 @@ export function SwitchRow({
       leading={leading}
       trailingControl={
         <Switch
-          aria-label={title}
+          accessibilityLabel={title}
           trackColor={{ false: colors.switchTrack, true: colors.primary }}
           thumbColor={BRAND_COLORS.foreground}
           hitSlop={12}

@@ -1,8 +1,8 @@
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 
 import type { FakeDevice } from '@/__tests__/support/fakeDevice';
 import { ADMIN, BROKER } from '@/__tests__/support/fixtures/sessionUsers';
-import { pressButton } from '@/__tests__/support/interactions';
+import { pressButton, setSwitch } from '@/__tests__/support/interactions';
 import { renderScreen } from '@/__tests__/support/renderScreen';
 import { AppLock, LOCK_TIMEOUT_MS } from '@/components/auth/AppLock';
 import { BiometricLockRow } from '@/components/settings/BiometricLockRow';
@@ -83,7 +83,7 @@ describe('turning the lock on', () => {
   async function toggleSwitch(prepareDevice?: (device: FakeDevice) => void) {
     useLockStore.setState({ enabledUserIds: [] });
     renderScreen(<BiometricLockRow />, { prepareDevice });
-    await act(async () => fireEvent(screen.getByRole('switch'), 'valueChange', true));
+    await setSwitch('Bloqueo con rostro o huella', true);
   }
 
   it('succeeds after a prompt', async () => {

@@ -4,7 +4,7 @@ import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { buildBank, buildTeam } from '@/__tests__/support/fixtures/agency';
 import { ADMIN, BROKER } from '@/__tests__/support/fixtures/sessionUsers';
 import { createErrorResponse } from '@/__tests__/support/inMemoryServer';
-import { fillField, pressButton } from '@/__tests__/support/interactions';
+import { fillField, isSwitchOn, pressButton, setSwitch } from '@/__tests__/support/interactions';
 import { renderScreen } from '@/__tests__/support/renderScreen';
 import { ProfileSheet } from '@/components/settings/ProfileSheet';
 import { SettingsScreen } from '@/components/settings/SettingsScreen';
@@ -40,9 +40,9 @@ it('turns the mail switch back when saving fails', async () => {
   renderScreen(<SettingsScreen />, {
     routes: { 'PATCH /me': () => createErrorResponse(503, { message: 'Intenta más tarde.' }) },
   });
-  fireEvent(screen.getByLabelText('Aviso por correo'), 'valueChange', false);
+  await setSwitch('Aviso por correo', false);
   await screen.findByText('Intenta más tarde.');
-  await waitFor(() => expect(screen.getByLabelText('Aviso por correo')).toBeChecked());
+  await waitFor(() => expect(isSwitchOn('Aviso por correo')).toBe(true));
 });
 
 it('keeps the session when signing out is canceled', async () => {

@@ -15,6 +15,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { Text } from '@/components/ui/Text';
 import { showErrorToast, showToast } from '@/components/ui/toast';
+import { useRequireOnline } from '@/components/ui/useRequireOnline';
 import { SPACING } from '@/constants/spacing';
 import type { UserGoalResponse } from '@/lib/api/generated';
 import {
@@ -40,7 +41,12 @@ export function GoalsScreen(): ReactElement {
           label="Mes anterior"
           onPress={() => setMonth(addCalendarMonths(month, -1))}
         />
-        <Text variant="heading" align="center" aria-live="polite" style={styles.monthName}>
+        <Text
+          variant="heading"
+          align="center"
+          accessibilityLiveRegion="polite"
+          style={styles.monthName}
+        >
           {capitalize(formatMonth(month))}
         </Text>
         <IconButton
@@ -63,6 +69,7 @@ interface MonthGoalsProps {
 }
 
 function MonthGoals({ month, goals }: MonthGoalsProps): ReactElement {
+  const requireOnline = useRequireOnline();
   const copyGoals = useCopyPreviousGoals();
   const totalCents = goals.reduce((sum, goal) => sum + (goal.goalCents ?? 0), 0);
   const canCopy = goals.some((goal) => goal.goalCents === null && goal.previousGoalCents !== null);
@@ -116,7 +123,7 @@ function MonthGoals({ month, goals }: MonthGoalsProps): ReactElement {
           icon="copy-outline"
           label={`Copiar las de ${formatMonthName(addCalendarMonths(month, -1))}`}
           isLoading={copyGoals.isPending}
-          onPress={copyPreviousGoals}
+          onPress={requireOnline(copyPreviousGoals)}
         />
       )}
     </>

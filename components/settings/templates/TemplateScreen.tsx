@@ -9,6 +9,7 @@ import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { showErrorToast, showToast } from '@/components/ui/toast';
+import { useRequireOnline } from '@/components/ui/useRequireOnline';
 import { PRODUCT_LABELS } from '@/constants/labels';
 import type { Product, TemplateItemResponse } from '@/lib/api/generated';
 import { getItemKey, sortItemsByKeys, swapItems } from '@/lib/domain/templateItems';
@@ -19,6 +20,7 @@ import { TemplateItemList } from './TemplateItemList';
 export function TemplateScreen(): ReactElement {
   const { product } = useLocalSearchParams<{ product: Product }>();
   const query = useTemplateItems(product);
+  const requireOnline = useRequireOnline();
   const editTemplate = useEditTemplate(product);
   // The order being arranged. It is null outside the reordering mode.
   const [draftItems, setDraftItems] = useState<TemplateItemResponse[] | null>(null);
@@ -45,7 +47,7 @@ export function TemplateScreen(): ReactElement {
       <Button
         label="Guardar orden"
         isLoading={editTemplate.isPending}
-        onPress={() => saveOrder(draftItems)}
+        onPress={requireOnline(() => saveOrder(draftItems))}
       />
     </ButtonRow>
   ) : (

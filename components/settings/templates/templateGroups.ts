@@ -1,7 +1,5 @@
-import type { DocumentGroup } from '@/lib/api/generated';
+import { GROUP_TITLES } from '@/components/documents/presentation';
+import { createOptions } from '@/components/ui/option';
 
 /** A co-borrower has no group here, because their checklist copies the client's. */
-export const TEMPLATE_GROUPS: { value: DocumentGroup; label: string }[] = [
-  { value: 'client', label: 'Del cliente' },
-  { value: 'property', label: 'Del inmueble' },
-];
+export const TEMPLATE_GROUPS = createOptions(['client', 'property'], GROUP_TITLES);

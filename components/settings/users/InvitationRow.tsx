@@ -5,6 +5,7 @@ import { Badge } from '@/components/ui/Badge';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { showErrorToast, showToast } from '@/components/ui/toast';
+import { useRequireOnline } from '@/components/ui/useRequireOnline';
 import { ROLE_LABELS } from '@/constants/labels';
 import type { InvitationResponse } from '@/lib/api/generated';
 import { formatRelativeDay } from '@/lib/domain/dates';
@@ -12,6 +13,7 @@ import { joinCaption } from '@/lib/domain/text';
 import { useCancelInvitation, useResendInvitation } from '@/lib/queries/users';
 
 export function InvitationRow({ invitation }: { invitation: InvitationResponse }): ReactElement {
+  const requireOnline = useRequireOnline();
   const resendInvitation = useResendInvitation();
   const cancelInvitation = useCancelInvitation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -29,7 +31,7 @@ export function InvitationRow({ invitation }: { invitation: InvitationResponse }
         )}
         trailing={isExpired ? <Badge label="Vencida" tone="danger" /> : undefined}
         disabled={resendInvitation.isPending || cancelInvitation.isPending}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={requireOnline(() => setIsSheetOpen(true))}
       />
       <ActionSheet
         title={name}

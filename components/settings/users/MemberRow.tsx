@@ -6,6 +6,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ListRow } from '@/components/ui/ListRow';
 import { showErrorToast, showToast } from '@/components/ui/toast';
+import { useRequireOnline } from '@/components/ui/useRequireOnline';
 import { ROLE_LABELS, ROLE_TONES } from '@/constants/labels';
 import type { Role, TeamMemberResponse } from '@/lib/api/generated';
 import { formatCount, getFirstName, joinCaption } from '@/lib/domain/text';
@@ -16,6 +17,7 @@ import { ROLE_DESCRIPTIONS } from './roleDescriptions';
 
 export function MemberRow({ member }: { member: TeamMemberResponse }): ReactElement {
   const isCurrentUser = useCurrentUser().id === member.id;
+  const requireOnline = useRequireOnline();
   const changeRole = useChangeUserRole();
   const reactivateUser = useReactivateUser();
   const [openOverlay, setOpenOverlay] = useState<'actions' | 'role' | null>(null);
@@ -70,7 +72,7 @@ export function MemberRow({ member }: { member: TeamMemberResponse }): ReactElem
           label: 'Reactivar',
           caption: 'Vuelve a ocupar un lugar de tu plan',
           icon: 'person-add-outline',
-          onPress: reactivateMember,
+          onPress: requireOnline(reactivateMember),
         },
       ];
 

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/spacing';
 import { useDevice } from '@/lib/device/DeviceContext';
@@ -56,8 +56,9 @@ export function DateTimeField({
 
   function togglePicker(): void {
     Keyboard.dismiss();
-    // The inline picker reports changes only, so the value that it opens on must already be set.
-    if (!isOpen && value === '') setValue(getDefaultValue());
+    // An inline picker reports changes only, so the value that it opens on must already be set.
+    // Android's dialog reports any confirmed value, and canceling it must leave the field empty.
+    if (!isOpen && value === '' && Platform.OS !== 'android') setValue(getDefaultValue());
     setIsOpen(!isOpen);
   }
 
@@ -87,10 +88,10 @@ export function DateTimeField({
           <IconButton icon="close" label={`Quitar ${label.toLowerCase()}`} onPress={clearValue} />
         )}
       </View>
-      {isOpen && value !== '' && (
+      {isOpen && (
         <DateTimePicker
           mode={mode}
-          value={value}
+          value={value || getDefaultValue()}
           accessibilityLabel={label}
           colorScheme={scheme}
           accentColor={colors.primary}

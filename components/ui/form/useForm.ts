@@ -1,6 +1,6 @@
 import { type FormikErrors, type FormikValues, getIn, setIn, useFormik } from 'formik';
 import { useEffect, useRef } from 'react';
-import { Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import type { z } from 'zod';
 
 import { getErrorMessage, getFieldErrors } from '@/lib/api/errors';
@@ -69,6 +69,11 @@ export function useForm<Values extends FormikValues, Output, Result>({
     };
   }, []);
 
+  function reportFailure(message: string): void {
+    haptics.play('error');
+    AccessibilityInfo.announceForAccessibility(message);
+  }
+
   const formik = useFormik<Values>({
     initialValues,
     validate: (values) => validateValues(schema, values),
@@ -78,7 +83,7 @@ export function useForm<Values extends FormikValues, Output, Result>({
       try {
         result = await onSubmit(output);
       } catch (error) {
-        haptics.play('error');
+        reportFailure(getErrorMessage(error));
         helpers.setStatus(createFailureStatus(error, values));
         return;
       }
@@ -96,7 +101,8 @@ export function useForm<Values extends FormikValues, Output, Result>({
     isInFlight.current = true;
     Keyboard.dismiss();
     formik.setStatus(undefined);
-    if (!schema.safeParse(formik.values).success) haptics.play('error');
+    const firstIssue = schema.safeParse(formik.values).error?.issues[0];
+    if (firstIssue) reportFailure(firstIssue.message);
     void formik.submitForm().finally(() => {
       isInFlight.current = false;
     });

@@ -2,6 +2,7 @@
 declare namespace jest {
   interface Matchers<R> {
     toHavePathname(pathname: string): R;
+    toHaveSearchParams(params: object): R;
     toHavePathnameWithParams(pathnameWithParams: string): R;
   }
 }

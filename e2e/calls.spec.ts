@@ -80,7 +80,7 @@ test.describe('a call between two pages', () => {
     await expectRemoteVideo(page);
   });
 
-  test('sends video from the rear camera after a flip', async ({ page }) => {
+  test('keeps sending video after a camera flip', async ({ page }) => {
     await peerPage.addInitScript(() => {
       const camera = { kind: 'videoinput' } as MediaDeviceInfo;
       navigator.mediaDevices.enumerateDevices = async () => [camera, camera];

@@ -80,10 +80,6 @@ export function getEndOfDay(date: CalendarDate): string {
   return fromZonedTime(`${date}T23:59:59`, TIME_ZONE).toISOString();
 }
 
-export function isEndOfDay(instant: Instant): boolean {
-  return formatDatePattern(instant, 'HH:mm:ss') === '23:59:59';
-}
-
 /** "17:30" */
 export function formatTime(instant: Instant): TimeOfDay {
   return formatDatePattern(instant, 'HH:mm');

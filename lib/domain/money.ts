@@ -74,7 +74,3 @@ export function formatPercentInput(percent: string | number): string {
 export function formatPercent(percent: string | number): string {
   return `${formatPercentInput(percent)}%`;
 }
-
-export function sumPercents(percents: readonly string[]): string {
-  return BigNumber.sum(0, ...percents).toFixed();
-}

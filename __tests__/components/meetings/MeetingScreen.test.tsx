@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { buildMeeting } from '@/__tests__/support/fixtures/meetings';
+import { pressButton } from '@/__tests__/support/interactions';
 import { renderScreen } from '@/__tests__/support/renderScreen';
 import { MeetingScreen } from '@/components/meetings/MeetingScreen';
 
@@ -16,10 +17,6 @@ async function renderMeeting({ now = '2027-01-21T18:00:00Z' } = {}) {
   });
   await screen.findByText('17:30 a 18:00');
   return result;
-}
-
-async function pressButton(name: string) {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 it('shares the link inside the message', async () => {

@@ -12,7 +12,6 @@ import {
   getEndOfDay,
   getMonthRange,
   getToday,
-  isEndOfDay,
 } from '@/lib/domain/dates';
 
 // 19:30 on 31 March in Mexico City, and already 1 April in UTC.
@@ -62,11 +61,6 @@ describe('instants', () => {
 
   it('ends the day at the last second in Mexico City', () => {
     expect(getEndOfDay('2027-03-31')).toBe('2027-04-01T05:59:59.000Z');
-  });
-
-  it('distinguishes the end of the day from a chosen 23:59', () => {
-    expect(isEndOfDay(getEndOfDay('2027-03-31'))).toBe(true);
-    expect(isEndOfDay(combineDateAndTime('2027-03-31', '23:59'))).toBe(false);
   });
 });
 

@@ -8,12 +8,8 @@ import { SwitchField } from '@/components/ui/form/SwitchField';
 import { useForm } from '@/components/ui/form/useForm';
 import { createOptions } from '@/components/ui/option';
 import { PRODUCT_LABELS, PRODUCTS } from '@/constants/labels';
-import type { CreditDetail } from '@/lib/api/generated';
-import {
-  type CreditFields,
-  creditFormSchema,
-  type CreditFormValues,
-} from '@/lib/domain/creditForm';
+import type { CreditCreateRequest, CreditDetail } from '@/lib/api/generated';
+import { creditFormSchema, type CreditFormValues } from '@/lib/domain/creditForm';
 import { getShortName } from '@/lib/domain/text';
 
 import { BankField } from './BankField';
@@ -27,7 +23,7 @@ interface CreditFormProps {
   clientName: string;
   ownerUserId: string;
   initialValues: Omit<CreditFormValues, 'brokerUserId' | 'revokePortalLinks'>;
-  onSubmit: (fields: CreditFields) => Promise<CreditDetail>;
+  onSubmit: (fields: Omit<CreditCreateRequest, 'clientId'>) => Promise<CreditDetail>;
   onSuccess: (credit: CreditDetail) => void;
 }
 
@@ -40,14 +36,26 @@ export function CreditForm({
   onSuccess,
 }: CreditFormProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
+  const [initialBrokerUserId] = useState(ownerUserId);
   const form = useForm({
     schema: creditFormSchema,
-    initialValues: { ...initialValues, brokerUserId: ownerUserId, revokePortalLinks: false },
-    onSubmit,
+    initialValues: {
+      ...initialValues,
+      brokerUserId: initialBrokerUserId,
+      revokePortalLinks: false,
+    },
+    // Sending an unchanged broker would undo a reassignment made while the form was open.
+    onSubmit: ({ brokerUserId, revokePortalLinks, ...terms }) =>
+      onSubmit(
+        brokerUserId === initialBrokerUserId
+          ? terms
+          : { ...terms, brokerUserId, revokePortalLinks },
+      ),
     onSuccess,
   });
   const needsConfirmation =
-    form.values.brokerUserId !== ownerUserId && creditFormSchema.safeParse(form.values).success;
+    form.values.brokerUserId !== initialBrokerUserId &&
+    creditFormSchema.safeParse(form.values).success;
 
   function confirmReassignment(): void {
     setIsConfirming(false);

@@ -10,4 +10,3 @@ export const clientFormSchema = z.object({
 });
 
 export type ClientFormValues = z.input<typeof clientFormSchema>;
-export type ClientFields = z.output<typeof clientFormSchema>;

@@ -36,4 +36,3 @@ export const creditFormSchema = z
   });
 
 export type CreditFormValues = z.input<typeof creditFormSchema>;
-export type CreditFields = z.output<typeof creditFormSchema>;

@@ -45,8 +45,14 @@ export function buildWorkerCommand(env: Environment): Command {
   };
 }
 
-export function buildExpoEnvironment(apiUrl: string): Environment {
-  return { EXPO_PUBLIC_API_URL: apiUrl, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+/** Headless, Expo prints no QR code, announces nothing on the network and downloads no debugger. */
+export function buildExpoEnvironment(apiUrl: string, { isHeadless = true } = {}): Environment {
+  return {
+    EXPO_PUBLIC_API_URL: apiUrl,
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    EXPO_UNSTABLE_HEADLESS: String(isHeadless),
+  };
 }
 
 export function buildPreviewCommand(port: number, apiUrl: string): Command {
@@ -54,6 +60,6 @@ export function buildPreviewCommand(port: number, apiUrl: string): Command {
     name: 'preview',
     command: `npx expo start --localhost --port ${port}`,
     cwd: path.join(ROOT_DIRECTORY, 'dev', 'preview'),
-    env: { ...buildExpoEnvironment(apiUrl), EXPO_UNSTABLE_HEADLESS: '1' },
+    env: buildExpoEnvironment(apiUrl),
   };
 }

@@ -81,7 +81,10 @@ Ctrl-C stops everything.
       {
         name: 'metro',
         command: `npx expo start --${values.lan ? 'lan' : 'localhost'} --port ${PORTS.metro}`,
-        env: { ...buildExpoEnvironment(apiUrl), REACT_NATIVE_PACKAGER_HOSTNAME: host },
+        env: {
+          ...buildExpoEnvironment(apiUrl, { isHeadless: !values.lan }),
+          REACT_NATIVE_PACKAGER_HOSTNAME: host,
+        },
         // Expo prints its QR code and reads its key commands only when it owns the terminal.
         raw: values.lan,
       },

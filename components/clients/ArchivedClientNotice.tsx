@@ -17,7 +17,6 @@ export function ArchivedClientNotice({ clientId }: { clientId: string }): ReactE
 
   return (
     <Notice
-      tone="neutral"
       icon="archive-outline"
       title="Archivado"
       message="No aparece en tu lista. Sus créditos firmados siguen contando en Números."

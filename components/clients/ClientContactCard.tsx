@@ -94,7 +94,7 @@ const useStyles = createThemedStyles((colors) => ({
   identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   titles: { flex: 1 },
   actions: { flexDirection: 'row', gap: SPACING.sm },
-  value: { flexShrink: 1 },
+  value: { maxWidth: '100%' },
   button: {
     flex: 1,
     alignItems: 'center',

@@ -18,6 +18,8 @@ function buildEvent(fields: Partial<HistoryEvent>): HistoryEvent {
     kind: 'note',
     summary: 'Nota',
     note: null,
+    fromStage: null,
+    toStage: null,
     byUserName: BROKER.name,
     at: '2027-01-21T01:30:00Z',
     ...fields,

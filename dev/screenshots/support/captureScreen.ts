@@ -4,6 +4,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
 import { OUTPUT_DIRECTORY } from '../../commands';
+import { switchTheme } from './theme';
 
 const SCREENSHOT_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'screenshots');
 const THEMES = ['dark', 'light'] as const;
@@ -33,7 +34,7 @@ export async function captureScreen(
 ): Promise<void> {
   const initialViewport = page.viewportSize();
   for (const theme of THEMES) {
-    await page.emulateMedia({ colorScheme: theme });
+    await switchTheme(page, theme);
     for (const { width, height: phoneHeight } of VIEWPORTS) {
       await page.setViewportSize({ width, height: height ?? phoneHeight });
       await page.waitForTimeout(LAYOUT_DELAY_MS);

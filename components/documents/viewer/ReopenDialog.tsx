@@ -15,14 +15,14 @@ export function ReopenDialog({ isVisible, onClose, ...scope }: ReopenDialogProps
   const reopen = useReopenRequirement();
   return (
     <ConfirmDialog
-      isVisible={isVisible}
+      isVisible={isVisible && !reopen.isSuccess}
       icon="refresh"
       title={`¿Pedir de nuevo «${scope.requirement.label}»?`}
       message="Tu cliente lo verá como pendiente en su liga. Los archivos actuales se conservan, pero salen del expediente."
       confirmLabel="Pedir de nuevo"
       isPending={reopen.isPending}
       error={reopen.error}
-      onConfirm={() => reopen.mutate({ path: getRequirementPath(scope) }, { onSuccess: onClose })}
+      onConfirm={() => reopen.mutate({ path: getRequirementPath(scope) })}
       onCancel={onClose}
       onDismiss={() => (reopen.isSuccess ? closeWithToast('Se pidió de nuevo') : reopen.reset())}
     />

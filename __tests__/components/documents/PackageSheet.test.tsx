@@ -28,6 +28,16 @@ it('says what is missing, without the items that do not apply', async () => {
   expect(screen.getByText('Predial')).toBeOnTheScreen();
 });
 
+it('leads from a pending item to its review', async () => {
+  const requirement = buildUploadedRequirement({ label: 'Predial' });
+  const credit = buildCredit({ documents: [buildApprovedRequirement(), requirement] });
+  renderWithCredit(<PackageSheet />, credit);
+
+  await pressButton(/^Predial/);
+
+  expect(screen).toHavePathname(`/credits/${credit.id}/documents/${requirement.id}`);
+});
+
 it('says when only part of an item is included', async () => {
   const files = [buildDocumentFile({ status: 'approved' }), buildDocumentFile()];
   renderSheet([buildUploadedRequirement({ files })]);

@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { CreditQuerySheet } from '@/components/credits/CreditQuerySheet';
 import { Badge } from '@/components/ui/Badge';
+import { closeScreen } from '@/components/ui/closeScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
@@ -14,6 +16,7 @@ import { formatItemLabel, getExpiryState, isApplicable } from '@/lib/domain/docu
 import { formatCount, joinList, pluralize } from '@/lib/domain/text';
 
 import { getRequirementPresentation } from '../presentation';
+import { getViewerHref } from '../requirementScope';
 import { PackageFooter } from './PackageFooter';
 
 const TITLE = 'Expediente para el banco';
@@ -38,6 +41,11 @@ function PackageSummary({ credit }: { credit: CreditDetail }): ReactElement {
     (item) => credit.isEditable && getExpiryState(item) === 'expired',
   );
   const pageCount = included.reduce((sum, item) => sum + countApprovedPages(item), 0);
+
+  function openItem(requirement: DocumentRequirementResponse): void {
+    closeScreen();
+    router.push(getViewerHref({ credit, requirement }));
+  }
 
   if (included.length === 0) {
     return (
@@ -79,6 +87,7 @@ function PackageSummary({ credit }: { credit: CreditDetail }): ReactElement {
               <ListRow
                 key={item.id}
                 title={formatItemLabel(item)}
+                onPress={() => openItem(item)}
                 caption={included.includes(item) && 'Entra incompleto'}
                 trailing={<Badge {...getRequirementPresentation(credit, item)} />}
               />
@@ -91,6 +100,7 @@ function PackageSummary({ credit }: { credit: CreditDetail }): ReactElement {
         {included.map((item) => (
           <ListRow
             key={item.id}
+            onPress={() => openItem(item)}
             title={formatItemLabel(item)}
             trailing={
               <Text variant="caption" color="secondaryText">

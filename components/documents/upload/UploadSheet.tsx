@@ -52,7 +52,7 @@ export function UploadSheet({
 
   const filesAction: SheetAction = {
     label: 'Elegir archivos',
-    caption: 'PDF, JPG, PNG o HEIC de hasta 15 MB',
+    caption: 'PDF, JPG, PNG o HEIC de hasta 15\u00A0MB',
     icon: 'document-outline',
     onPress: () => pickFrom('files'),
   };

@@ -30,7 +30,7 @@ export function PageCaption({
     (fileCount > 1 || file.pageCount === 1) && `archivo ${fileNumber} de ${fileCount}`,
     file.pageCount > 1 && `página ${pageNumber} de ${file.pageCount}`,
   );
-  const uploader = file.uploadedBy === 'client' ? 'el cliente' : 'la agencia';
+  const uploader = file.uploadedBy === 'client' ? 'Del cliente' : 'De la agencia';
 
   return (
     <View style={[styles.row, bottomPadding]}>
@@ -50,7 +50,7 @@ export function PageCaption({
           <Badge {...getFilePresentation(file.status)} />
         </View>
         <Text variant="caption" color="secondaryText" align="center">
-          Lo subió {uploader} {formatTimeAgo(file.uploadedAt)}
+          {joinCaption(uploader, formatTimeAgo(file.uploadedAt))}
         </Text>
       </View>
       {pages.length > 1 && (

@@ -19,7 +19,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from zaguan.access.lookups import require_editable_credit
 from zaguan.adapters.container import Adapters
 from zaguan.adapters.document_renderer.messages import FileInspection, InvalidFileError
-from zaguan.adapters.file_storage import FileStorage
+from zaguan.adapters.file_storage import FileStorage, translate_write_errors
 from zaguan.core.errors import ConflictError, PayloadTooLargeError
 from zaguan.core.idempotency import IdReservation, reserve_resource_id
 from zaguan.features.documents import rules
@@ -67,9 +67,11 @@ async def receive_upload(
         adapters.file_storage.stage_file(file.file) as staged_path,
     ):
         try:
-            inspection = await adapters.document_renderer.inspect_file(
-                staged_path, password=fields.password
-            )
+            # Decrypting a PDF writes to the volume.
+            with translate_write_errors():
+                inspection = await adapters.document_renderer.inspect_file(
+                    staged_path, password=fields.password
+                )
         except InvalidFileError as error:
             raise build_file_error(error.problem) from error
         yield ReceivedUpload(fields, inspection, staged_path, received_bytes=file.size or 0)

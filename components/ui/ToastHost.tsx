@@ -5,6 +5,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 
 import { RADII, SIZES, SPACING } from '@/constants/spacing';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
+import { useTheme } from '@/lib/theme/useTheme';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -62,8 +63,9 @@ export function ToastHost(): ReactElement | null {
 function ToastCard({ toast }: { toast: ToastContent }): ReactElement {
   const styles = useStyles();
   const { message, tone = 'success', action } = toast;
+  const outline = { borderColor: useTheme().colors[tone] };
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, outline]}>
       <Icon name={TONE_ICONS[tone]} color={tone} size={22} />
       <Text style={styles.message}>{message}</Text>
       {action && (
@@ -90,7 +92,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACING.lg,
     borderRadius: RADII.button,
     borderWidth: 1,
-    borderColor: colors.border,
     backgroundColor: colors.inset,
     boxShadow: `0 8px 24px ${colors.shadow}`,
   },

@@ -1,9 +1,10 @@
+import { addHours } from 'date-fns/addHours';
 import { type ReactElement, useState } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/spacing';
 import { useDevice } from '@/lib/device/DeviceContext';
-import { formatLongDate, formatTime, getToday } from '@/lib/domain/dates';
+import { formatDatePattern, formatLongDate, getToday } from '@/lib/domain/dates';
 import { capitalize } from '@/lib/domain/text';
 import { useTheme } from '@/lib/theme/useTheme';
 
@@ -24,7 +25,8 @@ const MODES = {
     icon: 'time-outline',
     placeholder: 'Elige la hora',
     formatValue: (time: string) => time,
-    getDefaultValue: () => formatTime(new Date()),
+    // The next full hour, because the current minute would be past by the time of saving.
+    getDefaultValue: () => formatDatePattern(addHours(new Date(), 1), 'HH:00'),
   },
 } as const;
 

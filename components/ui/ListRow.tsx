@@ -37,13 +37,13 @@ export function ListRow({
   disabled,
   'aria-label': accessibleName,
 }: ListRowProps): ReactElement {
-  const hasChevron = onPress && trailing === undefined && !trailingControl;
+  const hasChevron = onPress && !disabled && trailing === undefined && !trailingControl;
   const content = (
     <>
-      {leading}
+      {Boolean(leading) && <View style={disabled && styles.dimmed}>{leading}</View>}
       <View style={styles.columns}>
         <View style={styles.texts}>
-          <Text variant="bodyStrong" color={titleColor}>
+          <Text variant="bodyStrong" color={titleColor} style={disabled && styles.dimmed}>
             {title}
           </Text>
           {Boolean(caption) && (
@@ -86,7 +86,10 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     minHeight: 60,
     paddingVertical: 10,
+    // Overrides Touchable's dimming: the caption of a disabled row says why it is disabled.
+    opacity: 1,
   },
+  dimmed: { opacity: 0.5 },
   // The trailing element wraps below the texts rather than leave them under 100 points.
   columns: {
     flex: 1,

@@ -49,7 +49,7 @@ export function QueryBoundary<Data>({
         tone="danger"
         title="No se pudo cargar"
         hint={getErrorMessage(query.error)}
-        action={retry}
+        action={isRetryableError(query.error) ? retry : undefined}
       />
     ) : (
       <EmptyState

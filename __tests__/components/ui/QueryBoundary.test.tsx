@@ -37,6 +37,12 @@ it('replaces cached data when the server refuses the record', () => {
   expect(screen.queryByText('Ángela')).toBeNull();
 });
 
+it('offers no retry for a refusal', () => {
+  renderBoundary({ error: new ApiError(404, null) });
+  expect(screen.getByText('No se pudo cargar')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Reintentar' })).toBeNull();
+});
+
 it('explains that nothing is cached when offline', () => {
   renderBoundary({ error: new ConnectionError(false) }, { isOffline: true });
   expect(screen.getByText('Esto aún no está en tu teléfono')).toBeOnTheScreen();

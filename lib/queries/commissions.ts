@@ -1,7 +1,12 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import type { DefaultSplitResponse, ParticipantResponse } from '@/lib/api/generated';
+import type {
+  CommissionResponse,
+  DefaultSplitResponse,
+  ParticipantResponse,
+} from '@/lib/api/generated';
 import {
+  getCreditOptions,
   getDefaultSplitOptions,
   listCommissionParticipantsOptions,
   markCommissionCollectedMutation,
@@ -28,17 +33,33 @@ export function useReplaceDefaultSplit(): MutationResult<typeof replaceDefaultSp
 }
 
 export function useReplaceShares(): MutationResult<typeof replaceCommissionSharesMutation> {
-  return useMutation(replaceCommissionSharesMutation());
+  return useMutation({ ...replaceCommissionSharesMutation(), onSuccess: useCacheCommission() });
 }
 
 export function useSetCommissionRate(): MutationResult<typeof setCommissionRateMutation> {
-  return useMutation(setCommissionRateMutation());
+  return useMutation({ ...setCommissionRateMutation(), onSuccess: useCacheCommission() });
 }
 
 export function useMarkCollected(): MutationResult<typeof markCommissionCollectedMutation> {
-  return useMutation(markCommissionCollectedMutation());
+  return useMutation({ ...markCommissionCollectedMutation(), onSuccess: useCacheCommission() });
 }
 
 export function useUndoCollection(): MutationResult<typeof undoCommissionCollectionMutation> {
-  return useMutation(undoCommissionCollectionMutation());
+  return useMutation({ ...undoCommissionCollectionMutation(), onSuccess: useCacheCommission() });
+}
+
+type CacheCommission = (
+  commission: CommissionResponse,
+  variables: { path: { credit_id: string } },
+) => void;
+
+/** Writes the reply into the cached credit, so that the old amounts never show after a save. */
+function useCacheCommission(): CacheCommission {
+  const queryClient = useQueryClient();
+  return (commission, { path }) => {
+    queryClient.setQueryData(
+      getCreditOptions({ path }).queryKey,
+      (credit) => credit && { ...credit, commission },
+    );
+  };
 }

@@ -80,7 +80,7 @@ export function ImportReview({ draft, picker, onImported }: ImportReviewProps): 
       {unmatchedLabels.length > 0 ? (
         <Notice
           tone="warning"
-          title={`No encontramos ${joinList(unmatchedLabels)}`}
+          title={`No encontramos la columna de ${joinList(unmatchedLabels)}`}
           message="Dinos en qué columna de tu archivo está cada dato."
         />
       ) : (

@@ -16,11 +16,11 @@ test('from the file to the result', async ({ page, agency }) => {
   await page.getByRole('button', { name: '2 filas con errores' }).click();
   await expect(page.getByText('Fila 9')).toBeVisible();
   await captureScreen(page, 'import-invalid-rows');
-  await page.goBack();
+  await page.getByRole('button', { name: 'Regresar' }).click();
   await page.getByRole('button', { name: '4 filas listas' }).click();
   await expect(page.getByText('Fila 4')).toBeVisible();
   await captureScreen(page, 'import-accepted-rows');
-  await page.goBack();
+  await page.getByRole('button', { name: 'Regresar' }).click();
 
   await answerImportQuestions(page);
   await page.getByRole('button', { name: 'Importar 4 filas' }).click();
@@ -35,7 +35,7 @@ test('a file that needs corrections', async ({ page, agency }) => {
   await captureScreen(page, 'import-refused');
 
   await pickSpreadsheet(page, ['Nombre,Contacto', 'Ana Ruiz,555']);
-  await expect(page.getByText('No encontramos Celular')).toBeVisible();
+  await expect(page.getByText('No encontramos la columna de Celular')).toBeVisible();
   await captureScreen(page, 'import-unmatched');
 
   await page.getByRole('button', { name: 'Elegir columnas' }).click();

@@ -24,30 +24,6 @@ export class RequestError extends Error {
 }
 
 /**
- * Uses XMLHttpRequest because `fetch` reports no upload progress.
- *
- * @param {XMLHttpRequest} request An opened request.
- * @param {FormData} [body]
- * @returns {Promise<void>}
- */
-function sendRequest(request, body) {
-  return new Promise((resolve, reject) => {
-    request.addEventListener('loadend', () => {
-      if (request.status === INVALID_LINK_STATUS) {
-        // The reloaded page explains that the link is no longer valid.
-        location.reload();
-      }
-      if (request.status >= 200 && request.status < 300) {
-        resolve();
-      } else {
-        reject(new RequestError(request));
-      }
-    });
-    request.send(body);
-  });
-}
-
-/**
  * @typedef {object} UploadOptions
  * @property {string} requirementId
  * @property {File} file
@@ -58,30 +34,34 @@ function sendRequest(request, body) {
  */
 
 export class PortalApi {
-  /** @param {string} portalPath The page's path, `/portal/<token>`. */
-  constructor(portalPath) {
+  /**
+   * @param {string} portalPath The page's path, `/portal/<token>`.
+   * @param {() => void} onInvalidLink Called when the link has expired or was revoked.
+   */
+  constructor(portalPath, onInvalidLink) {
     this.portalPath = portalPath;
+    this.onInvalidLink = onInvalidLink;
   }
 
   /** @returns {Promise<Document>} The page as the server renders it now. */
   async fetchPage() {
     const request = this.openRequest('GET', '');
     request.responseType = 'document';
-    await sendRequest(request);
+    await this.sendRequest(request);
     return request.response;
   }
 
   recordOpening() {
-    return sendRequest(this.openRequest('POST', '/opened'));
+    return this.sendRequest(this.openRequest('POST', '/opened'));
   }
 
   recordConsent() {
-    return sendRequest(this.openRequest('POST', '/consent'));
+    return this.sendRequest(this.openRequest('POST', '/consent'));
   }
 
   /** @param {string} fileId */
   removeFile(fileId) {
-    return sendRequest(this.openRequest('DELETE', `/files/${fileId}`));
+    return this.sendRequest(this.openRequest('DELETE', `/files/${fileId}`));
   }
 
   /** @param {UploadOptions} options */
@@ -106,7 +86,7 @@ export class PortalApi {
     });
     signal.addEventListener('abort', abortRequest);
     try {
-      await sendRequest(request, body);
+      await this.sendRequest(request, body);
     } finally {
       clearTimeout(idleTimer);
       signal.removeEventListener('abort', abortRequest);
@@ -114,6 +94,9 @@ export class PortalApi {
   }
 
   /**
+   * Uses XMLHttpRequest because `fetch` reports no upload progress.
+   *
+   * @private
    * @param {string} method
    * @param {string} subpath Appended to `portalPath`.
    */
@@ -123,5 +106,19 @@ export class PortalApi {
     request.responseType = 'json';
     request.timeout = REQUEST_TIMEOUT_MS;
     return request;
+  }
+
+  /**
+   * @private
+   * @param {XMLHttpRequest} request An opened request.
+   * @param {FormData} [body]
+   */
+  async sendRequest(request, body) {
+    await new Promise((resolve) => {
+      request.addEventListener('loadend', resolve);
+      request.send(body);
+    });
+    if (request.status === INVALID_LINK_STATUS) this.onInvalidLink();
+    if (request.status < 200 || request.status >= 300) throw new RequestError(request);
   }
 }

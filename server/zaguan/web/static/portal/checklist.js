@@ -5,6 +5,8 @@ import { showErrors } from './messages.js';
 
 export const content = getElement(document, 'main', HTMLElement);
 
+let renderedHtml = content.innerHTML;
+
 /** @param {string} requirementId */
 function findItem(requirementId) {
   return content.querySelector(`[data-requirement-id="${requirementId}"]`);
@@ -69,13 +71,18 @@ export function toggleFileList(toggle) {
  * @param {Document} page
  */
 export function replaceContent(page) {
+  const newContent = getElement(page, 'main', HTMLElement);
+  // A needless replacement would lose a screen reader's position.
+  if (newContent.innerHTML === renderedHtml) return;
+  renderedHtml = newContent.innerHTML;
+
   const expandedIds = Array.from(
     content.querySelectorAll('[aria-expanded="true"]'),
     (toggle) => toggle.id,
   );
   const focusedId = content.querySelector(':focus')?.id;
 
-  content.replaceChildren(...getElement(page, 'main', HTMLElement).childNodes);
+  content.replaceChildren(...newContent.childNodes);
 
   for (const toggleId of expandedIds) {
     const toggle = document.getElementById(toggleId);

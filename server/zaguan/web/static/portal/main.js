@@ -15,7 +15,7 @@ const removeDialog = getElement(document, '#remove-dialog', HTMLDialogElement);
 const cameraInput = getElement(document, '#camera-input', HTMLInputElement);
 const filesInput = getElement(document, '#files-input', HTMLInputElement);
 
-const api = new PortalApi(String(content.dataset.portalPath));
+const api = new PortalApi(String(content.dataset.portalPath), showInvalidLinkPage);
 const maxFileBytes = Number(content.dataset.maxFileBytes);
 let hasConsent = content.dataset.hasConsent === 'true';
 
@@ -32,6 +32,12 @@ let latestRefreshNumber = 0;
  */
 function ignoreRequestError(error) {
   if (!(error instanceof RequestError)) throw error;
+}
+
+function showInvalidLinkPage() {
+  // With no batch left, the browser does not ask before reloading.
+  batches.clear();
+  location.reload();
 }
 
 async function refreshContent() {
@@ -65,6 +71,8 @@ async function chooseSource(requirement) {
  * @param {UploadBatch} batch
  */
 async function showBatchResult(requirement, batch) {
+  // After a stored file the row waits for its new content, rather than show "Subir" meanwhile.
+  if (batch.storedCount === 0) renderBatch(batch);
   await refreshContent();
   if (batch.refusalMessages.length > 0) {
     scrollToItem(requirement.requirementId);
@@ -88,7 +96,12 @@ function startBatch(input) {
     requirementId,
     maxFileBytes,
     askPassword,
-    onChange: renderBatch,
+    onProgress: renderBatch,
+    onPause: () => {
+      renderBatch(batch);
+      // A link that is refused in the middle of a large upload looks like a dropped connection.
+      void refreshContent();
+    },
     onFinish: () => showBatchResult(requirement, batch),
   });
   batches.set(requirementId, batch);

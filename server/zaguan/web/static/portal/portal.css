@@ -129,9 +129,7 @@ progress::-moz-progress-bar {
 /* The negative margin makes a 44px target without making the row taller. */
 .files-toggle {
   position: relative;
-  display: flex;
-  align-items: center;
-  gap: 4px;
+  display: block;
   margin: -20px 0 -6px;
   padding: 20px 0 6px;
   border: 0;
@@ -145,6 +143,7 @@ progress::-moz-progress-bar {
 .files-toggle .icon {
   width: 14px;
   height: 14px;
+  vertical-align: middle;
 }
 
 .files-toggle[aria-expanded='true'] .icon {

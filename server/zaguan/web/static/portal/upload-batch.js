@@ -17,8 +17,9 @@ const PASSWORD_INCORRECT_CODE = 'pdf_password_incorrect';
  * @property {string} requirementId
  * @property {number} maxFileBytes
  * @property {(fileName: string, errorMessage?: string) => Promise<string | undefined>} askPassword
- * @property {(batch: UploadBatch) => void} onChange
- * @property {(batch: UploadBatch) => void} onFinish
+ * @property {(batch: UploadBatch) => void} onProgress
+ * @property {() => void} onPause
+ * @property {() => void} onFinish
  */
 
 /** `crypto.randomUUID` is missing on pages served over plain HTTP. */
@@ -74,7 +75,7 @@ export class UploadBatch {
       if (pauseMessage) {
         this.status = 'paused';
         this.pauseMessage = pauseMessage;
-        this.options.onChange(this);
+        this.options.onPause();
         return;
       }
       this.queue.shift();
@@ -126,7 +127,7 @@ export class UploadBatch {
    */
   setProgress(fraction) {
     this.progressFraction = fraction;
-    this.options.onChange(this);
+    this.options.onProgress(this);
   }
 
   /**
@@ -141,6 +142,6 @@ export class UploadBatch {
   /** @private */
   finish() {
     this.status = 'finished';
-    this.options.onFinish(this);
+    this.options.onFinish();
   }
 }

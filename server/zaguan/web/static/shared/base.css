@@ -83,6 +83,7 @@ a {
   overflow: hidden;
   padding: 17px 19px;
   border-radius: 24px;
+  box-shadow: inset 0 0 0 1px var(--hero-border);
   background: var(--hero-gradient);
   color: var(--hero-text);
 }

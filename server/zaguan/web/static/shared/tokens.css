@@ -39,6 +39,7 @@
   --hero-text-secondary: #d1fae5;
   --hero-accent: #6ee7b7;
   --hero-track: rgb(255 255 255 / 16%);
+  --hero-border: rgb(52 211 153 / 25%);
   --hero-line: rgb(255 255 255 / 12%);
 
   /* In rem, so that the browser's text size setting applies. */

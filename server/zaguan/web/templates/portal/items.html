@@ -31,10 +31,10 @@
   <span class="icon-tile{% if not item.is_approved %} tone-info{% endif %}">{{ icon("checkmark" if item.is_approved else "eye-outline") }}</span>
   <div class="item-text">
     <h3 class="item-label" id="label-{{ item.id }}" tabindex="-1">{{ item.label }}</h3>
-    {% set status = "Aprobado" if item.is_approved else "En revisión · %d %s" % (item.file_count, "archivo" if item.file_count == 1 else "archivos") %}
+    {% set status = "Aprobado" if item.is_approved else "En revisión · %d\u00a0%s" % (item.file_count, "archivo" if item.file_count == 1 else "archivos") %}
     {% if item.removable_files %}
     <button class="caption item-caption files-toggle" id="toggle-{{ item.id }}" data-action="toggle-files"
-            aria-expanded="false" aria-controls="files-{{ item.id }}">{{ status }} {{ icon("chevron-down") }}</button>
+            aria-expanded="false" aria-controls="files-{{ item.id }}">{{ status }}&nbsp;{{ icon("chevron-down") }}</button>
     {% else %}
     <p class="caption item-caption">{{ status }}</p>
     {% endif %}

@@ -1,4 +1,5 @@
 import { createCredit, expect, openApp, test, waitForDeviceEvent } from './support';
+import { getItemRow } from './support/documents';
 import {
   chooseFiles,
   createPdf,
@@ -25,7 +26,7 @@ test('acceptance check 6: a PDF uploaded through the link shows on the credit', 
   await clientPage.close();
 
   await page.reload();
-  await expect(page.getByRole('button', { name: /^INE.*Por revisar/ })).toBeVisible();
+  await expect(getItemRow(page, 'INE')).toContainText('Por revisar');
 });
 
 test('acceptance check 7: a new link invalidates the old one', async ({

@@ -1,4 +1,5 @@
 import type { CreditDetail } from '@/lib/api/generated';
+import { formatItemLabel } from '@/lib/domain/documents';
 import type { MissingDocument } from '@/lib/domain/portalMessages';
 
 /** In the portal's order: rejected documents first. */
@@ -6,8 +7,5 @@ export function listMissingDocuments({ documents }: CreditDetail): MissingDocume
   return [
     ...documents.filter(({ status }) => status === 'rejected'),
     ...documents.filter(({ status }) => status === 'missing'),
-  ].map(({ label, group, rejectReason }) => ({
-    label: group === 'co_borrower' ? `${label} (coacreditado)` : label,
-    rejectReason,
-  }));
+  ].map((item) => ({ label: formatItemLabel(item), rejectReason: item.rejectReason }));
 }

@@ -59,6 +59,7 @@ def test_csv_is_read_with_each_line_ending(line_ending):
         pytest.param([["Clientes, cartera 2026"], ["Asesor:", "Todos"], [], *TABLE], id="title"),
         pytest.param([HEADERS, [], ROWS[0], [""] * 12, ROWS[1], []], id="empty rows"),
         pytest.param([HEADERS, ROWS[0], HEADERS, ROWS[1]], id="repeated header"),
+        pytest.param([*TABLE, ["", "TOTAL:", "4600000"]], id="total"),
         pytest.param([[f" {cell}\u00a0" for cell in row] for row in TABLE], id="padded cells"),
     ],
 )

@@ -26,7 +26,8 @@ def validate_row(row):
 
 
 @pytest.mark.parametrize(
-    "phone", ["55 5550 0142", "(55) 5550-0142", "+52 1 55 5550 0142", "5555500142.0"]
+    "phone",
+    ["55 5550 0142", "(55) 5550-0142", "+52 1 55 5550 0142", "5555500142.0", "5,555,500,142.00"],
 )
 def test_phone_is_normalized(phone):
     assert validate_row({"Nombre": "Ana", "Celular": phone}).client.phone == "5555500142"
@@ -63,6 +64,7 @@ def test_displayed_amount_is_read_back_exactly(cents):
         "2025-04-03T19:30:00",
         "03/04/2025 07:30 p. m.",
         "3-abr-25",
+        "3-Apr-25",
         "jueves, 3 de abril de 2025",
         "45750",
     ],

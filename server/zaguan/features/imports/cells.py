@@ -37,7 +37,8 @@ RATE_PATTERN = re.compile(r"([0-9]{0,3}[.,]?[0-9]{1,20})\s*(%)?")
 MIN_UNAMBIGUOUS_RATE_PCT = Decimal("0.051")
 TERM_PATTERN = re.compile(r"([0-9]{1,3})(?: 0+)? ?(anos?|meses)?")
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"[0-9][.,][0-9]+e\+?[0-9]+", re.IGNORECASE)
-ZERO_FRACTION_PATTERN = re.compile(r"(?<=[0-9]{10})\.0+$")
+# What a number format adds to a phone: 5,555,500,142.00.
+NUMBER_FORMATTING_PATTERN = re.compile(r",(?=[0-9]{3})|(?:(?<=[0-9]{10})|(?<=,[0-9]{3}))\.0+$")
 
 
 def _index_choices(names_by_choice: Mapping[ChoiceT, Iterable[str]]) -> dict[str, ChoiceT]:
@@ -90,7 +91,7 @@ def parse_phone(cell: Cell) -> str:
         raise build_validation_error(
             "Excel abrevió el número. Da formato de texto a la columna y escríbelo completo."
         )
-    return ZERO_FRACTION_PATTERN.sub("", text)
+    return NUMBER_FORMATTING_PATTERN.sub("", text)
 
 
 def parse_cents(cell: Cell) -> int:

@@ -1,5 +1,6 @@
 """Reads date cells. Text dates are day-first, as in Mexico."""
 
+import calendar
 import re
 from datetime import date, timedelta
 
@@ -66,8 +67,8 @@ def _parse_year(text: str) -> int:
 
 
 def _parse_month(text: str) -> int:
-    """Return the month of a number, a Spanish name or its abbreviation."""
+    """Return the month of a number, a name or its abbreviation. Excel in English writes "Apr"."""
     for number, name in enumerate(MONTH_NAMES, start=1):
-        if name.startswith(text):
+        if name.startswith(text) or calendar.month_name[number].lower().startswith(text):
             return number
     return int(text)

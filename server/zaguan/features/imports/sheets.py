@@ -16,9 +16,10 @@ MAX_COLUMN_COUNT = 100
 # The header is among this many first rows that are not empty.
 HEADER_SEARCH_ROW_COUNT = 20
 
-INVISIBLE_CHARACTER_PATTERN = re.compile("[\x00\u00ad\u200b\u2060\ufeff]")
+INVISIBLE_CHARACTER_PATTERN = re.compile("[\x00-\x08\x0e-\x1f\x7f\u00ad\u200b\u2060\ufeff]")
 # Spreadsheets keep a value as text with a leading apostrophe, or as the formula ="value".
 TEXT_MARKER_PATTERN = re.compile(r"""'(?=[=+\-@0-9])(.*)|="(.*)\"""")
+TOTAL_LABEL_PATTERN = re.compile(r"(gran |sub)?total(es| general)?:?", re.IGNORECASE)
 PHONE_DIGITS_PATTERN = re.compile(r"([0-9][ ().-]*){10}")
 
 
@@ -63,7 +64,7 @@ def score_header(cells: Iterable[object]) -> tuple[int, int]:
 
 
 def split_header(rows: list[SheetRow]) -> tuple[list[str], list[SheetRow]]:
-    """Return the headers and the data rows, without any title above or repeated header below."""
+    """Return the headers and the data rows, without titles, repeated headers or totals."""
     if len(rows) < 2:
         raise errors.build_no_rows_error()
     header_row = max(rows[:HEADER_SEARCH_ROW_COUNT], key=lambda row: score_header(row.cells))
@@ -72,13 +73,20 @@ def split_header(rows: list[SheetRow]) -> tuple[list[str], list[SheetRow]]:
         raise errors.build_no_header_error()
 
     data_rows = [
-        row for row in rows if row.number > header_row.number and row.cells != header_row.cells
+        row
+        for row in rows
+        if row.number > header_row.number and row.cells != header_row.cells and not _is_total(row)
     ]
     if not data_rows:
         raise errors.build_no_rows_error()
     if len(data_rows) > MAX_ROW_COUNT:
         raise errors.build_row_count_error(MAX_ROW_COUNT)
     return headers, data_rows
+
+
+def _is_total(row: SheetRow) -> bool:
+    first_cell = next(cell for cell in row.cells if cell != "")
+    return isinstance(first_cell, str) and TOTAL_LABEL_PATTERN.fullmatch(first_cell) is not None
 
 
 def _convert_value(value: object) -> Cell:

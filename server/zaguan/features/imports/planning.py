@@ -8,6 +8,7 @@ from functools import cache, partial
 from uuid import UUID
 
 from zaguan.core.tables import generate_id
+from zaguan.features.commissions.rules import calculate_gross_cents
 from zaguan.features.imports.columns import ImportField
 from zaguan.features.imports.name_matching import find_bank, find_user_id
 from zaguan.features.imports.queries import (
@@ -46,6 +47,12 @@ class NewCredit:
     @property
     def is_signed(self) -> bool:
         return self.values.stage is Stage.FIRMADO
+
+    @property
+    def gross_cents(self) -> int | None:
+        if self.values.signed_cents is None or self.rate_pct is None:
+            return None
+        return calculate_gross_cents(self.values.signed_cents, self.rate_pct)
 
 
 @dataclass(frozen=True, slots=True)

@@ -15,10 +15,16 @@ import {
 /** As when someone comes back to an app or a browser tab that they had left open. */
 async function returnToForeground(page: Page) {
   await page.bringToFront();
-  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange', { bubbles: true })));
+  await page.evaluate(() =>
+    document.dispatchEvent(new Event('visibilitychange', { bubbles: true })),
+  );
 }
 
-test('a broker gets a client’s INE, from sign-in to approval', async ({ page, browser, agency }) => {
+test('a broker gets a client’s INE, from sign-in to approval', async ({
+  page,
+  browser,
+  agency,
+}) => {
   const clientPage = await browser.newPage();
 
   await test.step('the broker registers the client and the credit', async () => {

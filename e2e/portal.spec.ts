@@ -184,5 +184,7 @@ test('the first load is under 100 KB, all from our server', async ({ page, agenc
   );
 
   expect(new Set(transfers.map(({ origin }) => origin))).toEqual(new Set([API_URL]));
-  expect(transfers.reduce((total, { transferSize }) => total + transferSize, 0)).toBeLessThan(100_000);
+  expect(transfers.reduce((total, { transferSize }) => total + transferSize, 0)).toBeLessThan(
+    100_000,
+  );
 });

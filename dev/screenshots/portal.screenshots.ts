@@ -28,7 +28,8 @@ async function arrangeChecklist(broker: TestUser, creditPath: string) {
       form.set('file', new Blob([new Uint8Array(buffer)]));
       const { files } = await broker.api.post(`${itemPath}/file`, form);
       const review = reviewByLabel[label];
-      if (review) await broker.api.post(`${itemPath}/review`, { ...review, fileIds: [files[0].id] });
+      if (review)
+        await broker.api.post(`${itemPath}/review`, { ...review, fileIds: [files[0].id] });
     } else if (label !== 'Estados de cuenta') {
       await broker.api.delete(itemPath);
     }

@@ -53,7 +53,11 @@ export function getPortalItem(page: Page, label: string) {
 }
 
 /** Answers the open sheet that asks for the source of the files. */
-export async function chooseFiles(page: Page, files: TestFile[], source = 'Elegir fotos o archivos') {
+export async function chooseFiles(
+  page: Page,
+  files: TestFile[],
+  source = 'Elegir fotos o archivos',
+) {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     page.getByRole('button', { name: source }).click(),

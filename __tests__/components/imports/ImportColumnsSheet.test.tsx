@@ -11,12 +11,16 @@ import { renderScreen } from '@/__tests__/support/renderScreen';
 import { ImportColumnsSheet } from '@/components/imports/ImportColumnsSheet';
 import { setImportDraft, useImportDraft } from '@/components/imports/importDraft';
 
-beforeEach(() => {
-  setImportDraft({ request: { file: buildLocalFile() }, preview: buildPreviewWithoutPhoneColumn() });
+beforeEach(async () => {
+  setImportDraft({
+    request: { file: buildLocalFile() },
+    preview: buildPreviewWithoutPhoneColumn(),
+  });
   renderScreen(<ImportColumnsSheet />, {
     user: ADMIN,
     routes: { 'POST /imports/preview': () => buildImportPreview() },
   });
+  await screen.findByText('Columnas');
 });
 
 it('asks for the column of a required field', async () => {

@@ -97,7 +97,9 @@ it('imports the sheet that the admin chose', async () => {
     buildImportPreview({ sheetName: '2025', sheetNames: ['2025', '2026'] }),
   );
   await selectOption('Hoja del libro', '2026');
-  await waitFor(() => expect(screen.getByRole('button', { name: 'Importar 1 fila' })).toBeEnabled());
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: 'Importar 1 fila' })).toBeEnabled(),
+  );
 
   await pressButton('Importar 1 fila');
 
@@ -106,7 +108,10 @@ it('imports the sheet that the admin chose', async () => {
 });
 
 it('names the banks whose signings will have a pending rate', async () => {
-  const summary = buildImportSummary({ pendingRateCount: 2, pendingRateBankNames: ['BBVA', 'HSBC'] });
+  const summary = buildImportSummary({
+    pendingRateCount: 2,
+    pendingRateBankNames: ['BBVA', 'HSBC'],
+  });
 
   await renderReview(buildImportPreview({ summary }));
 

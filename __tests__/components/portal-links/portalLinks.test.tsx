@@ -50,7 +50,10 @@ function renderControls(fields: Partial<CreditDetail> = {}, { isOffline = false 
     },
   };
   const now = '2027-01-21T18:00:00Z';
-  return { credit, ...renderScreen(<LinkControls creditId={credit.id} />, { routes, now, isOffline }) };
+  return {
+    credit,
+    ...renderScreen(<LinkControls creditId={credit.id} />, { routes, now, isOffline }),
+  };
 }
 
 type Device = ReturnType<typeof renderControls>['device'];
@@ -118,7 +121,9 @@ describe('sending the link', () => {
 
   it('shows why the server refused', async () => {
     const { server } = renderControls();
-    server.setRoutes({ [CREATE_ROUTE]: () => createErrorResponse(409, { message: 'Ya se firmó.' }) });
+    server.setRoutes({
+      [CREATE_ROUTE]: () => createErrorResponse(409, { message: 'Ya se firmó.' }),
+    });
 
     await pressButton('Enviar liga al cliente');
 
@@ -138,7 +143,9 @@ describe('the link card', () => {
   it('shows the expiry and the last opening', async () => {
     renderControls({ portalLink: buildLink({ lastOpenedAt: '2027-01-21T17:48:00Z' }) });
 
-    expect(await screen.findByText(/Vence el 11 de febrero\sAbierta hace 12 min/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/Vence el 11 de febrero\sAbierta hace 12 min/),
+    ).toBeOnTheScreen();
   });
 
   it('reminds in the client’s WhatsApp chat with the same link', async () => {

@@ -4,10 +4,11 @@ import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-n
 
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
-import { useTheme } from '@/lib/theme/useTheme';
+import { PALETTES } from '@/constants/palette';
 
 const PIECE_COUNT = 18;
-const TONES = ['success', 'warning', 'info'] as const;
+// The light theme's tones are darkened for text, and look dull as decoration.
+const COLORS = [PALETTES.dark.primary, PALETTES.dark.warning, PALETTES.dark.info];
 
 const PIECES = Array.from({ length: PIECE_COUNT }, (_, index) => {
   const rotate = `${(index * 360) / PIECE_COUNT}deg`;
@@ -20,23 +21,18 @@ const PIECES = Array.from({ length: PIECE_COUNT }, (_, index) => {
     animationDuration: 700,
     animationTimingFunction: 'ease-out',
   } satisfies CSSAnimationProperties;
-  return { transform, animation, tone: TONES[index % TONES.length] ?? 'success' };
+  return { transform, animation, backgroundColor: COLORS[index % COLORS.length] };
 });
 
 /** A ring of confetti that flies out from an icon, or stands still under reduced motion. */
 export function ConfettiBurst({ icon }: { icon: IconName }): ReactElement {
-  const { colors } = useTheme();
   const prefersReducedMotion = useReducedMotion();
   return (
     <View aria-hidden style={styles.container}>
-      {PIECES.map(({ transform, animation, tone }, index) => (
+      {PIECES.map(({ animation, ...appearance }, index) => (
         <Animated.View
           key={index}
-          style={[
-            styles.piece,
-            { transform, backgroundColor: colors[tone] },
-            !prefersReducedMotion && animation,
-          ]}
+          style={[styles.piece, appearance, !prefersReducedMotion && animation]}
         />
       ))}
       <IconTile icon={icon} size="large" />

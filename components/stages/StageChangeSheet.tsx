@@ -78,7 +78,8 @@ function StageChangeForm({ credit, onSigned }: StageChangeFormProps): ReactEleme
 
   return (
     <FormSheet
-      form={form}
+      // The notice below already explains the server's conflict error.
+      form={isOutdated ? { ...form, status: undefined } : form}
       title={TITLE}
       subtitle={joinCaption(credit.clientName, STAGE_LABELS[fromStage])}
       submitLabel={move.submitLabel}

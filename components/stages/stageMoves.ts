@@ -24,7 +24,7 @@ const CLOSING_MOVES: Partial<Record<Stage, StageMoveDescription>> = {
     tone: 'danger',
   },
   cancelado: {
-    caption: 'Termina el trámite y cierra la liga',
+    caption: 'No se reabre y cierra la liga',
     submitLabel: 'Cancelar solicitud',
     icon: 'ban-outline',
     tone: 'danger',

@@ -24,7 +24,7 @@ test('credit detail', async ({ page, sampleBroker }) => {
 
   await page.getByRole('tab', { name: 'Historial' }).click();
   await expect(page.getByText('Pasó de Prospecto a Integración')).toBeAttached();
-  await captureScreen(page, 'credit-history', { height: 1100 });
+  await captureScreen(page, 'credit-history');
 
   await page.getByRole('button', { name: 'Agregar nota' }).click();
   await page.getByRole('textbox', { name: 'Nota' }).fill('Prefiere que le llamen por la tarde.');
@@ -42,7 +42,7 @@ test('credit detail', async ({ page, sampleBroker }) => {
 
 test('missing credit', async ({ page, sampleBroker }) => {
   await openApp(page, sampleBroker, `/credits/${sampleBroker.id}`);
-  await expect(page.getByText('No se pudo cargar')).toBeVisible();
+  await expect(page.getByText('No encontramos lo que buscas.')).toBeVisible();
   await captureScreen(page, 'credit-not-found');
 });
 

@@ -3,15 +3,7 @@ import { test as baseTest, expect } from '@playwright/test';
 import { PREVIEW_URL } from '../../dev/testEnvironment';
 import { createAgency, type TestAgency } from './users';
 
-export { expect };
-export { API_URL } from '../../dev/testEnvironment';
-export * from './api';
-export * from './device';
-export * from './mail';
-export * from './network';
-export * from './python';
-export * from './records';
-export * from './users';
+export * from './helpers';
 
 /** Gives each test an agency of its own, and fails it on an uncaught error in its page. */
 export const test = baseTest.extend<{ agency: TestAgency }>({

@@ -2,7 +2,7 @@ import { logInUser, test as baseTest, type TestUser } from '../../../e2e/support
 import testLogins from '../../testLogins.json';
 import { relayThemeChanges } from './theme';
 
-export * from '../../../e2e/support';
+export * from '../../../e2e/support/helpers';
 export { captureScreen } from './captureScreen';
 
 /** Adds the sample agency's users. Tests that change data use the empty `agency` instead. */

@@ -1,7 +1,8 @@
 import type { IconName } from '@/components/ui/Icon';
 import type { Tone } from '@/constants/palette';
 import type { AlertSectionName, CreditAlert, TaskSectionName } from '@/lib/api/generated';
-import { countDaysBetween, formatRelativeDay, formatTimeAgo, getToday } from '@/lib/domain/dates';
+import { countDaysBetween, formatRelativeDay, formatTimeAgo } from '@/lib/domain/dates';
+import { formatExpiry } from '@/lib/domain/documents';
 import { formatCount, joinCaption, pluralize } from '@/lib/domain/text';
 
 export type SectionName = TaskSectionName | AlertSectionName;
@@ -37,7 +38,8 @@ export const ALERT_PRESENTATIONS: Record<AlertSectionName, AlertPresentation> = 
   },
   expiring_documents: {
     icon: 'hourglass-outline',
-    formatCaption: (alert) => joinCaption(formatItems(alert), formatExpiry(alert)),
+    formatCaption: (alert) =>
+      joinCaption(formatItems(alert), alert.expiresOn && formatExpiry(alert.expiresOn)),
   },
   expired_links: {
     icon: 'unlink-outline',
@@ -49,17 +51,12 @@ export const ALERT_PRESENTATIONS: Record<AlertSectionName, AlertPresentation> = 
   },
   expiring_offers: {
     icon: 'ribbon-outline',
-    formatCaption: (alert) => joinCaption(alert.itemLabel, formatExpiry(alert)),
+    formatCaption: (alert) =>
+      joinCaption(alert.itemLabel, alert.expiresOn && formatExpiry(alert.expiresOn)),
   },
 };
 
 /** "INE y 2 más" */
 function formatItems({ itemLabel, itemCount }: CreditAlert): string {
   return itemCount > 1 ? `${itemLabel} y ${itemCount - 1} más` : itemLabel;
-}
-
-/** "vence en 3 días" or "venció ayer" */
-function formatExpiry({ expiresOn }: CreditAlert): string | null {
-  if (!expiresOn) return null;
-  return `${expiresOn < getToday() ? 'venció' : 'vence'} ${formatRelativeDay(expiresOn)}`;
 }

@@ -108,6 +108,14 @@ def create_filled_form(value):
     return output.getvalue()
 
 
+def rotate_pdf(pdf_content):
+    writer = PdfWriter(clone_from=BytesIO(pdf_content))
+    writer.pages[0].rotate(90)
+    output = BytesIO()
+    writer.write(output)
+    return output.getvalue()
+
+
 def create_encrypted_pdf(password, *, text="Documento", algorithm="AES-256"):
     """Return a PDF that forbids copying. With an empty `password` it opens without asking."""
     writer = PdfWriter(clone_from=BytesIO(create_pdf(text)))

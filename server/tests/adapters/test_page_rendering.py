@@ -2,7 +2,6 @@ from io import BytesIO
 
 import pytest
 from PIL import ExifTags, Image
-from pypdf import PdfWriter
 
 from tests import sample_files
 from zaguan.adapters.document_renderer import tasks
@@ -87,13 +86,14 @@ def test_large_photo_is_reduced(render_content):
     assert render_content(sample_files.create_jpeg((3000, 4000))).size == (1800, 2400)
 
 
-def test_pdf_page_rotation_is_applied(render_content):
-    writer = PdfWriter(clone_from=BytesIO(sample_files.create_pdf()))
-    writer.pages[0].rotate(90)
-    content = BytesIO()
-    writer.write(content)
+def test_filled_form_shows_its_fields(render_content):
+    assert (
+        render_content(sample_files.create_filled_form("Angela")).convert("L").getextrema()[0] < 100
+    )
 
-    page = render_content(content.getvalue())
+
+def test_pdf_page_rotation_is_applied(render_content):
+    page = render_content(sample_files.rotate_pdf(sample_files.create_pdf()))
 
     assert page.width > page.height
 

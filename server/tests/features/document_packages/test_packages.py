@@ -5,6 +5,7 @@ from zipfile import ZipFile
 
 import pypdfium2 as pdfium
 import pytest
+from PIL import ImageOps
 from pypdf import PdfReader
 
 from tests import factories, sample_files
@@ -40,6 +41,12 @@ def download_package(broker_api, credit):
 
 def extract_document_texts(response):
     return extract_page_texts(response.content)[FRONT_MATTER_PAGE_COUNT:]
+
+
+def find_ink_bounds(pdf_content, page_index):
+    with pdfium.PdfDocument(pdf_content) as document:
+        document.init_forms()
+        return ImageOps.invert(document[page_index].render().to_pil().convert("L")).getbbox()
 
 
 def list_bookmarks(response):
@@ -151,6 +158,17 @@ async def test_photo_is_upright_on_a_letter_page(add_item, download_package, ima
 
         assert page.get_size() == (612, 792)
         assert sample_files.find_marked_corners(page.render().to_pil()) == ["top left"]
+
+
+async def test_rotated_form_looks_as_it_does_in_the_original(add_item, download_package):
+    form = sample_files.rotate_pdf(sample_files.create_filled_form("Angela"))
+    await add_item("Solicitud firmada", form)
+
+    package = (await download_package()).content
+
+    assert find_ink_bounds(package, FRONT_MATTER_PAGE_COUNT) == pytest.approx(
+        find_ink_bounds(form, 0), abs=2
+    )
 
 
 async def test_pdf_that_restricts_copying_is_merged(add_item, download_package):

@@ -1,6 +1,7 @@
 """Decodes JPEG, PNG and HEIC files within the pixel limits."""
 
 from io import BytesIO
+from math import ceil
 from pathlib import Path
 
 from PIL import Image, ImageOps
@@ -18,6 +19,9 @@ register_heif_opener()
 # `_check_pixel_count` applies a limit per format in place of Pillow's single one.
 Image.MAX_IMAGE_PIXELS = None
 
+# The JPEG decoder halves a photo almost for free. Accepting a result this much smaller than the
+# requested size usually makes resizing unnecessary.
+_MIN_DRAFT_RATIO = 0.9
 # What Pillow and pillow-heif raise for malformed or truncated data.
 _DECODING_ERRORS = (OSError, SyntaxError, ValueError, EOFError, RuntimeError)
 
@@ -56,8 +60,9 @@ def _decode_reduced(image: Image.Image, max_edge_pixels: int) -> Image.Image:
     elif image.mode == "I;16":
         # A plain conversion clips 16-bit gray to white.
         image = image.point(lambda level: level / 256).convert("L")
-    # A gap of 1 lets the JPEG decoder skip all the resolution that the result does not need.
-    image.thumbnail((max_edge_pixels, max_edge_pixels), reducing_gap=1)
+    draft_scale = _MIN_DRAFT_RATIO * max_edge_pixels / max(image.size)
+    image.draft(None, (ceil(image.width * draft_scale), ceil(image.height * draft_scale)))
+    image.thumbnail((max_edge_pixels, max_edge_pixels))
     ImageOps.exif_transpose(image, in_place=True)
     return image
 

@@ -22,7 +22,7 @@ _BOX_HEADER = struct.Struct(">I4sQ")
 # PDF readers accept this many stray bytes before the signature, and some banks' files have them.
 _PDF_SIGNATURE_RANGE_BYTES = 1024
 # Larger than the thumbnail inside a HEIC, which would otherwise be decoded in place of the photo.
-_PROBE_EDGE_PIXELS = 1000
+_PROBE_EDGE_PIXELS = 1024
 
 
 def inspect_file(path: Path, password: str | None) -> FileInspection:

@@ -10,7 +10,7 @@ from zaguan.adapters.document_renderer import images
 from zaguan.adapters.document_renderer.typography import SECONDARY_STYLE, create_paragraph
 
 # About 200 dots per inch on the page, which keeps 6-point print legible.
-_PHOTO_EDGE_PIXELS = 2000
+_PHOTO_EDGE_PIXELS = 2048
 _JPEG_QUALITY = 65
 _MARGIN_POINTS = 28
 _CAPTION_GAP_POINTS = 6

@@ -137,7 +137,7 @@ it('asks for an expired document again, after a confirmation', async () => {
   await screen.findByText(/Venció ayer/);
 
   await pressButton('Pedir de nuevo');
-  await pressButton('Pedir de nuevo');
+  await pressButton('Volver a pedir');
 
   await screen.findByText('Se pidió de nuevo');
   expect(server.getRequests(reopenRoute)).toHaveLength(1);

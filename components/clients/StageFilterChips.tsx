@@ -6,11 +6,13 @@ import { STAGE_LABELS, STAGES } from '@/constants/labels';
 
 import { useClientFilters } from './useClientFilters';
 
+const STAGE_CHOICES = [undefined, ...STAGES];
+
 export function StageFilterChips(): ReactElement {
   const { filters, setFilters } = useClientFilters();
   return (
-    <ChipRow isScrollable>
-      {[undefined, ...STAGES].map((stage) => (
+    <ChipRow isScrollable selectedIndex={STAGE_CHOICES.indexOf(filters.stage ?? undefined)}>
+      {STAGE_CHOICES.map((stage) => (
         <Chip
           key={stage ?? 'all'}
           label={stage ? STAGE_LABELS[stage] : 'Todos'}

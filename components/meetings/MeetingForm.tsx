@@ -17,11 +17,11 @@ import {
   formatTime,
   getToday,
   toCalendarDate,
+  getNextFullHour,
 } from '@/lib/domain/dates';
 import {
   createMeetingFormSchema,
   DEFAULT_MEETING_DURATION_MIN,
-  getDefaultMeetingStart,
   MEETING_DURATIONS_MIN,
   type MeetingFormValues,
   NO_CREDIT,
@@ -48,7 +48,7 @@ interface MeetingFormProps {
 function getInitialValues(meeting: MeetingResponse | undefined): MeetingFormValues {
   const start = meeting
     ? { date: toCalendarDate(meeting.startsAt), time: formatTime(meeting.startsAt) }
-    : getDefaultMeetingStart(new Date());
+    : getNextFullHour(new Date());
   return {
     ...start,
     durationMin: meeting?.durationMin ?? DEFAULT_MEETING_DURATION_MIN,

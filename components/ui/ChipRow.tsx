@@ -1,25 +1,56 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/spacing';
+
+/** Leaves the previous chip in view, to show that the row scrolls both ways. */
+const SELECTED_CHIP_INSET = 120;
 
 interface ChipRowProps {
   children: ReactNode;
   /** Scrolls sideways from one screen edge to the other, instead of wrapping. */
   isScrollable?: boolean;
+  /** The chip that a scrollable row brings into view. */
+  selectedIndex?: number;
 }
 
-export function ChipRow({ children, isScrollable = false }: ChipRowProps): ReactElement {
+export function ChipRow({
+  children,
+  isScrollable = false,
+  selectedIndex,
+}: ChipRowProps): ReactElement {
+  const scrollView = useRef<ScrollView>(null);
+  const [chipOffsets, setChipOffsets] = useState<Record<number, number>>({});
+  const selectedOffset = selectedIndex === undefined ? undefined : chipOffsets[selectedIndex];
+
+  useEffect(() => {
+    if (selectedOffset === undefined) return;
+    scrollView.current?.scrollTo({ x: Math.max(selectedOffset - SELECTED_CHIP_INSET, 0) });
+  }, [selectedOffset]);
+
   if (!isScrollable) return <View style={styles.wrappingRow}>{children}</View>;
   return (
     <ScrollView
+      ref={scrollView}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}
       contentContainerStyle={styles.scrollContent}
     >
-      {children}
+      {Children.map(
+        children,
+        (chip, index) =>
+          chip && (
+            <View
+              onLayout={({ nativeEvent: { layout } }) =>
+                setChipOffsets((offsets) => ({ ...offsets, [index]: layout.x }))
+              }
+            >
+              {chip}
+            </View>
+          ),
+      )}
     </ScrollView>
   );
 }

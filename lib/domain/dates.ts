@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
@@ -45,6 +46,11 @@ export function toCalendarMonth(value: DateValue): CalendarMonth {
 
 export function getToday(): CalendarDate {
   return toCalendarDate(new Date());
+}
+
+export function getNextFullHour(now: Date): { date: CalendarDate; time: TimeOfDay } {
+  const nextHour = addHours(now, 1);
+  return { date: toCalendarDate(nextHour), time: formatDatePattern(nextHour, 'HH:00') };
 }
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {

@@ -1,11 +1,9 @@
-import { addHours } from 'date-fns/addHours';
 import { isBefore } from 'date-fns/isBefore';
 import { z } from 'zod';
 
 import {
   type CalendarDate,
   combineDateAndTime,
-  formatDatePattern,
   formatDuration,
   formatLongDate,
   formatTime,
@@ -68,12 +66,6 @@ export function sortMeetings<Meeting extends CallWindow>(
     ...soonestFirst.filter(isActive),
     ...soonestFirst.filter((meeting) => !isActive(meeting)).reverse(),
   ];
-}
-
-/** Returns the next full hour, which a new meeting starts at unless the user changes it. */
-export function getDefaultMeetingStart(now: Date): { date: CalendarDate; time: TimeOfDay } {
-  const nextHour = addHours(now, 1);
-  return { date: toCalendarDate(nextHour), time: formatDatePattern(nextHour, 'HH:00') };
 }
 
 /** "a las 17:30", or "a la 01:30" */

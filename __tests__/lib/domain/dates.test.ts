@@ -12,6 +12,7 @@ import {
   getEndOfDay,
   getMonthRange,
   getToday,
+  getNextFullHour,
 } from '@/lib/domain/dates';
 
 // 19:30 on 31 March in Mexico City, and already 1 April in UTC.
@@ -91,5 +92,12 @@ describe('relative text', () => {
     [90, '1 h 30 min'],
   ])('shows %d minutes as "%s"', (minuteCount, expected) => {
     expect(formatDuration(minuteCount)).toBe(expected);
+  });
+});
+
+it('moves to the next day when the next full hour is midnight', () => {
+  expect(getNextFullHour(new Date('2027-01-22T05:20:00Z'))).toEqual({
+    date: '2027-01-22',
+    time: '00:00',
   });
 });

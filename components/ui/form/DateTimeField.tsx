@@ -1,10 +1,9 @@
-import { addHours } from 'date-fns/addHours';
 import { type ReactElement, useState } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/spacing';
 import { useDevice } from '@/lib/device/DeviceContext';
-import { formatDatePattern, formatLongDate, getToday } from '@/lib/domain/dates';
+import { formatLongDate, getNextFullHour, getToday } from '@/lib/domain/dates';
 import { capitalize } from '@/lib/domain/text';
 import { useTheme } from '@/lib/theme/useTheme';
 
@@ -26,7 +25,7 @@ const MODES = {
     placeholder: 'Elige la hora',
     formatValue: (time: string) => time,
     // The next full hour, because the current minute would be past by the time of saving.
-    getDefaultValue: () => formatDatePattern(addHours(new Date(), 1), 'HH:00'),
+    getDefaultValue: () => getNextFullHour(new Date()).time,
   },
 } as const;
 

@@ -76,7 +76,7 @@ export function OfferComparison({ credit, offers }: OfferComparisonProps): React
         isVisible={isConfirming}
         icon="checkmark-circle-outline"
         title={`¿Seguir con ${candidate?.bankName}?`}
-        message="Será el banco de este crédito, y la comisión se calculará con su tasa."
+        message="Será el banco de este crédito y el que pague la comisión."
         confirmLabel="Elegir oferta"
         isPending={chooseOffer.isPending}
         error={chooseOffer.error}

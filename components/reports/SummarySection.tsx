@@ -10,6 +10,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { RADII, SPACING } from '@/constants/spacing';
 import type { ReportFigure } from '@/lib/api/generated';
+import { formatCents } from '@/lib/domain/money';
 import type { ReportPeriod } from '@/lib/domain/reportPeriod';
 import { formatCount, getFirstName, pluralize } from '@/lib/domain/text';
 import { type ReportFilters, useReportSummary } from '@/lib/queries/reports';
@@ -58,6 +59,7 @@ export function SummarySection({ filters, brokerName }: SummarySectionProps): Re
             <ListRow
               title={FIGURE_LABELS.receivable}
               caption="De la comisión bruta"
+              aria-label={`${FIGURE_LABELS.receivable}: ${formatCents(summary.receivableCents)}`}
               leading={<IconTile icon="hourglass-outline" tone="warning" />}
               trailing={<AmountText cents={summary.receivableCents} variant="heading" />}
               onPress={() => openFigure('receivable')}

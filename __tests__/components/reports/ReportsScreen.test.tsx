@@ -81,7 +81,7 @@ it.each([
   [/^Firmado en enero de 2027: \$2,500,000/, 'signed'],
   ['Comisión bruta: $28,750', 'gross'],
   ['Tu parte: $17,250', 'share'],
-  [/Por cobrar.*\$20,000\.50/, 'receivable'],
+  ['Por cobrar: $20,000.50', 'receivable'],
 ])('opens the credits behind %s', async (name, figure) => {
   await renderReports();
 

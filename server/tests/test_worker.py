@@ -4,20 +4,20 @@ import asyncio
 import subprocess
 import sys
 from contextlib import contextmanager
+from unittest.mock import AsyncMock, Mock
 
-import psycopg
 import pytest
-from sqlalchemy import func, make_url, select, text
+from sqlalchemy import func, select, text
 
+from tests.support.database import TIMEOUT_SECONDS, refuse_database_connections, wait_until
 from tests.support.environment import build_environment
 from tests.support.outbox import queue_mail
 from tests.support.smtp_server import HOST, StalledHandler, find_free_port, run_smtp_server
 from zaguan.features.maintenance.jobs import delete_consumed_broker_messages
 from zaguan.models.outbox import OutboxMessage
+from zaguan.worker import create_celery_app
 
 pytestmark = pytest.mark.commits
-
-TIMEOUT_SECONDS = 120
 
 
 @contextmanager
@@ -32,30 +32,9 @@ def run_worker(settings, smtp_port, stderr=None):
             process.kill()
 
 
-@contextmanager
-def refuse_database_connections(database_url):
-    """Drop every connection to the test's own database, and accept none during the block."""
-    name = make_url(database_url).database
-    with psycopg.connect(database_url, dbname="postgres", autocommit=True) as connection:
-        connection.execute(f"ALTER DATABASE {name} ALLOW_CONNECTIONS false")
-        try:
-            connection.execute(
-                "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = %s", [name]
-            )
-            yield
-        finally:
-            connection.execute(f"ALTER DATABASE {name} ALLOW_CONNECTIONS true")
-
-
 async def wait_for_log_text(log_path, expected_text):
     async with asyncio.timeout(TIMEOUT_SECONDS):
         while expected_text not in log_path.read_text():  # noqa: ASYNC110 (another process writes)
-            await asyncio.sleep(0.1)
-
-
-async def wait_until(session, condition):
-    async with asyncio.timeout(TIMEOUT_SECONDS):
-        while not await session.scalar(condition):  # noqa: ASYNC110 (another process writes)
             await asyncio.sleep(0.1)
 
 
@@ -94,11 +73,22 @@ async def test_worker_recovers_from_a_database_outage(session, settings, tmp_pat
     with log_path.open("w") as log, run_smtp_server(port) as inbox, run_worker(settings, port, log):
         await wait_for_log_text(log_path, "worker ready")
         with refuse_database_connections(settings.database_url):
-            await wait_for_log_text(log_path, "Couldn't apply scheduled task")
+            await wait_for_log_text(log_path, "database unavailable")
         await queue_mail(session)
         await wait_for_empty_outbox(session)
 
     assert len(inbox.messages) == 1
+
+
+async def test_failed_job_is_logged_without_the_error_message(session, settings, caplog):
+    mailer = Mock(send=AsyncMock(side_effect=RuntimeError("ana@example.com")))
+    await queue_mail(session)
+    run_job = create_celery_app(settings, mailer).tasks["run_job"]
+
+    await asyncio.to_thread(run_job.apply, ["deliver_due_mail"])
+
+    assert "RuntimeError" in caplog.text
+    assert "ana@example.com" not in caplog.text
 
 
 async def test_consumed_broker_messages_are_deleted(session, settings):

@@ -16,12 +16,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from zaguan.adapters.file_storage import FileStorage
 from zaguan.core.errors import ApiError
 from zaguan.core.fields import Email, Name, Phone
-from zaguan.core.settings import DatabaseSettings, Settings
+from zaguan.core.settings import DatabaseSettings, Settings, describe_settings_error
 from zaguan.core.standalone_session import run_in_session
 from zaguan.features.agency import provisioning, seats
 from zaguan.features.auth.schemas import NewPassword
 from zaguan.features.invitations.schemas import InviteUserRequest
 from zaguan.features.invitations.service import invite_user
+from zaguan.features.maintenance.verification import verify_stored_files
 from zaguan.features.privacy import service as privacy
 from zaguan.features.users import memberships
 from zaguan.migrations import upgrade_database
@@ -57,8 +58,7 @@ def exit_on_error() -> Iterator[None]:
     try:
         yield
     except ValidationError as error:
-        problems = (f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors())
-        sys.exit(f"Error: invalid environment. {'; '.join(problems)}")
+        sys.exit(describe_settings_error(error))
     except OperationalError as error:
         sys.exit(f"Error: the database at DATABASE_URL failed: {error.orig}")
     except ProgrammingError as error:
@@ -177,6 +177,18 @@ def erase_client(
             f"Erase {client.full_name}? Their signed credits leave the reports too.", abort=True
         )
     run_operation(partial(privacy.erase_client, client_id=client_id, file_storage=file_storage))
+
+
+@app.command()
+@exit_on_error()
+def verify_files() -> None:
+    """Check that every document's file is readable and of its recorded size, as after a restore."""
+    report = run_operation(partial(verify_stored_files, file_storage=create_file_storage()))
+    for path in report.faulty_paths:
+        typer.echo(path)
+    typer.echo(f"Files checked: {report.file_count}. Faulty: {len(report.faulty_paths)}.")
+    if report.faulty_paths:
+        raise typer.Exit(1)
 
 
 if __name__ == "__main__":

@@ -11,9 +11,10 @@ from zaguan.core.database import create_database_engine, create_session_factory
 from zaguan.core.error_handlers import register_error_handlers
 from zaguan.core.request_logging import RequestLoggingMiddleware, configure_logging
 from zaguan.core.schemas import ErrorResponse
-from zaguan.core.settings import Settings
+from zaguan.core.settings import Settings, load_settings_or_exit
 from zaguan.routers import ROUTERS
 from zaguan.web.delivery import register_web_delivery
+from zaguan.web.error_pages import register_error_pages
 
 
 @asynccontextmanager
@@ -37,6 +38,7 @@ def build_api() -> FastAPI:
         telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     register_error_handlers(app)
+    register_error_pages(app)
     register_web_delivery(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLoggingMiddleware)
@@ -56,5 +58,5 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
 
 def create_production_app() -> FastAPI:
     configure_logging()
-    settings = Settings()
+    settings = load_settings_or_exit()
     return create_app(settings, create_adapters(settings))

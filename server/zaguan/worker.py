@@ -5,8 +5,9 @@ interval, and any number of workers can run side by side.
 """
 
 import logging
-from collections.abc import Awaitable, Callable
-from contextlib import suppress
+import time
+from collections.abc import Awaitable, Callable, Iterator
+from contextlib import contextmanager, suppress
 from dataclasses import dataclass
 from functools import partial
 from threading import Thread
@@ -14,6 +15,7 @@ from threading import Thread
 from celery import Celery
 from celery.beat import ScheduleEntry, Scheduler, Service
 from celery.signals import worker_ready
+from celery.worker.consumer import Consumer
 from kombu import Producer
 from sqlalchemy import func, select
 from sqlalchemy.exc import OperationalError
@@ -22,8 +24,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from zaguan.adapters.file_storage import FileStorage
 from zaguan.adapters.mailer import Mailer, SmtpMailer
 from zaguan.core.database import build_driver_url
-from zaguan.core.request_logging import configure_logging
-from zaguan.core.settings import Settings
+from zaguan.core.error_handlers import DATABASE_OUTAGE_ERRORS, log_database_outage
+from zaguan.core.request_logging import configure_logging, log_unhandled_error
+from zaguan.core.settings import Settings, load_settings_or_exit
 from zaguan.core.standalone_session import run_in_session
 from zaguan.features.calls.service import purge_call_participants
 from zaguan.features.maintenance import jobs as maintenance
@@ -32,6 +35,7 @@ from zaguan.features.upload_notifications.jobs import enqueue_upload_notificatio
 
 HOUR_SECONDS = 3600
 QUEUE_DECLARATION_LOCK_KEY = 1
+RECONNECT_DELAY_SECONDS = 2
 
 logger = logging.getLogger("zaguan.worker")
 
@@ -43,6 +47,25 @@ class Job:
     run: Callable[[AsyncSession], Awaitable[None]]
 
 
+@contextmanager
+def log_errors() -> Iterator[None]:
+    """Log and suppress an error. Celery would log its message, which can quote a row's values."""
+    try:
+        yield
+    except DATABASE_OUTAGE_ERRORS as error:
+        log_database_outage(error)
+    except Exception as error:
+        log_unhandled_error(error)
+
+
+class DelayedReconnectConsumer(Consumer):
+    """The PostgreSQL transport connects lazily, which bypasses Celery's own retry delay."""
+
+    def on_connection_error_after_connected(self, exc: Exception) -> None:
+        super().on_connection_error_after_connected(exc)
+        time.sleep(RECONNECT_DELAY_SECONDS)
+
+
 class ReconnectingScheduler(Scheduler):
     """An in-memory scheduler that opens a broker connection for each task.
 
@@ -50,8 +73,8 @@ class ReconnectingScheduler(Scheduler):
     """
 
     def apply_entry(self, entry: ScheduleEntry, producer: Producer | None = None) -> None:
-        with self.app.connection_for_write() as connection:
-            super().apply_entry(entry, Producer(connection))
+        with log_errors(), self.app.connection_for_write() as connection:
+            self.app.send_task(entry.task, entry.args, producer=Producer(connection), retry=False)
 
 
 def list_jobs(settings: Settings, mailer: Mailer) -> list[Job]:
@@ -77,6 +100,7 @@ def create_celery_app(settings: Settings, mailer: Mailer) -> Celery:
         broker_connection_max_retries=None,
         task_ignore_result=True,
         worker_cancel_long_running_tasks_on_connection_loss=True,
+        worker_consumer=DelayedReconnectConsumer,
         worker_enable_remote_control=False,
         worker_hijack_root_logger=False,
         worker_redirect_stdouts=False,
@@ -85,7 +109,8 @@ def create_celery_app(settings: Settings, mailer: Mailer) -> Celery:
 
     @app.task(name="run_job", shared=False)
     def run_job(job_name: str) -> None:
-        run_in_session(settings.database_url, jobs[job_name].run)
+        with log_errors():
+            run_in_session(settings.database_url, jobs[job_name].run)
 
     for job in jobs.values():
         app.add_periodic_task(job.interval_seconds, run_job.s(job.name), name=job.name)
@@ -117,7 +142,7 @@ def run_worker(settings: Settings, mailer: Mailer) -> None:
 
 
 if __name__ == "__main__":
-    environment = Settings()
+    environment = load_settings_or_exit()
     run_worker(
         environment, SmtpMailer(smtp_url=environment.smtp_url, mail_from=environment.mail_from)
     )

@@ -32,6 +32,13 @@ async def test_address_past_its_limit_is_refused(throttled_api):
     )
 
 
+async def test_throttled_browser_gets_a_page(throttled_api):
+    response = await throttled_api.post("/auth/reset", json={}, headers={"Accept": "text/html"})
+
+    assert response.status_code == 429
+    assert "No pudimos abrir la página por ahora</h1>" in response.text
+
+
 async def test_limit_ends_after_a_minute(throttled_api, time_machine):
     time_machine.shift(timedelta(minutes=1))
 

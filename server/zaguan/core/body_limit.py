@@ -32,6 +32,15 @@ class BodyTooLargeError(HTTPException):
         self.code = limit.code
 
 
+def get_body_limit(scope: Scope) -> BodyLimit:
+    # The sender can declare any Content-Type, and FastAPI buffers a route's body parameter in
+    # memory. Upload routes have no such parameter.
+    has_body_parameter = getattr(scope.get("route"), "body_field", None) is not None
+    content_type = Headers(scope=scope).get("content-type", "").lower()
+    is_upload = content_type.startswith("multipart/form-data") and not has_body_parameter
+    return UPLOAD_LIMIT if is_upload else JSON_LIMIT
+
+
 class BodyLimitMiddleware:
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
@@ -41,14 +50,12 @@ class BodyLimitMiddleware:
             await self.app(scope, receive, send)
             return
 
-        headers = Headers(scope=scope)
-        is_upload = headers.get("content-type", "").lower().startswith("multipart/form-data")
-        limit = UPLOAD_LIMIT if is_upload else JSON_LIMIT
-        declared_bytes = int(headers.get("content-length", "0"))
+        declared_bytes = int(Headers(scope=scope).get("content-length", "0"))
         received_bytes = 0
 
         async def receive_within_limit() -> Message:
             nonlocal received_bytes
+            limit = get_body_limit(scope)
             if declared_bytes > limit.max_bytes:
                 raise BodyTooLargeError(limit)
             message = await receive()

@@ -14,6 +14,9 @@ from zaguan.core.errors import ApiError, NotFoundError
 from zaguan.core.schemas import ErrorResponse
 from zaguan.core.validation import translate_errors
 
+# OperationalError covers lost connections and deadlocks; TimeoutError, an exhausted pool.
+DATABASE_OUTAGE_ERRORS = (sqlalchemy_errors.OperationalError, sqlalchemy_errors.TimeoutError)
+
 logger = logging.getLogger(__name__)
 
 
@@ -61,7 +64,7 @@ async def handle_body_too_large(request: Request, error: BodyTooLargeError) -> J
 
 
 async def handle_database_unavailable(request: Request, error: Exception) -> JSONResponse:
-    logger.warning("database unavailable: %s", type(getattr(error, "orig", error)).__name__)
+    log_database_outage(error)
     return build_error_response(
         503,
         "service_unavailable",
@@ -70,11 +73,14 @@ async def handle_database_unavailable(request: Request, error: Exception) -> JSO
     )
 
 
+def log_database_outage(error: Exception) -> None:
+    logger.warning("database unavailable: %s", type(getattr(error, "orig", error)).__name__)
+
+
 def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(ApiError)(handle_api_error)
     app.exception_handler(RequestValidationError)(handle_validation_error)
     app.exception_handler(HTTPException)(handle_http_exception)
     app.exception_handler(BodyTooLargeError)(handle_body_too_large)
-    # OperationalError covers lost connections and deadlocks; TimeoutError, an exhausted pool.
-    app.exception_handler(sqlalchemy_errors.OperationalError)(handle_database_unavailable)
-    app.exception_handler(sqlalchemy_errors.TimeoutError)(handle_database_unavailable)
+    for error_class in DATABASE_OUTAGE_ERRORS:
+        app.exception_handler(error_class)(handle_database_unavailable)

@@ -33,6 +33,11 @@ def configure_logging(level: int = logging.INFO) -> None:
     logging.getLogger("uvicorn.access").disabled = True
 
 
+def log_unhandled_error(error: Exception) -> None:
+    stack = "".join(traceback.format_tb(error.__traceback__))
+    logger.error("unhandled %s\n%s", type(error).__name__, stack)
+
+
 class RequestLoggingMiddleware:
     """Logs each request, sets the headers of every reply, and answers unhandled errors."""
 
@@ -61,8 +66,7 @@ class RequestLoggingMiddleware:
         try:
             await self.app(scope, receive, send_with_headers)
         except Exception as error:
-            stack = "".join(traceback.format_tb(error.__traceback__))
-            logger.error("unhandled %s\n%s", type(error).__name__, stack)
+            log_unhandled_error(error)
             # A reply that already started is left incomplete, so the server drops the connection.
             if status_code is None:
                 response = build_error_response(

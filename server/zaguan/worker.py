@@ -17,6 +17,7 @@ from celery.beat import ScheduleEntry, Scheduler, Service
 from celery.signals import worker_ready
 from celery.worker.consumer import Consumer
 from kombu import Producer
+from kombu.exceptions import OperationalError as BrokerError
 from sqlalchemy import func, select
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -33,6 +34,7 @@ from zaguan.features.maintenance import jobs as maintenance
 from zaguan.features.outbox.jobs import deliver_due_mail
 from zaguan.features.upload_notifications.jobs import enqueue_upload_notifications
 
+TASK_NAME = "run_job"
 HOUR_SECONDS = 3600
 QUEUE_DECLARATION_LOCK_KEY = 1
 RECONNECT_DELAY_SECONDS = 2
@@ -52,7 +54,7 @@ def log_errors() -> Iterator[None]:
     """Log and suppress an error. Celery would log its message, which can quote a row's values."""
     try:
         yield
-    except DATABASE_OUTAGE_ERRORS as error:
+    except (*DATABASE_OUTAGE_ERRORS, BrokerError) as error:
         log_database_outage(error)
     except Exception as error:
         log_unhandled_error(error)
@@ -74,7 +76,7 @@ class ReconnectingScheduler(Scheduler):
 
     def apply_entry(self, entry: ScheduleEntry, producer: Producer | None = None) -> None:
         with log_errors(), self.app.connection_for_write() as connection:
-            self.app.send_task(entry.task, entry.args, producer=Producer(connection), retry=False)
+            self.app.send_task(TASK_NAME, entry.args, producer=Producer(connection), retry=False)
 
 
 def list_jobs(settings: Settings, mailer: Mailer) -> list[Job]:
@@ -107,7 +109,7 @@ def create_celery_app(settings: Settings, mailer: Mailer) -> Celery:
     )
     jobs = {job.name: job for job in list_jobs(settings, mailer)}
 
-    @app.task(name="run_job", shared=False)
+    @app.task(name=TASK_NAME, shared=False)
     def run_job(job_name: str) -> None:
         with log_errors():
             run_in_session(settings.database_url, jobs[job_name].run)

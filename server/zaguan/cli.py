@@ -5,7 +5,7 @@ from collections.abc import Awaitable, Callable, Iterator
 from contextlib import contextmanager
 from functools import partial
 from pathlib import Path
-from typing import Annotated, TypeVar
+from typing import Annotated, Any, TypeVar
 from uuid import UUID
 
 import typer
@@ -33,7 +33,7 @@ ResultT = TypeVar("ResultT")
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 
 
-def build_parser(field_type: object) -> Callable[[str], str]:
+def build_parser(field_type: Any) -> Callable[[str], str]:  # noqa: ANN401 (a type form)
     """Return an option parser that applies the API's own rule for `field_type`."""
 
     def parse_value(value: str) -> str:

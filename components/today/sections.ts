@@ -1,7 +1,7 @@
 import type { IconName } from '@/components/ui/Icon';
 import type { Tone } from '@/constants/palette';
 import type { AlertSectionName, CreditAlert, TaskSectionName } from '@/lib/api/generated';
-import { countDaysBetween, formatRelativeDay, formatTimeAgo } from '@/lib/domain/dates';
+import { countDaysBetween, formatRelativeDay, formatTimeAgo, getToday } from '@/lib/domain/dates';
 import { formatExpiry } from '@/lib/domain/documents';
 import { formatCount, joinCaption, pluralize } from '@/lib/domain/text';
 

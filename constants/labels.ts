@@ -53,7 +53,7 @@ export const PRODUCT_LABELS: Record<(typeof PRODUCTS)[number], string> = {
   liquidez: 'Liquidez',
   terreno: 'Terreno',
   construccion: 'Construcción',
-  mejora: 'Mejora',
+  mejora: 'Mejora de hipoteca',
   cofinavit: 'Cofinavit',
 };
 

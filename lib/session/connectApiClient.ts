@@ -12,7 +12,7 @@ export function connectApiClient(device: DeviceAdapters, transport: ApiTransport
   configureApiClient({
     ...transport,
     getToken: () => useSession.getState().token,
-    onUnauthorized: () => void endSession(device),
+    onUnauthorized: () => void endSession(device, { hasExpired: true }),
     onReachabilityChange: (isServerReachable) => useConnectivity.setState({ isServerReachable }),
   });
 }

@@ -30,7 +30,7 @@ export async function restoreSession(device: DeviceAdapters): Promise<void> {
     return null;
   });
   if (session === null || isPast(session.expiresAt)) {
-    await endSession(device);
+    await endSession(device, { hasExpired: session !== null });
   } else {
     useSession.setState(session);
   }
@@ -43,7 +43,7 @@ export async function startSession(
   const expiresAt = addDays(new Date(), SESSION_LIFETIME_DAYS).toISOString();
   await writeStoredSession(device, { token, user, expiresAt });
   await AsyncStorage.setItem(INSTALLATION_MARKER_KEY, 'true');
-  useSession.setState({ token, user, expiresAt });
+  useSession.setState({ token, user, expiresAt, hasExpired: false });
 }
 
 export async function updateSessionUser(device: DeviceAdapters, user: SessionUser): Promise<void> {
@@ -58,13 +58,16 @@ export async function updateSessionUser(device: DeviceAdapters, user: SessionUse
 export async function endSessionIfExpired(device: DeviceAdapters): Promise<void> {
   const { expiresAt } = useSession.getState();
   if (expiresAt !== null && isPast(expiresAt)) {
-    await endSession(device);
+    await endSession(device, { hasExpired: true });
   }
 }
 
 /** Signs out locally. The query cache erases itself when the session's user changes. */
-export async function endSession(device: DeviceAdapters): Promise<void> {
-  useSession.setState(SIGNED_OUT_STATE);
+export async function endSession(
+  device: DeviceAdapters,
+  { hasExpired = false } = {},
+): Promise<void> {
+  useSession.setState({ ...SIGNED_OUT_STATE, hasExpired });
   const results = await Promise.allSettled([
     device.secureStorage.removeItem(SESSION_KEY),
     eraseSessionSecrets(device.secureStorage),

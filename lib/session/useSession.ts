@@ -9,9 +9,16 @@ interface SessionState {
   token: string | null;
   user: SessionUser | null;
   expiresAt: string | null;
+  /** Whether the last session ended without the user signing out. */
+  hasExpired: boolean;
 }
 
-export const SIGNED_OUT_STATE: SessionState = { token: null, user: null, expiresAt: null };
+export const SIGNED_OUT_STATE: SessionState = {
+  token: null,
+  user: null,
+  expiresAt: null,
+  hasExpired: false,
+};
 
 /** The signed-in state. Only `lifecycle.ts` writes to it. */
 export const useSession = create<SessionState>(() => SIGNED_OUT_STATE);

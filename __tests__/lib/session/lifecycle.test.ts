@@ -88,3 +88,18 @@ it('ignores a profile that arrives after sign-out', async () => {
 
   expect(useSession.getState().user).toBeNull();
 });
+
+it('records that a stored session expired', async () => {
+  const device = await signIn();
+  jest.setSystemTime(new Date('2027-03-01T12:00:00Z'));
+
+  await relaunchApp(device);
+
+  expect(useSession.getState().hasExpired).toBe(true);
+});
+
+it('records no expiry for a sign-out', async () => {
+  await endSession(await signIn());
+
+  expect(useSession.getState().hasExpired).toBe(false);
+});

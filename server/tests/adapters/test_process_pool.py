@@ -1,9 +1,11 @@
 import asyncio
+import logging
 import os
 import signal
 import subprocess
 import sys
 import time
+import warnings
 from concurrent.futures.process import BrokenProcessPool
 
 import pytest
@@ -51,9 +53,17 @@ async def test_task_that_exceeds_the_timeout_is_stopped():
         await pool.run_task(time.sleep, 600)
 
 
-def test_api_process_loads_no_imaging_or_pdf_library():
+async def test_child_prints_no_diagnostics(pool, capfd):
+    await pool.run_task(warnings.warn, "cell value")
+    await pool.run_task(logging.warning, "cell value")
+
+    assert capfd.readouterr().err == ""
+
+
+def test_api_process_loads_no_file_parser():
     script = "import sys, zaguan.main; print(*sys.modules)"
 
     module_names = subprocess.check_output([sys.executable, "-c", script], text=True).split()
 
-    assert {"PIL", "pillow_heif", "pypdf", "pypdfium2", "reportlab"}.isdisjoint(module_names)
+    parser_names = {"PIL", "openpyxl", "pillow_heif", "pypdf", "pypdfium2", "reportlab"}
+    assert parser_names.isdisjoint(module_names)

@@ -1,6 +1,6 @@
 """Errors that reach the caller as `{code, message, fieldErrors?}`."""
 
-from typing import ClassVar
+from typing import Any, ClassVar
 
 
 class ApiError(Exception):
@@ -25,6 +25,10 @@ class ApiError(Exception):
         self.user_message = user_message
         self.field_errors = field_errors
         self.headers = headers
+
+    def __reduce__(self) -> tuple[Any, ...]:
+        """Pickle without calling `__init__`, so that a child process can raise any subclass."""
+        return Exception.__new__, (type(self), *self.args), self.__dict__
 
 
 class UnauthorizedError(ApiError):

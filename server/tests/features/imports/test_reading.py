@@ -16,8 +16,8 @@ from tests.support.spreadsheets import (
 )
 from zaguan.core.errors import ApiError
 from zaguan.features.imports.columns import ImportField, match_columns
-from zaguan.features.imports.reading import MAX_FILE_BYTES, read_sheet
-from zaguan.features.imports.sheets import MAX_COLUMN_COUNT, MAX_ROW_COUNT
+from zaguan.features.imports.reading import read_sheet
+from zaguan.features.imports.sheets import MAX_COLUMN_COUNT, MAX_FILE_BYTES, MAX_ROW_COUNT
 from zaguan.features.imports.workbook_reader import MAX_UNZIPPED_BYTES
 
 TABLE = build_table(OPEN_CREDIT_ROW | {"Monto solicitado": "$2,600,000.00"}, SIGNING_ROW)

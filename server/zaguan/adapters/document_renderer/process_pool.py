@@ -2,12 +2,14 @@
 
 import asyncio
 import faulthandler
+import logging
 import multiprocessing
 import os
 import resource
 import signal
 import sys
 import threading
+import warnings
 from collections.abc import Callable
 from concurrent.futures import ProcessPoolExecutor
 from concurrent.futures.process import BrokenProcessPool
@@ -82,6 +84,9 @@ class ProcessPool:
 def _initialize_child() -> None:
     # Ctrl-C reaches the whole process group; the parent stops its children in `close`.
     signal.signal(signal.SIGINT, signal.SIG_IGN)
+    # The parsers' diagnostics quote the content of users' files.
+    logging.disable()
+    warnings.simplefilter("ignore")
     os.nice(_NICENESS)
     if sys.platform == "linux":
         _, hard_limit = resource.getrlimit(resource.RLIMIT_DATA)

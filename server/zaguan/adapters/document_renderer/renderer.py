@@ -2,11 +2,12 @@
 
 import asyncio
 import os
-from collections.abc import Iterator, Sequence
+from collections.abc import Callable, Iterator, Sequence
 from concurrent.futures.process import BrokenProcessPool
 from contextlib import contextmanager
 from dataclasses import replace
 from pathlib import Path
+from typing import TypeVar
 
 from zaguan.adapters.document_renderer import tasks
 from zaguan.adapters.document_renderer.messages import (
@@ -24,10 +25,17 @@ from zaguan.adapters.document_renderer.process_pool import ProcessPool
 _PROCESS_COUNT = min(3, os.cpu_count() or 1)
 _TASK_TIMEOUT_SECONDS = 60
 
+ResultT = TypeVar("ResultT")
+
 
 class DocumentRenderer:
     def __init__(self) -> None:
         self._pool = ProcessPool(size=_PROCESS_COUNT, timeout_seconds=_TASK_TIMEOUT_SECONDS)
+
+    async def run_task(self, task: Callable[[], ResultT]) -> ResultT:
+        """Call `task` in a child. Raises `InvalidFileError` past the time or memory limit."""
+        with _translate_resource_errors():
+            return await self._pool.run_task(task)
 
     async def inspect_file(self, path: Path, *, password: str | None = None) -> FileInspection:
         """Identify and validate the file, and decrypt it in place if it needs `password`."""

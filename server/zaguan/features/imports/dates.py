@@ -4,14 +4,13 @@ import calendar
 import re
 from datetime import date, timedelta
 
-from openpyxl.utils.datetime import WINDOWS_EPOCH
-
 from zaguan.core.formatting import MONTH_NAMES
 from zaguan.core.text import fold_text
 from zaguan.core.validation import build_validation_error
 from zaguan.features.imports.cells import Cell, format_cell
 
 MONTH_COUNT = 12
+EXCEL_EPOCH = date(1899, 12, 30)
 # Excel reads a two-digit year from this value up as 19xx.
 FIRST_TWO_DIGIT_YEAR_OF_1900S = 30
 
@@ -32,7 +31,7 @@ def parse_date(cell: Cell) -> date:
     text = fold_text(format_cell(cell))
     try:
         if match := SERIAL_DATE_PATTERN.fullmatch(text):
-            return WINDOWS_EPOCH.date() + timedelta(days=int(match[1]))
+            return EXCEL_EPOCH + timedelta(days=int(match[1]))
         if match := YEAR_FIRST_PATTERN.fullmatch(text):
             return date(int(match[1]), int(match[2]), int(match[3]))
         if match := DAY_FIRST_PATTERN.fullmatch(text):

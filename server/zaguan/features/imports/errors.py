@@ -23,6 +23,16 @@ def build_unzipped_size_error(max_bytes: int) -> PayloadTooLargeError:
     )
 
 
+def build_complexity_error() -> PayloadTooLargeError:
+    return PayloadTooLargeError(
+        "reading the file exceeded the child process's time or memory limit",
+        code="file_too_complex",
+        user_message=(
+            "El archivo es demasiado pesado para abrirlo. Copia solo tus clientes a un libro nuevo."
+        ),
+    )
+
+
 def build_row_count_error(max_row_count: int) -> PayloadTooLargeError:
     return PayloadTooLargeError(
         f"the sheet exceeds max_row_count={max_row_count}",

@@ -2,13 +2,10 @@
 
 import filetype
 
-from zaguan.core.body_limit import MEGABYTE
 from zaguan.features.imports import errors
 from zaguan.features.imports.csv_reader import read_csv
-from zaguan.features.imports.sheets import Sheet
+from zaguan.features.imports.sheets import MAX_FILE_BYTES, Sheet
 from zaguan.features.imports.workbook_reader import read_workbook
-
-MAX_FILE_BYTES = 10 * MEGABYTE
 
 ZIP_SIGNATURE = b"PK\x03\x04"
 # Both .xls files and password-protected .xlsx files are OLE containers.

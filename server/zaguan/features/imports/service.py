@@ -1,6 +1,7 @@
 """Previews and runs an import. Both read the file anew, so the server keeps nothing in between."""
 
 from dataclasses import dataclass
+from functools import partial
 
 from anyio import CapacityLimiter, to_thread
 from sqlalchemy import select
@@ -9,16 +10,16 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from zaguan.access import scopes
 from zaguan.access.current_user import CurrentUser
 from zaguan.access.lookups import get_one
+from zaguan.adapters.document_renderer import DocumentRenderer
+from zaguan.adapters.document_renderer.messages import InvalidFileError
 from zaguan.core.errors import InvalidFieldError, NotFoundError
-from zaguan.features.imports import reporting
+from zaguan.features.imports import errors, reporting, tasks
 from zaguan.features.imports.columns import ColumnMapping, match_columns
 from zaguan.features.imports.planning import ImportPlan, ImportPlanner
 from zaguan.features.imports.queries import load_existing_records
-from zaguan.features.imports.reading import read_sheet
 from zaguan.features.imports.rows import SkippedRow, ValidRow, validate_rows
 from zaguan.features.imports.schemas import ImportOptions, ImportPreview, ImportSummary
 from zaguan.features.imports.sheets import Sheet
-from zaguan.features.imports.template import build_template
 from zaguan.features.imports.writing import save_plan
 from zaguan.models.agencies import Agency, Bank
 from zaguan.models.users import User
@@ -35,17 +36,27 @@ class ParsedFile:
 
 
 async def preview_import(
-    session: AsyncSession, *, user: CurrentUser, content: bytes, options: ImportOptions
+    session: AsyncSession,
+    *,
+    renderer: DocumentRenderer,
+    user: CurrentUser,
+    content: bytes,
+    options: ImportOptions,
 ) -> ImportPreview:
-    parsed = await to_thread.run_sync(_parse_file, content, options, limiter=_reading_limiter)
+    parsed = await _parse_file(renderer, content, options)
     plan = await _build_plan(session, user, parsed, options, for_update=False)
     return await to_thread.run_sync(reporting.build_preview, parsed.sheet, parsed.mapping, plan)
 
 
 async def run_import(
-    session: AsyncSession, *, user: CurrentUser, content: bytes, options: ImportOptions
+    session: AsyncSession,
+    *,
+    renderer: DocumentRenderer,
+    user: CurrentUser,
+    content: bytes,
+    options: ImportOptions,
 ) -> ImportSummary:
-    parsed = await to_thread.run_sync(_parse_file, content, options, limiter=_reading_limiter)
+    parsed = await _parse_file(renderer, content, options)
     # A second import waits here, and then finds the first one's rows as duplicates.
     await get_one(session, select(Agency).where(Agency.id == user.agency_id), for_update=True)
     plan = await _build_plan(session, user, parsed, options, for_update=True)
@@ -67,21 +78,30 @@ async def run_import(
     return await to_thread.run_sync(reporting.build_summary, parsed.sheet, plan)
 
 
-async def create_template(session: AsyncSession, *, user: CurrentUser) -> bytes:
+async def create_template(
+    session: AsyncSession, *, renderer: DocumentRenderer, user: CurrentUser
+) -> bytes:
     banks = await session.scalars(scopes.select_visible_banks(user).where(Bank.active))
     brokers = await session.scalars(scopes.select_visible_users(user).where(User.active))
-    return build_template(
-        bank_names=sorted(bank.name for bank in banks),
-        broker_names=sorted(broker.name for broker in brokers),
-    )
+    bank_names = sorted(bank.name for bank in banks)
+    broker_names = sorted(broker.name for broker in brokers)
+    # Returns the connection to the pool while the task waits for a process.
+    await session.commit()
+    return await renderer.run_task(partial(tasks.build_template, bank_names, broker_names))
 
 
-def _parse_file(content: bytes, options: ImportOptions) -> ParsedFile:
-    sheet = read_sheet(content, sheet_name=options.sheet_name)
-    mapping = options.column_mapping
-    if mapping is None:
-        mapping = match_columns(sheet.headers)
-    return ParsedFile(sheet, mapping, validate_rows(sheet, mapping))
+async def _parse_file(
+    renderer: DocumentRenderer, content: bytes, options: ImportOptions
+) -> ParsedFile:
+    async with _reading_limiter:
+        try:
+            sheet = await renderer.run_task(partial(tasks.read_sheet, content, options.sheet_name))
+        except InvalidFileError as error:
+            raise errors.build_complexity_error() from error
+        mapping = options.column_mapping
+        if mapping is None:
+            mapping = match_columns(sheet.headers)
+        return ParsedFile(sheet, mapping, await to_thread.run_sync(validate_rows, sheet, mapping))
 
 
 async def _build_plan(

@@ -1,16 +1,18 @@
 """A sheet of cells, whatever file it came from, and the search for its header row."""
 
 import re
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime
 from decimal import Decimal
 from itertools import islice
 
+from zaguan.core.body_limit import MEGABYTE
 from zaguan.features.imports import errors
 from zaguan.features.imports.cells import Cell, format_cell
 from zaguan.features.imports.columns import match_columns
 
+MAX_FILE_BYTES = 10 * MEGABYTE
 MAX_ROW_COUNT = 20_000
 MAX_COLUMN_COUNT = 100
 # The header is among this many first rows that are not empty.
@@ -42,10 +44,12 @@ class Sheet:
     available_names: tuple[str, ...] = ()
 
 
-def collect_rows(records: Iterable[Iterable[object]]) -> list[SheetRow]:
+def collect_rows(records: Iterable[Sequence[object]]) -> list[SheetRow]:
     """Return the rows that are not empty, stopping as soon as there are too many."""
     rows: list[SheetRow] = []
     for number, record in enumerate(records, start=1):
+        if not record:
+            continue
         cells = [_convert_value(value) for value in islice(record, MAX_COLUMN_COUNT + 1)]
         if all(cell == "" for cell in cells):
             continue

@@ -14,7 +14,6 @@ from zaguan.features.imports.columns import FIELD_LABELS, ImportField
 from zaguan.features.imports.sheets import MAX_ROW_COUNT
 from zaguan.models.credits import PRODUCT_LABELS, STAGE_LABELS
 
-XLSX_MEDIA_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 OPTIONS_SHEET_NAME = "Opciones"
 COLUMN_WIDTH = 22
 HEADER_FONT = Font(bold=True, color="FFFFFF")

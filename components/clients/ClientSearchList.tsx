@@ -19,7 +19,8 @@ interface ClientSearchListProps {
 /** Lets the user pick a client. Its sheet sets `isScrollable={false}`. */
 export function ClientSearchList({ onSelect }: ClientSearchListProps): ReactElement {
   const [searchText, setSearchText] = useState('');
-  const clientsQuery = useClients(searchText);
+  // The filter gives this list its own query, so that its refetches drop no page of the tab's list.
+  const clientsQuery = useClients(searchText, { archived: false });
 
   return (
     <>

@@ -13,7 +13,11 @@ import { getDisplayableData, QueryBoundary } from './QueryBoundary';
 import { BottomPaddingContext } from './ScreenBody';
 import { useRefreshControl } from './useRefreshControl';
 
-type PagedQuery<Item> = UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>, unknown>;
+type PagedQuery<Item> = UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>, unknown> & {
+  setVisibleIndex: (itemIndex: number) => void;
+};
+
+const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
 
 interface PagedListProps<Item> {
   query: PagedQuery<Item>;
@@ -27,7 +31,7 @@ interface PagedListProps<Item> {
   skeleton?: ReactNode;
 }
 
-/** A virtualized list over an infinite query. Its screen sets `isScrollable={false}`. */
+/** A virtualized list over `usePagedQuery`. Its screen sets `isScrollable={false}`. */
 export function PagedList<Item>({
   query,
   renderItem,
@@ -42,10 +46,11 @@ export function PagedList<Item>({
   const pages = getDisplayableData(query)?.pages;
   const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
-      void query.fetchNextPage();
-    }
+  async function loadNextPage(): Promise<void> {
+    if (!query.hasNextPage || query.isFetchingNextPage || query.isFetchNextPageError) return;
+    // Fetching a page would cancel a refetch in flight, and leave the loaded rows stale.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage();
   }
 
   return (
@@ -71,6 +76,10 @@ export function PagedList<Item>({
         ListFooterComponent={<NextPageStatus query={query} />}
         onEndReached={loadNextPage}
         onEndReachedThreshold={1}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={({ viewableItems: [firstItem] }) => {
+          if (firstItem) query.setVisibleIndex(firstItem.index ?? 0);
+        }}
         refreshControl={refreshControl}
         // The default would keep a new first item hidden above the viewport.
         maintainVisibleContentPosition={{ disabled: true }}

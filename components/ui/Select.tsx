@@ -62,7 +62,7 @@ export function Select<Value extends string>({
       prompt={label}
       selectedValue={selectedLabel === undefined ? '' : value}
       onValueChange={selectValue}
-      style={Platform.OS !== 'ios' && styles.transparentPicker}
+      style={Platform.OS !== 'ios' && styles.coveredPicker}
       itemStyle={styles.wheelItem}
     >
       {selectedLabel === undefined && <Picker.Item label={placeholder} value="" />}
@@ -73,12 +73,15 @@ export function Select<Value extends string>({
   );
 
   if (Platform.OS !== 'ios') {
-    // The closed picker cannot take the app's font, so it lies transparent over the box.
+    // The closed picker cannot take the app's font, so the box covers it and lets touches through.
+    // A transparent picker would be skipped by TalkBack.
     return (
       <Field {...fieldProps}>
         <View>
-          <View aria-hidden>{box}</View>
           {picker}
+          <View aria-hidden style={styles.cover}>
+            {box}
+          </View>
         </View>
       </Field>
     );
@@ -98,6 +101,12 @@ export function Select<Value extends string>({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  transparentPicker: { ...StyleSheet.absoluteFill, height: '100%', opacity: 0 },
+  coveredPicker: {
+    ...StyleSheet.absoluteFill,
+    height: '100%',
+    borderWidth: 0,
+    backgroundColor: 'transparent',
+  },
+  cover: { pointerEvents: 'none' },
   wheelItem: { color: colors.text, fontSize: TYPOGRAPHY.subtitle.fontSize },
 }));

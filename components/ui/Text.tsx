@@ -1,5 +1,10 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  PixelRatio,
+  Platform,
+} from 'react-native';
 
 import {
   MAX_COMPACT_FONT_SCALE,
@@ -8,12 +13,16 @@ import {
   TYPOGRAPHY,
 } from '@/constants/typography';
 
+import { getBaselineCorrection } from './baselineCorrection';
 import { type ForegroundColor, useForegroundColor } from './foregroundColor';
+
+const LARGE_VARIANTS: readonly TextVariant[] = ['display', 'title'];
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ForegroundColor;
   align?: 'left' | 'center' | 'right';
+  maxFontSizeMultiplier?: number;
 }
 
 export function Text({
@@ -21,14 +30,23 @@ export function Text({
   color = 'text',
   align,
   style,
+  maxFontSizeMultiplier = LARGE_VARIANTS.includes(variant)
+    ? MAX_COMPACT_FONT_SCALE
+    : MAX_FONT_SCALE,
   ...textProps
 }: TextProps): ReactElement {
   const appearance = { color: useForegroundColor(color), textAlign: align };
-  const isLarge = variant === 'display' || variant === 'title';
+  const textStyle = [TYPOGRAPHY[variant], appearance, style];
+  const fontScale =
+    textProps.allowFontScaling === false
+      ? 1
+      : Math.min(PixelRatio.getFontScale(), maxFontSizeMultiplier);
   return (
     <NativeText
-      maxFontSizeMultiplier={isLarge ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
-      style={[TYPOGRAPHY[variant], appearance, style]}
+      // React Native translates `aria-live` on a View only.
+      accessibilityLiveRegion={textProps['aria-live'] === 'polite' ? 'polite' : undefined}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      style={[textStyle, Platform.OS === 'ios' && getBaselineCorrection(textStyle, fontScale)]}
       {...textProps}
     />
   );

@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import {
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
+  Platform,
   type StyleProp,
   View,
   type ViewStyle,
@@ -48,7 +49,8 @@ export function TextInput({
       {leading}
       <NativeTextInput
         placeholderTextColor={colors.secondaryText}
-        cursorColor={colors.primary}
+        // Android takes the colour from its theme's `colorAccent`, which `app.config.ts` sets.
+        selectionColor={Platform.OS === 'ios' ? colors.primary : undefined}
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         onFocus={(event) => {

@@ -1,8 +1,12 @@
+import { PALETTES } from '@/constants/palette';
+import { FONT_FAMILIES } from '@/constants/typography';
+
+const COLORS = PALETTES.dark;
 const NOTICE_ID = 'system-notice';
 const NOTICE_DURATION_MS = 12_000;
 const NOTICE_STYLE = `position: fixed; inset: 8px 8px auto; z-index: 9999; padding: 12px 16px;
-  border-radius: 12px; background: #1f2937; color: #fff; font: 14px/1.4 system-ui;
-  white-space: pre-wrap; overflow-wrap: anywhere;`;
+  border-radius: 12px; background: ${COLORS.inset}; color: ${COLORS.text};
+  font: 15px/1.4 ${FONT_FAMILIES.regular}; white-space: pre-wrap; overflow-wrap: anywhere;`;
 
 interface SystemNotice {
   title: string;
@@ -32,7 +36,7 @@ export function showSystemNotice({ title, text, link }: SystemNotice): void {
 function createAnchor({ href, label, downloadName }: NonNullable<SystemNotice['link']>): Node {
   const anchor = Object.assign(document.createElement('a'), { href, target: '_blank' });
   anchor.textContent = label;
-  anchor.style.color = '#6ee7b7';
+  anchor.style.color = COLORS.success;
   if (downloadName) {
     anchor.download = downloadName;
   }

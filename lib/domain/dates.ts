@@ -7,7 +7,8 @@ import { endOfMonth } from 'date-fns/endOfMonth';
 import { format } from 'date-fns/format';
 import { es } from 'date-fns/locale/es';
 import { parseISO } from 'date-fns/parseISO';
-import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 
 import { formatCount } from './text';
 
@@ -33,7 +34,7 @@ const MAX_RELATIVE_DAYS = 30;
 export function formatDatePattern(value: DateValue, pattern: string): string {
   return typeof value === 'string' && CALENDAR_VALUE_PATTERN.test(value)
     ? format(parseISO(value), pattern, { locale: es })
-    : formatInTimeZone(value, TIME_ZONE, pattern, { locale: es });
+    : format(toZonedTime(value, TIME_ZONE), pattern, { locale: es });
 }
 
 export function toCalendarDate(value: DateValue): CalendarDate {

@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
 import type {
   ClientDetail,
@@ -19,16 +19,18 @@ import {
 } from '@/lib/api/generated/@tanstack/react-query.gen';
 
 import { PERSISTED } from './meta';
-import { cursorPagination } from './pagination';
-import type { MutationResult, PagedResult, QueryResult } from './results';
+import type { MutationResult, PagedListResult, QueryResult } from './results';
+import { usePagedQuery } from './usePagedQuery';
 
 export type ClientFilters = Omit<NonNullable<ListClientsData['query']>, 'q' | 'cursor'>;
 type DuplicateFilters = NonNullable<ListDuplicateClientsData['query']>;
 
-export function useClients(searchText: string, filters?: ClientFilters): PagedResult<ClientPage> {
-  return useInfiniteQuery({
+export function useClients(
+  searchText: string,
+  filters?: ClientFilters,
+): PagedListResult<ClientPage> {
+  return usePagedQuery({
     ...listClientsInfiniteOptions({ query: { ...filters, q: searchText || undefined } }),
-    ...cursorPagination,
     // Search results would crowd the opened details out of the bounded cache.
     meta: searchText ? undefined : PERSISTED,
   });

@@ -1,9 +1,4 @@
-import {
-  useInfiniteQuery,
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-} from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
 
 import type {
   ListReportCreditsData,
@@ -21,9 +16,9 @@ import {
 import type { ReportPeriod } from '@/lib/domain/reportPeriod';
 
 import { PERSISTED, READ_ONLY } from './meta';
-import { cursorPagination } from './pagination';
-import type { PagedResult, QueryResult } from './results';
+import type { PagedListResult, QueryResult } from './results';
 import { useFileTransfer } from './useFileTransfer';
+import { usePagedQuery } from './usePagedQuery';
 
 export interface ReportFilters extends ReportPeriod {
   /** A user's identifier. Only an admin may name a colleague. */
@@ -44,10 +39,9 @@ export function useTeamReport({ startDate, endDate }: ReportPeriod): QueryResult
 
 export function useReportCredits(
   query: ListReportCreditsData['query'],
-): PagedResult<ReportCreditPage> {
-  return useInfiniteQuery({
+): PagedListResult<ReportCreditPage> {
+  return usePagedQuery({
     ...listReportCreditsInfiniteOptions({ query }),
-    ...cursorPagination,
     meta: PERSISTED,
   });
 }

@@ -1,5 +1,4 @@
 import {
-  keepPreviousData,
   useInfiniteQuery,
   useMutation,
   useMutationState,
@@ -19,7 +18,8 @@ import {
 
 import { PERSISTED } from './meta';
 import { cursorPagination } from './pagination';
-import type { MutationResult, PagedResult, QueryResult } from './results';
+import type { MutationResult, PagedListResult, PagedResult, QueryResult } from './results';
+import { usePagedQuery } from './usePagedQuery';
 
 const COMPLETION_MUTATION_KEY = ['setTaskDone'];
 
@@ -47,11 +47,9 @@ export function useTask(taskId: string): QueryResult<TaskResponse> {
 }
 
 /** The credits that a new task can belong to. */
-export function useCreditSearch(searchText: string): PagedResult<CreditPage> {
-  return useInfiniteQuery({
+export function useCreditSearch(searchText: string): PagedListResult<CreditPage> {
+  return usePagedQuery({
     ...listCreditsInfiniteOptions({ query: { q: searchText } }),
-    ...cursorPagination,
-    placeholderData: keepPreviousData,
   });
 }
 

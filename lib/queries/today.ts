@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import type {
@@ -16,8 +16,8 @@ import {
 } from '@/lib/api/generated/@tanstack/react-query.gen';
 
 import { PERSISTED } from './meta';
-import { cursorPagination } from './pagination';
-import type { PagedResult, QueryResult } from './results';
+import type { PagedListResult, QueryResult } from './results';
+import { usePagedQuery } from './usePagedQuery';
 
 /** Tasks fall due and clients upload while the screen stays open. */
 const OVERVIEW_REFETCH_INTERVAL_MS = 60_000;
@@ -44,10 +44,9 @@ export function useTodayOverview(
 export function useTodayTasks(
   section: TaskSectionName,
   scope: TodayScope,
-): PagedResult<TaskSection> {
-  return useInfiniteQuery({
+): PagedListResult<TaskSection> {
+  return usePagedQuery({
     ...listTodayTasksInfiniteOptions({ query: { section, scope } }),
-    ...cursorPagination,
     meta: PERSISTED,
   });
 }
@@ -55,10 +54,9 @@ export function useTodayTasks(
 export function useTodayAlerts(
   section: AlertSectionName,
   scope: TodayScope,
-): PagedResult<AlertSection> {
-  return useInfiniteQuery({
+): PagedListResult<AlertSection> {
+  return usePagedQuery({
     ...listTodayAlertsInfiniteOptions({ query: { section, scope } }),
-    ...cursorPagination,
     meta: PERSISTED,
   });
 }

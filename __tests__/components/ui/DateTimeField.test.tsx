@@ -6,12 +6,12 @@ import { pressButton } from '@/__tests__/support/interactions';
 import { renderScreen } from '@/__tests__/support/renderScreen';
 import { DateTimeField } from '@/components/ui/form/DateTimeField';
 
-function renderTimeField(time: string) {
+function renderTimeField(time: string, now = '2027-01-21T16:20:00Z') {
   renderScreen(
     <Formik initialValues={{ time }} onSubmit={jest.fn()}>
       <DateTimeField name="time" label="Hora" mode="time" isClearable />
     </Formik>,
-    { now: '2027-01-21T16:20:00Z' },
+    { now },
   );
 }
 
@@ -19,6 +19,12 @@ it('opens an empty time on the next full hour in Mexico City', async () => {
   renderTimeField('');
   await pressButton('Hora: Elige la hora');
   expect(screen.getByTestId('time-picker')).toHaveDisplayValue('11:00');
+});
+
+it('opens an empty time on the last minute of the day after 23:00', async () => {
+  renderTimeField('', '2027-01-22T05:20:00Z');
+  await pressButton('Hora: Elige la hora');
+  expect(screen.getByTestId('time-picker')).toHaveDisplayValue('23:59');
 });
 
 it('fills an empty field on opening only where the picker is inline', async () => {

@@ -47,7 +47,7 @@ export function PageImage({ page, label }: { page: ViewerPage; label: string }):
         <ActivityIndicator
           size="large"
           color={colors.primary}
-          aria-label="Cargando página"
+          accessibilityLabel="Cargando página"
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -13,6 +13,14 @@ import { PickerBox } from '../PickerBox';
 import { Touchable } from '../Touchable';
 import { useFormField } from './useFormField';
 
+const LAST_MINUTE_OF_DAY = '23:59';
+
+/** Returns a time that is still ahead today: the current minute would be past once it is saved. */
+function getDefaultTime(): string {
+  const { date, time } = getNextFullHour(new Date());
+  return date === getToday() ? time : LAST_MINUTE_OF_DAY;
+}
+
 const MODES = {
   date: {
     icon: 'calendar-outline',
@@ -24,8 +32,7 @@ const MODES = {
     icon: 'time-outline',
     placeholder: 'Elige la hora',
     formatValue: (time: string) => time,
-    // The next full hour, because the current minute would be past by the time of saving.
-    getDefaultValue: () => getNextFullHour(new Date()).time,
+    getDefaultValue: getDefaultTime,
   },
 } as const;
 

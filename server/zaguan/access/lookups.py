@@ -39,10 +39,12 @@ async def get_one(
 
 
 async def get_one_row(
-    session: AsyncSession, statement: Select[*tuple[Any, ...]]
+    session: AsyncSession,
+    statement: Select[*tuple[Any, ...]],
+    parameters: dict[str, object] | None = None,
 ) -> Row[*tuple[Any, ...]]:
     """Return the single row of columns that `statement` selects."""
-    row = (await session.execute(statement)).one_or_none()
+    row = (await session.execute(statement, parameters)).one_or_none()
     if row is None:
         raise NotFoundError("no visible row matches the request")
     return row

@@ -1,11 +1,14 @@
+from typing import Any
 from uuid import UUID
 
+from sqlalchemy import Select, bindparam
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zaguan.access.current_user import CurrentUser
 from zaguan.access.lookups import get_one_row
 from zaguan.access.scopes import select_visible_credits
 from zaguan.access.search import build_search_conditions
+from zaguan.core.database import cache_statement
 from zaguan.core.pagination import ID_KEY, PAGE_QUERY_LIMIT, decode_cursor, split_page
 from zaguan.features.commissions.service import get_commission
 from zaguan.features.credits.schemas import CreditDetail, CreditPage, ListFilters
@@ -40,11 +43,9 @@ async def list_credits(
     return CreditPage(items=rows, next_cursor=next_cursor)
 
 
-async def get_credit_detail(
-    session: AsyncSession, *, user: CurrentUser, credit_id: UUID
-) -> CreditDetail:
-    row = await get_one_row(
-        session,
+@cache_statement
+def select_detail_row(user: CurrentUser) -> Select[*tuple[Any, ...]]:
+    return (
         select_visible_credits(user)
         .join_from(Credit, Bank)
         .join_from(Credit, User)
@@ -57,8 +58,14 @@ async def get_credit_detail(
             User.name.label("broker_name"),
             REVERT_STAGE,
         )
-        .where(Credit.id == credit_id),
+        .where(Credit.id == bindparam("credit_id"))
     )
+
+
+async def get_credit_detail(
+    session: AsyncSession, *, user: CurrentUser, credit_id: UUID
+) -> CreditDetail:
+    row = await get_one_row(session, select_detail_row(user), {"credit_id": credit_id})
     credit: Credit = row.Credit
     can_revert = user.is_admin and credit.commission_collected_at is None
     return CreditDetail(

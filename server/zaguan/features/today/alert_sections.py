@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from typing import Any
 
-from sqlalchemy import ColumnElement, Date, DateTime, Select, SQLColumnExpression, bindparam, func
+from sqlalchemy import ColumnElement, Date, DateTime, SQLColumnExpression, bindparam, func
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -12,8 +12,8 @@ from zaguan.access.scopes import select_visible_offers, select_visible_requireme
 from zaguan.core.clock import get_local_date
 from zaguan.core.database import cache_statement
 from zaguan.core.pagination import ID_KEY, decode_cursor, split_page
+from zaguan.features.today.counting import RowStatement, get_row_count, select_counted_page
 from zaguan.features.today.schemas import (
-    MAX_SECTION_COUNT,
     AlertSection,
     AlertSectionName,
     TodayScope,
@@ -32,9 +32,6 @@ OFFER_EXPIRY_WARNING_DAYS = 15
 NOW = bindparam("now", type_=DateTime(timezone=True))
 TODAY = bindparam("today", type_=Date)
 
-# Selects the item columns of `CreditAlert`, as aggregates over one credit's items.
-ItemStatement = Select[*tuple[Any, ...]]
-
 IS_OPEN = Credit.stage.in_(OPEN_STAGES)
 IS_MISSING = DocumentRequirement.status.in_(MISSING_STATUSES)
 
@@ -46,7 +43,7 @@ def pick_first(
     return first_value
 
 
-def select_documents(user: CurrentUser, *, urgency: SQLColumnExpression[Any]) -> ItemStatement:
+def select_documents(user: CurrentUser, *, urgency: SQLColumnExpression[Any]) -> RowStatement:
     order = (urgency, DocumentRequirement.position, DocumentRequirement.id)
     return select_visible_requirements(user).with_only_columns(
         pick_first(DocumentRequirement.id, *order).label("item_id"),
@@ -54,7 +51,7 @@ def select_documents(user: CurrentUser, *, urgency: SQLColumnExpression[Any]) ->
     )
 
 
-def select_unreviewed_documents(user: CurrentUser) -> ItemStatement:
+def select_unreviewed_documents(user: CurrentUser) -> RowStatement:
     return (
         select_documents(user, urgency=DocumentRequirement.updated_at)
         .add_columns(func.min(DocumentRequirement.updated_at).label("since"))
@@ -66,7 +63,7 @@ def select_unreviewed_documents(user: CurrentUser) -> ItemStatement:
     )
 
 
-def select_missing_documents(user: CurrentUser) -> ItemStatement:
+def select_missing_documents(user: CurrentUser) -> RowStatement:
     return (
         select_documents(user, urgency=DocumentRequirement.requested_at)
         .add_columns(func.min(DocumentRequirement.requested_at).label("since"))
@@ -76,7 +73,7 @@ def select_missing_documents(user: CurrentUser) -> ItemStatement:
     )
 
 
-def select_expiring_documents(user: CurrentUser) -> ItemStatement:
+def select_expiring_documents(user: CurrentUser) -> RowStatement:
     return (
         select_documents(user, urgency=DocumentRequirement.expires_on)
         .add_columns(func.min(DocumentRequirement.expires_on).label("expires_on"))
@@ -88,7 +85,7 @@ def select_expiring_documents(user: CurrentUser) -> ItemStatement:
     )
 
 
-def select_expired_links(user: CurrentUser) -> ItemStatement:
+def select_expired_links(user: CurrentUser) -> RowStatement:
     """The items are the documents that the client still owes."""
     return (
         select_documents(user, urgency=DocumentRequirement.requested_at)
@@ -98,7 +95,7 @@ def select_expired_links(user: CurrentUser) -> ItemStatement:
     )
 
 
-def select_expiring_offers(user: CurrentUser) -> ItemStatement:
+def select_expiring_offers(user: CurrentUser) -> RowStatement:
     return (
         select_visible_offers(user)
         .join_from(BankOffer, Bank)
@@ -113,6 +110,7 @@ def select_expiring_offers(user: CurrentUser) -> ItemStatement:
     )
 
 
+# Each selects the item columns of `CreditAlert`, as aggregates over one credit's items.
 SELECT_ITEMS_BY_SECTION = {
     AlertSectionName.UNREVIEWED_DOCUMENTS: select_unreviewed_documents,
     AlertSectionName.MISSING_DOCUMENTS: select_missing_documents,
@@ -123,7 +121,9 @@ SELECT_ITEMS_BY_SECTION = {
 
 
 @cache_statement
-def select_alerts(user: CurrentUser, name: AlertSectionName, scope: TodayScope) -> ItemStatement:
+def select_alert_page(
+    user: CurrentUser, name: AlertSectionName, scope: TodayScope, page_size: int, cursor: str | None
+) -> RowStatement:
     statement = (
         SELECT_ITEMS_BY_SECTION[name](user)
         .add_columns(
@@ -132,12 +132,12 @@ def select_alerts(user: CurrentUser, name: AlertSectionName, scope: TodayScope) 
             func.count().label("item_count"),
         )
         .group_by(Credit.id)
-        .order_by(Credit.id)
-        .limit(MAX_SECTION_COUNT)
     )
-    return (
-        statement.where(Credit.broker_user_id == user.id) if scope is TodayScope.MINE else statement
-    )
+    if scope is TodayScope.MINE:
+        statement = statement.where(Credit.broker_user_id == user.id)
+    if cursor:
+        statement = statement.where(Credit.id > decode_cursor(cursor, ID_KEY))
+    return select_counted_page(statement, sort_columns=["credit_id"], page_size=page_size)
 
 
 async def get_alert_section(
@@ -150,10 +150,7 @@ async def get_alert_section(
     page_size: int,
     cursor: str | None = None,
 ) -> AlertSection:
-    statement = select_alerts(user, name, scope)
-    if cursor:
-        statement = statement.where(Credit.id > decode_cursor(cursor, ID_KEY))
-
+    statement = select_alert_page(user, name, scope, page_size, cursor)
     rows = (await session.execute(statement, {"now": now, "today": get_local_date(now)})).all()
     items, next_cursor = split_page(rows, lambda row: row.credit_id, page_size)
-    return AlertSection(items=items, next_cursor=next_cursor, count=len(rows))
+    return AlertSection(items=items, next_cursor=next_cursor, count=get_row_count(rows))

@@ -9,9 +9,6 @@ from zaguan.features.meetings.schemas import MeetingResponse
 from zaguan.features.reports.schemas import GoalProgress
 from zaguan.features.tasks.schemas import TaskResponse
 
-# Counting stops here, so that a section costs the same however long its backlog is.
-MAX_SECTION_COUNT = 100
-
 
 class TodayScope(StrEnum):
     """Whose work to show. `agency` covers every client that the user may see."""

@@ -1,5 +1,7 @@
 import pytest
 
+from zaguan.core.clock import get_today
+
 
 def set_goal(api, user, month, goal_cents):
     return api.put(f"/goals/{user.id}/{month}", json={"goalCents": goal_cents})
@@ -60,6 +62,18 @@ async def test_copy_skips_deactivated_users(admin_api, admin, broker):
     await admin_api.post("/goals/2027-01/copy-previous")
 
     assert await get_goals_by_name(admin_api, "2027-01") == {"Laura Méndez": 100}
+
+
+async def test_listed_goals_add_up_to_the_agency_goal_on_today(admin_api, admin, broker):
+    month = f"{get_today():%Y-%m}"
+    await set_goal(admin_api, admin, month, 100)
+    await set_goal(admin_api, broker, month, 200)
+
+    await admin_api.post(f"/users/{broker.id}/deactivate")
+
+    today = (await admin_api.get("/today", params={"scope": "agency"})).json()
+    assert sum((await get_goals_by_name(admin_api, month)).values()) == 100
+    assert today["goal"]["goalCents"] == 100
 
 
 async def test_copy_of_an_empty_month_says_so(admin_api):

@@ -20,17 +20,16 @@ def get_previous_month(month: str) -> str:
 
 
 async def list_goals(session: AsyncSession, *, user: CurrentUser, month: str) -> MonthGoalsResponse:
-    """Return the active users, and any deactivated one who still has a goal in `month`."""
-    goal_cents = _select_goal_cents(month)
+    """Return the active users, whose goals add up to the agency's."""
     rows = await session.execute(
         select_visible_users(user)
         .with_only_columns(
             User.id.label("user_id"),
             User.name.label("user_name"),
-            goal_cents.label("goal_cents"),
+            _select_goal_cents(month).label("goal_cents"),
             _select_goal_cents(get_previous_month(month)).label("previous_goal_cents"),
         )
-        .where(User.active | goal_cents.is_not(None))
+        .where(User.active)
         .order_by(User.id)
     )
     return MonthGoalsResponse(

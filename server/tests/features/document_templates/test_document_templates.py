@@ -71,6 +71,12 @@ async def test_repeated_label_in_a_group_is_refused(admin_api):
     assert response.json()["message"] == "«nomina» ya está en la lista."
 
 
+async def test_co_borrower_group_is_refused(admin_api):
+    response = await save_template(admin_api, [PAYSLIP | {"group": "co_borrower"}])
+
+    assert response.json()["message"] == "Al coacreditado se le piden los documentos del cliente."
+
+
 async def test_more_than_a_hundred_items_are_refused(admin_api):
     response = await save_template(admin_api, [{"label": str(index)} for index in range(101)])
 

@@ -34,7 +34,7 @@ CLIENT_ITEMS = (
     StarterItem("Constancia de situación fiscal", "La emite el SAT", group=CLIENT),
     StarterItem("Acta de nacimiento", group=CLIENT),
     StarterItem("Comprobante de domicilio", "Luz, agua o teléfono", 90, CLIENT),
-    StarterItem("Comprobantes de ingresos", "Los de los últimos 3 meses", 90, CLIENT),
+    StarterItem("Comprobantes de ingresos", "Últimos 3 meses", 90, CLIENT),
     StarterItem("Estados de cuenta", "Últimos 3 meses, con todas sus hojas", 90, CLIENT),
     StarterItem("Solicitud firmada", group=CLIENT),
     StarterItem("Autorización de Buró de Crédito", group=CLIENT),

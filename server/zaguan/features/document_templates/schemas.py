@@ -10,7 +10,12 @@ from zaguan.models.documents import DocumentGroup
 
 
 class TemplateItemRequest(CreateRequirementRequest):
-    pass
+    @field_validator("group")
+    @classmethod
+    def reject_co_borrower_group(cls, group: DocumentGroup) -> DocumentGroup:
+        if group is DocumentGroup.CO_BORROWER:
+            raise build_validation_error("Al coacreditado se le piden los documentos del cliente.")
+        return group
 
 
 class SaveDocumentTemplateRequest(RequestModel):

@@ -21,7 +21,7 @@ class Client(Base):
         CheckConstraint("phone ~ '^[0-9]{10}$'", name="phone"),
         CheckConstraint("char_length(curp) = 18", name="curp"),
         Index("ix_clients_agency_list", "agency_id", "id", postgresql_where=IS_LISTED),
-        Index("ix_clients_owner_list", "owner_user_id", "id"),
+        Index("ix_clients_owner_list", "owner_user_id", "id", postgresql_include=["deleted_at"]),
         Index(
             "ix_clients_archived_list",
             "agency_id",

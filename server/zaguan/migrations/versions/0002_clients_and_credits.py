@@ -62,7 +62,12 @@ def upgrade() -> None:
         ["agency_id", "id"],
         postgresql_where=sa.text("archived_at IS NOT NULL"),
     )
-    op.create_index("ix_clients_owner_list", "clients", ["owner_user_id", "id"])
+    op.create_index(
+        "ix_clients_owner_list",
+        "clients",
+        ["owner_user_id", "id"],
+        postgresql_include=["deleted_at"],
+    )
     op.create_index(
         "ix_clients_search",
         "clients",

@@ -124,3 +124,11 @@ async def test_next_user_takes_the_only_users_clients(run_command, session, agen
 
     await session.refresh(client)
     assert str(client.owner_user_id) == result.stdout.strip()
+
+
+async def test_unknown_successor_is_named(run_command, broker):
+    result = await run_command(
+        f"remove-membership --email {broker.email} --successor-email {EMAIL}"
+    )
+
+    assert (result.exit_code, "successor_email belongs to no agency" in result.output) == (1, True)

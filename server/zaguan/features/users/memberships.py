@@ -6,7 +6,7 @@ from sqlalchemy import Select, delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zaguan.access.lookups import get_one
-from zaguan.core.errors import ConflictError
+from zaguan.core.errors import ConflictError, NotFoundError
 from zaguan.core.tables import generate_id
 from zaguan.features.agency.seats import enforce_seat_limit, lock_agency
 from zaguan.features.auth.accounts import lock_account, replace_password
@@ -69,10 +69,12 @@ async def remove_membership(
     session: AsyncSession, *, email: str, successor_email: str | None
 ) -> None:
     """Leave the account without an agency. The user's row stays for history and commissions."""
-    agency_id = (await get_one(session, _select_member(email))).agency_id
+    agency_id = (await _get_member(session, email, parameter_name="email")).agency_id
     await lock_agency(session, agency_id=agency_id)
     member = await get_one(session, _select_member(email), for_update=True)
-    successor = await get_one(session, _select_member(successor_email)) if successor_email else None
+    successor = None
+    if successor_email:
+        successor = await _get_member(session, successor_email, parameter_name="successor_email")
 
     active_colleague = exists().where(
         User.agency_id == agency_id, User.id != member.id, User.active
@@ -86,6 +88,13 @@ async def remove_membership(
         )
     await revoke_access(session, member=member)
     member.account_id = None
+
+
+async def _get_member(session: AsyncSession, email: str, *, parameter_name: str) -> User:
+    member = await session.scalar(_select_member(email))
+    if member is None:
+        raise NotFoundError(f"{parameter_name} belongs to no agency")
+    return member
 
 
 def _select_member(email: str) -> Select[User]:

@@ -35,3 +35,5 @@ class Invitation(OneTimeCodeColumns, Base):
     name: Mapped[str]
     email: Mapped[str]
     role: Mapped[Role]
+    # The admin who sent the current code. Null when the operator did.
+    invited_by_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))

@@ -2,21 +2,31 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from zaguan.access.current_user import CurrentUser
 from zaguan.access.lookups import get_one
 from zaguan.core.clock import get_now
-from zaguan.core.errors import ConflictError
+from zaguan.core.errors import AdminRequiredError, ConflictError
 from zaguan.core.formatting import format_count
 from zaguan.models.agencies import Agency
 from zaguan.models.one_time_codes import Invitation
-from zaguan.models.users import User
+from zaguan.models.users import Role, User
 
 
 async def lock_agency(session: AsyncSession, *, agency_id: UUID) -> Agency:
     """Lock the agency's row, which serializes changes to its users and its settings."""
     return await get_one(session, select(Agency).where(Agency.id == agency_id), for_update=True)
+
+
+async def lock_agency_as_admin(session: AsyncSession, *, user: CurrentUser) -> Agency:
+    """Lock the agency, and refuse a `user` who was deactivated or demoted while waiting for it."""
+    agency = await lock_agency(session, agency_id=user.agency_id)
+    is_admin = exists().where(User.id == user.id, User.active, User.role == Role.ADMIN)
+    if not await session.scalar(select(is_admin)):
+        raise AdminRequiredError(f"user_id={user.id} is no longer an active admin")
+    return agency
 
 
 async def count_used_seats(session: AsyncSession, *, agency_id: UUID) -> int:

@@ -18,7 +18,7 @@ async def invite_user(
     body: InviteUserRequest, user: SignedInAdmin, session: DatabaseSession, settings: AppSettings
 ) -> InvitationResponse:
     invitation = await service.invite_user(
-        session, agency_id=user.agency_id, request=body, settings=settings
+        session, agency_id=user.agency_id, request=body, settings=settings, by_user=user
     )
     return InvitationResponse.model_validate(invitation)
 

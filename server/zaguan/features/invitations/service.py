@@ -12,7 +12,7 @@ from zaguan.core.errors import InvalidFieldError
 from zaguan.core.formatting import get_first_name
 from zaguan.core.settings import Settings
 from zaguan.core.throttling import RateLimit, record_attempt
-from zaguan.features.agency.seats import enforce_seat_limit, lock_agency
+from zaguan.features.agency.seats import enforce_seat_limit, lock_agency, lock_agency_as_admin
 from zaguan.features.auth.codes import issue_code
 from zaguan.features.invitations.schemas import InviteUserRequest
 from zaguan.features.outbox.content import MailContent
@@ -33,19 +33,29 @@ INVITATION_MAIL_LIMIT = RateLimit(
 
 
 async def invite_user(
-    session: AsyncSession, *, agency_id: UUID, request: InviteUserRequest, settings: Settings
+    session: AsyncSession,
+    *,
+    agency_id: UUID,
+    request: InviteUserRequest,
+    settings: Settings,
+    by_user: CurrentUser | None = None,
 ) -> Invitation:
     """Invite an address, replacing the agency's earlier invitation to it.
 
-    The reply does not reveal whether another agency uses the address.
+    The reply does not reveal whether another agency uses the address. The operator has no
+    `by_user`.
     """
-    agency = await lock_agency(session, agency_id=agency_id)
+    if by_user:
+        agency = await lock_agency_as_admin(session, user=by_user)
+    else:
+        agency = await lock_agency(session, agency_id=agency_id)
     await _require_not_colleague(session, agency_id, request.email)
     invitation = await session.scalar(
         select(Invitation).filter_by(agency_id=agency_id, email=request.email)
     ) or Invitation(agency_id=agency_id, email=request.email)
     invitation.name = request.name
     invitation.role = request.role
+    invitation.invited_by_user_id = by_user.id if by_user else None
     await _send_invitation(session, agency, invitation, settings)
     return invitation
 
@@ -53,8 +63,9 @@ async def invite_user(
 async def resend_invitation(
     session: AsyncSession, *, user: CurrentUser, invitation_id: UUID, settings: Settings
 ) -> Invitation:
-    agency = await lock_agency(session, agency_id=user.agency_id)
+    agency = await lock_agency_as_admin(session, user=user)
     invitation = await _get_invitation(session, user, invitation_id)
+    invitation.invited_by_user_id = user.id
     await _send_invitation(session, agency, invitation, settings)
     return invitation
 

@@ -2,31 +2,33 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, exists, select
+from sqlalchemy import delete, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zaguan.access.current_user import CurrentUser
 from zaguan.access.lookups import get_one
 from zaguan.access.scopes import select_visible_users
+from zaguan.core.clock import get_now
 from zaguan.core.errors import ConflictError, InvalidFieldError
-from zaguan.features.agency.seats import enforce_seat_limit, lock_agency
+from zaguan.features.agency.seats import enforce_seat_limit, lock_agency_as_admin
 from zaguan.features.reassignment.service import (
     hand_over_portfolio,
     lock_new_owner,
     return_tasks_to_owners,
 )
 from zaguan.features.users.queries import needs_successor
+from zaguan.models.one_time_codes import Invitation
 from zaguan.models.users import AuthSession, Role, User
 
 
 async def change_role(
     session: AsyncSession, *, user: CurrentUser, user_id: UUID, role: Role
 ) -> User:
-    await lock_agency(session, agency_id=user.agency_id)
+    await lock_agency_as_admin(session, user=user)
     member = await _lock_member(session, user, user_id)
     if role is Role.BROKER:
         await _require_other_admin(session, member)
-        await return_tasks_to_owners(session, user_id=member.id)
+        await _withdraw_admin_privileges(session, member)
     member.role = role
     return member
 
@@ -34,7 +36,7 @@ async def change_role(
 async def deactivate_user(
     session: AsyncSession, *, user: CurrentUser, user_id: UUID, successor_user_id: UUID | None
 ) -> User:
-    await lock_agency(session, agency_id=user.agency_id)
+    await lock_agency_as_admin(session, user=user)
     member = await _lock_member(session, user, user_id)
     await release_responsibilities(
         session, member=member, successor_user_id=successor_user_id, by_user_id=user.id
@@ -44,7 +46,7 @@ async def deactivate_user(
 
 
 async def reactivate_user(session: AsyncSession, *, user: CurrentUser, user_id: UUID) -> User:
-    agency = await lock_agency(session, agency_id=user.agency_id)
+    agency = await lock_agency_as_admin(session, user=user)
     member = await _lock_member(session, user, user_id)
     member.active = True
     await enforce_seat_limit(session, agency=agency)
@@ -73,12 +75,26 @@ async def release_responsibilities(
             field="successorUserId",
             user_message="Elige quién se queda con sus clientes y pendientes.",
         )
-    await return_tasks_to_owners(session, user_id=member.id)
+    await _withdraw_admin_privileges(session, member)
 
 
 async def revoke_access(session: AsyncSession, *, member: User) -> None:
     member.active = False
     await session.execute(delete(AuthSession).where(AuthSession.user_id == member.id))
+
+
+async def _withdraw_admin_privileges(session: AsyncSession, member: User) -> None:
+    """Return their tasks on others' clients, and expire the invitations that they sent.
+
+    An invitation to a second address of their own would otherwise restore their access.
+    """
+    await return_tasks_to_owners(session, user_id=member.id)
+    now = get_now()
+    await session.execute(
+        update(Invitation)
+        .where(Invitation.invited_by_user_id == member.id, Invitation.expires_at > now)
+        .values(expires_at=now)
+    )
 
 
 async def _lock_member(session: AsyncSession, user: CurrentUser, user_id: UUID) -> User:

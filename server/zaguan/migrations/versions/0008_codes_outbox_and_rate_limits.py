@@ -34,12 +34,16 @@ def upgrade() -> None:
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("role", sa.String(32), nullable=False),
+        sa.Column("invited_by_user_id", sa.Uuid(), nullable=True),
         sa.Column("code_hash", sa.Text(), nullable=False),
         sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("role IN ('admin', 'broker')", name=op.f("ck_invitations_role")),
         sa.ForeignKeyConstraint(
             ["agency_id"], ["agencies.id"], name=op.f("fk_invitations_agency_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["invited_by_user_id"], ["users.id"], name=op.f("fk_invitations_invited_by_user_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_invitations")),
         sa.UniqueConstraint("email", "agency_id", name=op.f("uq_invitations_email_agency_id")),

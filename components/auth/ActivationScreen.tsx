@@ -21,32 +21,41 @@ interface VerifiedInvitation {
 }
 
 export function ActivationScreen(): ReactElement {
+  const params = useLocalSearchParams<{ email?: string }>();
   const acceptInvitation = useAcceptInvitation();
   const [invitation, setInvitation] = useState<VerifiedInvitation | null>(null);
-  if (invitation === null) return <CodeStep onVerified={setInvitation} />;
+  const [isPasswordStep, setIsPasswordStep] = useState(false);
+  const { email, code } = invitation ?? { email: params.email ?? '', code: '' };
 
-  const { email, code, name, agencyName } = invitation;
+  function showPasswordStep(verifiedInvitation: VerifiedInvitation): void {
+    setInvitation(verifiedInvitation);
+    setIsPasswordStep(true);
+  }
+
+  if (invitation === null || !isPasswordStep) {
+    return <CodeStep initialValues={{ email, code }} onVerified={showPasswordStep} />;
+  }
   return (
     <NewPasswordStep
-      position={{ ...FLOW, stepNumber: 2, onBack: () => setInvitation(null) }}
+      position={{ ...FLOW, stepNumber: 2, onBack: () => setIsPasswordStep(false) }}
       email={email}
-      heading={`Hola, ${getFirstName(name)}`}
-      instructions={`Elige una contraseña para entrar a ${agencyName}.`}
+      heading={`Hola, ${getFirstName(invitation.name)}`}
+      instructions={`Elige una contraseña para entrar a ${invitation.agencyName}.`}
       savePassword={(password) => acceptInvitation.mutateAsync({ body: { email, code, password } })}
     />
   );
 }
 
 interface CodeStepProps {
+  initialValues: { email: string; code: string };
   onVerified: (invitation: VerifiedInvitation) => void;
 }
 
-function CodeStep({ onVerified }: CodeStepProps): ReactElement {
-  const { email = '' } = useLocalSearchParams<{ email?: string }>();
+function CodeStep({ initialValues, onVerified }: CodeStepProps): ReactElement {
   const verifyCode = useVerifyInvitationCode();
   const form = useForm({
     schema: invitationCodeSchema,
-    initialValues: { email, code: '' },
+    initialValues,
     onSubmit: (body) => verifyCode.mutateAsync({ body }),
     onSuccess: (reply, body) => onVerified({ ...reply, ...body }),
   });
@@ -60,7 +69,7 @@ function CodeStep({ onVerified }: CodeStepProps): ReactElement {
       submitLabel="Continuar"
     >
       <EmailField name="email" label="Correo de la invitación" icon="mail-outline" />
-      <CodeField hint="Vale 7 días. Si venció, pide a tu agencia que lo reenvíe." />
+      <CodeField hint="Dura 7 días. Si ya venció, pide a tu agencia que lo reenvíe." />
     </AuthStep>
   );
 }

@@ -9,6 +9,8 @@ import { StepBar } from '@/components/ui/StepBar';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/spacing';
 
+import { useAndroidBackButton } from './useAndroidBackButton';
+
 export interface StepPosition {
   /** The name of the whole flow. */
   flowTitle: string;
@@ -36,6 +38,7 @@ export function AuthStep<Values extends FormikValues>({
   submitLabel,
   children,
 }: AuthStepProps<Values>): ReactElement {
+  useAndroidBackButton(onBack);
   return (
     <FormikProvider value={form}>
       <StackScreen

@@ -6,6 +6,8 @@ import { CenteredScreen } from '@/components/ui/CenteredScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { getErrorCode } from '@/lib/api/errors';
 
+import { useAndroidBackButton } from './useAndroidBackButton';
+
 const EXPLANATIONS = {
   account_deactivated: {
     icon: 'person-remove-outline',
@@ -40,6 +42,7 @@ export function BlockedAccountScreen({
   email,
   onBack,
 }: BlockedAccountScreenProps): ReactElement {
+  useAndroidBackButton(onBack);
   return (
     <CenteredScreen>
       <EmptyState {...EXPLANATIONS[reason]} action={{ label: 'Volver al inicio', onPress: onBack }}>

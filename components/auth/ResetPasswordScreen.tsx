@@ -109,7 +109,7 @@ function CodeStep({ email, onVerified, onBack }: CodeStepProps): ReactElement {
       {
         onSuccess: () => {
           form.resetForm();
-          showToast('Pedimos otro código. Usa el más reciente.');
+          showToast('Enviamos otro código. El anterior ya no sirve.');
         },
         onError: showErrorToast,
       },
@@ -121,10 +121,13 @@ function CodeStep({ email, onVerified, onBack }: CodeStepProps): ReactElement {
       position={{ ...FLOW, stepNumber: 2, onBack }}
       form={form}
       heading="Revisa tu correo"
-      instructions={`Si ${email} tiene una cuenta, le enviamos un código que vale 15 minutos.`}
+      instructions={`Si ${email} tiene una cuenta, le enviamos un código que vence en 15 minutos.`}
       submitLabel="Continuar"
     >
-      <CodeField autoFocus hint="¿No llega? Busca en correo no deseado. Puedes pedir 3 por hora." />
+      <CodeField
+        autoFocus
+        hint="¿No llega? Busca en correo no deseado. Puedes pedir hasta 3 por hora."
+      />
       <Button
         variant="text"
         label="Enviar otro código"

@@ -57,7 +57,7 @@ it('spends no attempt on an incomplete code', async () => {
 it('requests another code for the same address', async () => {
   const { server } = await renderCodeStep();
   await pressButton('Enviar otro código');
-  await screen.findByText(/Pedimos otro código/);
+  await screen.findByText(/Enviamos otro código/);
   expect(server.getRequests('POST /auth/reset')[1]?.body).toEqual({ email: BROKER.email });
 });
 

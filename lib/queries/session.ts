@@ -1,4 +1,9 @@
-import { useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { signIn, signOut, type SignInData } from '@/lib/api/generated';
@@ -39,12 +44,17 @@ export function useSignOut(): UseMutationResult<void, unknown, void> {
 /** Keeps the session's user in step with the server, where an admin may change the role. */
 export function useSessionUserSync(): void {
   const device = useDevice();
+  const queryClient = useQueryClient();
   const isSignedIn = useSession((state) => state.user !== null);
   const { data: profile } = useQuery({ ...getProfileOptions(), enabled: isSignedIn });
 
   useEffect(() => {
-    if (profile !== undefined) {
-      void updateSessionUser(device, profile);
+    if (profile === undefined) return;
+    // A demoted admin's cache holds colleagues' clients, which would stay readable offline.
+    if (profile.role !== useSession.getState().user?.role) {
+      queryClient.removeQueries({ type: 'inactive' });
+      void queryClient.invalidateQueries();
     }
-  }, [device, profile]);
+    void updateSessionUser(device, profile);
+  }, [device, profile, queryClient]);
 }

@@ -29,3 +29,13 @@ it('follows a role change made on the server', async () => {
 
   await waitFor(() => expect(useSession.getState().user?.role).toBe('broker'));
 });
+
+it("erases a demoted admin's cached screens", async () => {
+  const { queryClient } = renderScreen(<SessionScreen />, {
+    user: ADMIN,
+    routes: { 'GET /me': () => ({ ...ADMIN, role: 'broker' }) },
+  });
+  queryClient.setQueryData(['client'], { fullName: 'Ángela Núñez Ríos' });
+
+  await waitFor(() => expect(queryClient.getQueryData(['client'])).toBeUndefined());
+});

@@ -104,3 +104,29 @@ test('deleting an edited bank closes its sheet with no further prompt', async ({
   await expect(page).toHaveURL('/settings/banks');
   expect(await findBank(agency.admin, 'Afirme')).toBeUndefined();
 });
+
+test('admins who demote themselves return to Ajustes as brokers', async ({ page, agency }) => {
+  await agency.admin.api.patch(`/users/${agency.broker.id}`, { role: 'admin' });
+  await openApp(page, agency.admin, '/settings');
+  await page.getByRole('button', { name: 'Usuarios 3 de 3' }).click();
+
+  await page.getByRole('button', { name: `${agency.admin.name} (tú)` }).click();
+  await page.getByRole('button', { name: 'Cambiar a asesor' }).click();
+  await page.getByRole('button', { name: 'Cambiar rol' }).click();
+
+  await expect(page).toHaveURL('/settings');
+  await expect(page.getByRole('heading', { name: 'Tu agencia' })).toBeHidden();
+});
+
+test("the agency form opens with another admin's latest changes", async ({ page, agency }) => {
+  await openApp(page, agency.admin, '/settings');
+  await page.getByRole('button', { name: 'Datos de la agencia' }).click();
+  await expect(page.getByLabel('Domicilio')).toBeVisible();
+  await page.getByRole('button', { name: 'Cerrar', exact: true }).click();
+  await expect(page.getByLabel('Domicilio')).toBeHidden();
+
+  await agency.admin.api.patch('/agency', { address: 'Av. Coyoacán 1435' });
+  await page.getByRole('button', { name: 'Datos de la agencia' }).click();
+
+  await expect(page.getByLabel('Domicilio')).toHaveValue('Av. Coyoacán 1435');
+});

@@ -31,7 +31,7 @@ export function PasswordSheet(): ReactElement {
         onSubmitEditing={() => newPasswordInput.current?.focus()}
       />
       <NewPasswordField ref={newPasswordInput} name="newPassword" onSubmitEditing={form.submit} />
-      <Notice message="Seguirás dentro en este teléfono. En los demás se cerrará tu sesión." />
+      <Notice message="Tu sesión sigue abierta en este teléfono y se cierra en los demás." />
     </FormSheet>
   );
 }

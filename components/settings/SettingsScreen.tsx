@@ -12,6 +12,7 @@ import { TabScreen } from '@/components/ui/TabScreen';
 import { Text } from '@/components/ui/Text';
 import { ROLE_LABELS } from '@/constants/labels';
 import { joinCaption } from '@/lib/domain/text';
+import { useRefreshScreen } from '@/lib/queries/useRefreshScreen';
 import { useCurrentUser } from '@/lib/session/useSession';
 
 import { AgencySection } from './AgencySection';
@@ -22,8 +23,9 @@ import { UploadMailRow } from './UploadMailRow';
 
 export function SettingsScreen(): ReactElement {
   const user = useCurrentUser();
+  const refreshScreen = useRefreshScreen();
   return (
-    <TabScreen title="Ajustes">
+    <TabScreen title="Ajustes" onRefresh={refreshScreen}>
       <RowGroup>
         <ListRow
           aria-label={`Tu perfil: ${user.name}`}

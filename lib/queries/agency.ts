@@ -6,11 +6,11 @@ import {
   updateAgencyMutation,
 } from '@/lib/api/generated/@tanstack/react-query.gen';
 
-import { PERSISTED } from './meta';
 import type { MutationResult, QueryResult } from './results';
 
+/** Not cached: its form would start from an old copy and overwrite another admin's changes. */
 export function useAgency(): QueryResult<AgencyResponse> {
-  return useQuery({ ...getAgencyOptions(), meta: PERSISTED });
+  return useQuery({ ...getAgencyOptions(), gcTime: 0 });
 }
 
 export function useUpdateAgency(): MutationResult<typeof updateAgencyMutation> {

@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
+import { fetchFromApi } from '@/lib/api/client';
 import type { TeamResponse, UserResponse } from '@/lib/api/generated';
 import {
   cancelInvitationMutation,
@@ -15,6 +16,9 @@ import {
 
 import { PERSISTED } from './meta';
 import type { MutationResult, QueryResult } from './results';
+
+/** Deactivating rewrites each of the user's clients and credits, which may be tens of thousands. */
+const DEACTIVATION_TIMEOUT_MS = 120_000;
 
 /** Every user of the agency, the deactivated ones included. */
 export function useUsers(): QueryResult<UserResponse[]> {
@@ -43,7 +47,11 @@ export function useChangeUserRole(): MutationResult<typeof changeUserRoleMutatio
 }
 
 export function useDeactivateUser(): MutationResult<typeof deactivateUserMutation> {
-  return useMutation(deactivateUserMutation());
+  return useMutation(
+    deactivateUserMutation({
+      fetch: (request) => fetchFromApi(request as Request, { timeoutMs: DEACTIVATION_TIMEOUT_MS }),
+    }),
+  );
 }
 
 export function useReactivateUser(): MutationResult<typeof reactivateUserMutation> {

@@ -1,6 +1,7 @@
 import { screen, waitFor } from 'expo-router/testing-library';
 
 import { buildInvitation, buildMember, buildTeam } from '@/__tests__/support/fixtures/agency';
+import { createId } from '@/__tests__/support/fixtures/ids';
 import { ADMIN, BROKER } from '@/__tests__/support/fixtures/sessionUsers';
 import { createErrorResponse, type Routes } from '@/__tests__/support/inMemoryServer';
 import { pressButton } from '@/__tests__/support/interactions';
@@ -17,13 +18,13 @@ function renderUsers(team = buildTeam(), routes: Routes = {}) {
   });
 }
 
-function renderDeactivation(needsSuccessor: boolean) {
+function renderDeactivation(needsSuccessor: boolean, colleagues = [buildMember(ADMIN)]) {
   const member = buildMember({ needsSuccessor });
   return renderScreen(<DeactivateUserSheet />, {
     user: ADMIN,
     params: { userId: member.id },
     routes: {
-      'GET /team': () => buildTeam({ users: [buildMember(ADMIN), member] }),
+      'GET /team': () => buildTeam({ users: [...colleagues, member] }),
       [DEACTIVATE_ROUTE]: () => ({ ...member, active: false }),
     },
   });
@@ -41,19 +42,35 @@ it('promotes a broker after a confirmation', async () => {
   await pressButton(BROKER.name);
   await pressButton('Cambiar a administrador');
   await pressButton('Cambiar rol');
-  await screen.findByText('Mariana ahora es administrador');
+  await screen.findByText('Mariana ya tiene el rol de administrador');
   expect(server.getRequests('PATCH /users/:userId')).toMatchObject([
     { params: { userId: BROKER.id }, body: { role: 'admin' } },
   ]);
 });
 
-it('shows the refusal to demote the last admin', async () => {
+it('explains why the last admin cannot be demoted', async () => {
+  renderUsers();
+  await pressButton(/Laura Méndez/);
+  const action = screen.getByRole('button', { name: 'Cambiar a asesor' });
+  expect(action).toBeDisabled();
+  expect(action).toHaveTextContent(/Primero nombra a otro administrador/);
+});
+
+it('shows the refusal of a demotion when the other admin has just left', async () => {
   const message = 'Tu agencia necesita al menos un administrador.';
-  renderUsers(buildTeam(), { 'PATCH /users/:userId': () => createErrorResponse(409, { message }) });
+  renderUsers(buildTeam({ users: [buildMember(ADMIN), buildMember({ role: 'admin' })] }), {
+    'PATCH /users/:userId': () => createErrorResponse(409, { message }),
+  });
   await pressButton(/Laura Méndez/);
   await pressButton('Cambiar a asesor');
   await pressButton('Cambiar rol');
   expect(await screen.findByRole('alert')).toHaveTextContent(message);
+});
+
+it('does not let admins deactivate themselves', async () => {
+  renderUsers();
+  await pressButton(/Laura Méndez/);
+  expect(screen.getByRole('button', { name: 'Desactivar' })).toBeDisabled();
 });
 
 it('shows the seat message when reactivating is refused', async () => {
@@ -84,7 +101,8 @@ it('removes a canceled invitation from the list', async () => {
 });
 
 it('requires a successor for a user who has clients', async () => {
-  const { server } = renderDeactivation(true);
+  const otherBroker = buildMember({ id: createId(), name: 'Diego Herrera' });
+  const { server } = renderDeactivation(true, [buildMember(ADMIN), otherBroker]);
   await pressButton('Desactivar a Mariana');
   await screen.findByText('Elige quién se queda con sus clientes.');
   expect(server.getRequests(DEACTIVATE_ROUTE)).toEqual([]);
@@ -95,4 +113,11 @@ it('deactivates a user who has no clients without a successor', async () => {
   await pressButton('Desactivar a Mariana');
   await screen.findByText('Desactivaste a Mariana');
   expect(server.getRequests(DEACTIVATE_ROUTE)[0]?.body).toEqual({ successorUserId: null });
+});
+
+it('preselects the only possible successor', async () => {
+  const { server } = renderDeactivation(true);
+  await pressButton('Desactivar a Mariana');
+  await screen.findByText('Desactivaste a Mariana');
+  expect(server.getRequests(DEACTIVATE_ROUTE)[0]?.body).toEqual({ successorUserId: ADMIN.id });
 });

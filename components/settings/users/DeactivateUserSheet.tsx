@@ -12,7 +12,7 @@ import { createDeactivationSchema } from '@/lib/domain/agencyForms';
 import { formatCount, getFirstName, joinCaption } from '@/lib/domain/text';
 import { useDeactivateUser, useTeam } from '@/lib/queries/users';
 
-import { listOtherUserOptions } from './listOtherUserOptions';
+import { getDefaultSuccessorId, listSuccessorOptions } from './successorOptions';
 
 const TITLE = 'Desactivar usuario';
 
@@ -28,6 +28,10 @@ const HANDOVER_CONSEQUENCES = [
     text: 'Sus clientes pasan a quien elijas, con sus créditos abiertos, tareas y sesiones.',
   },
   { icon: 'link-outline', text: 'Las ligas de sus clientes siguen funcionando.' },
+] as const;
+
+const ADMIN_CONSEQUENCES = [
+  { icon: 'mail-outline', text: 'Sus invitaciones pendientes vencen. Puedes reenviarlas.' },
 ] as const;
 
 export function DeactivateUserSheet(): ReactElement {
@@ -51,11 +55,13 @@ interface DeactivationFormProps {
 function DeactivationForm({ member, users }: DeactivationFormProps): ReactElement {
   const deactivateUser = useDeactivateUser();
   const { needsSuccessor } = member;
-  const successorOptions = listOtherUserOptions(users, member.id);
+  const successorOptions = listSuccessorOptions(users, member.id);
   const firstName = getFirstName(member.name);
   const form = useForm({
     schema: createDeactivationSchema(needsSuccessor),
-    initialValues: { successorUserId: '' },
+    initialValues: {
+      successorUserId: needsSuccessor ? getDefaultSuccessorId(successorOptions) : '',
+    },
     onSubmit: (body) => deactivateUser.mutateAsync({ path: { user_id: member.id }, body }),
     onSuccess: () => closeWithToast(`Desactivaste a ${firstName}`),
   });
@@ -67,11 +73,6 @@ function DeactivationForm({ member, users }: DeactivationFormProps): ReactElemen
       subtitle={joinCaption(member.name, formatCount(member.clientCount, 'cliente'))}
       submitLabel={`Desactivar a ${firstName}`}
       isDestructive
-      disabledReason={
-        successorOptions.length === 0
-          ? 'Tu agencia necesita al menos un administrador activo.'
-          : undefined
-      }
     >
       {needsSuccessor && (
         <SelectField
@@ -82,7 +83,11 @@ function DeactivationForm({ member, users }: DeactivationFormProps): ReactElemen
         />
       )}
       <ConsequenceList
-        items={[...(needsSuccessor ? HANDOVER_CONSEQUENCES : []), ...ACCESS_CONSEQUENCES]}
+        items={[
+          ...(needsSuccessor ? HANDOVER_CONSEQUENCES : []),
+          ...(member.role === 'admin' ? ADMIN_CONSEQUENCES : []),
+          ...ACCESS_CONSEQUENCES,
+        ]}
       />
     </FormSheet>
   );

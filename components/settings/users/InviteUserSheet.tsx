@@ -31,7 +31,7 @@ export function InviteUserSheet(): ReactElement {
     <FormSheet
       form={form}
       title="Invitar usuario"
-      subtitle="Recibirá por correo un código que vale 7 días"
+      subtitle="Recibirá un código por correo"
       submitLabel="Enviar invitación"
     >
       {isPlanFull && !inviteUser.isSuccess && (

@@ -15,7 +15,12 @@ import { useCurrentUser } from '@/lib/session/useSession';
 
 import { ROLE_DESCRIPTIONS } from './roleDescriptions';
 
-export function MemberRow({ member }: { member: TeamMemberResponse }): ReactElement {
+interface MemberRowProps {
+  member: TeamMemberResponse;
+  isLastAdmin: boolean;
+}
+
+export function MemberRow({ member, isLastAdmin }: MemberRowProps): ReactElement {
   const isCurrentUser = useCurrentUser().id === member.id;
   const requireOnline = useRequireOnline();
   const changeRole = useChangeUserRole();
@@ -34,13 +39,12 @@ export function MemberRow({ member }: { member: TeamMemberResponse }): ReactElem
   }
 
   function confirmRoleChange(): void {
-    changeRole.mutate({ path, body: { role: newRole } }, { onSuccess: () => setOpenOverlay(null) });
+    changeRole.mutate({ path, body: { role: newRole } }, { onSuccess: finishRoleChange });
   }
 
   function finishRoleChange(): void {
-    if (!changeRole.isSuccess) return;
-    showToast(`${firstName} ahora es ${newRoleLabel}`);
-    if (isCurrentUser) router.dismissTo('/settings');
+    setOpenOverlay(null);
+    showToast(`${isCurrentUser ? 'Ya tienes' : `${firstName} ya tiene`} el rol de ${newRoleLabel}`);
   }
 
   // The row moves to another section, which unmounts it, so the callbacks of `mutate` may not run.
@@ -54,15 +58,20 @@ export function MemberRow({ member }: { member: TeamMemberResponse }): ReactElem
     ? [
         {
           label: `Cambiar a ${newRoleLabel}`,
+          caption: isLastAdmin ? 'Primero nombra a otro administrador' : undefined,
           icon: 'swap-horizontal',
           tone: 'info',
+          disabled: isLastAdmin,
           onPress: () => setOpenOverlay('role'),
         },
         {
           label: 'Desactivar',
-          caption: 'Deja de entrar y libera su lugar',
+          caption: isCurrentUser
+            ? 'Solo otro administrador puede desactivarte'
+            : 'Pierde el acceso y libera su lugar',
           icon: 'person-remove-outline',
           tone: 'danger',
+          disabled: isCurrentUser,
           onPress: () =>
             router.push({ pathname: '/sheets/deactivate-user', params: { userId: member.id } }),
         },
@@ -100,14 +109,13 @@ export function MemberRow({ member }: { member: TeamMemberResponse }): ReactElem
       <ConfirmDialog
         isVisible={openOverlay === 'role'}
         icon="swap-horizontal"
-        title={`¿Cambiar a ${firstName} a ${newRoleLabel}?`}
+        title={`¿Cambiar ${isCurrentUser ? 'tu rol' : `el rol de ${firstName}`} a ${newRoleLabel}?`}
         message={ROLE_DESCRIPTIONS[newRole]}
         confirmLabel="Cambiar rol"
         isPending={changeRole.isPending}
         error={changeRole.error}
         onConfirm={confirmRoleChange}
         onCancel={() => setOpenOverlay(null)}
-        onDismiss={finishRoleChange}
       />
     </>
   );

@@ -14,7 +14,7 @@ import { reassignmentSchema } from '@/lib/domain/agencyForms';
 import { useClient } from '@/lib/queries/clients';
 import { useReassignClient, useUsers } from '@/lib/queries/users';
 
-import { listOtherUserOptions } from './listOtherUserOptions';
+import { getDefaultSuccessorId, listSuccessorOptions } from './successorOptions';
 
 const TITLE = 'Reasignar cliente';
 
@@ -48,11 +48,14 @@ interface ReassignmentFormProps {
 
 function ReassignmentForm({ client, users }: ReassignmentFormProps): ReactElement {
   const reassignClient = useReassignClient();
-  const ownerOptions = listOtherUserOptions(users, client.ownerUserId);
+  const ownerOptions = listSuccessorOptions(users, client.ownerUserId);
   const currentOwner = users.find((user) => user.id === client.ownerUserId);
   const form = useForm({
     schema: reassignmentSchema,
-    initialValues: { newOwnerUserId: '', revokePortalLinks: false },
+    initialValues: {
+      newOwnerUserId: getDefaultSuccessorId(ownerOptions),
+      revokePortalLinks: false,
+    },
     onSubmit: (body) => reassignClient.mutateAsync({ path: { client_id: client.id }, body }),
     onSuccess: () => closeWithToast('Cliente reasignado'),
   });
@@ -73,7 +76,7 @@ function ReassignmentForm({ client, users }: ReassignmentFormProps): ReactElemen
         name="newOwnerUserId"
         label="Nuevo asesor"
         placeholder="Elige a alguien de tu equipo"
-        hint={currentOwner && `Hoy está con ${currentOwner.name}.`}
+        hint={currentOwner && `Su asesor actual es ${currentOwner.name}.`}
         options={ownerOptions}
       />
       <ConsequenceList items={CONSEQUENCES} />

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/HeroCard';
@@ -12,15 +12,23 @@ import { StackScreen } from '@/components/ui/StackScreen';
 import { StepBar } from '@/components/ui/StepBar';
 import { Text } from '@/components/ui/Text';
 import { RADII } from '@/constants/spacing';
-import type { TeamResponse } from '@/lib/api/generated';
+import type { TeamMemberResponse, TeamResponse } from '@/lib/api/generated';
 import { formatCount, pluralize } from '@/lib/domain/text';
 import { useTeam } from '@/lib/queries/users';
+import { useCurrentUser } from '@/lib/session/useSession';
 
 import { InvitationRow } from './InvitationRow';
 import { MemberRow } from './MemberRow';
 
 export function UsersScreen(): ReactElement {
   const query = useTeam();
+  const { role } = useCurrentUser();
+
+  // Admins can demote themselves here.
+  useEffect(() => {
+    if (role !== 'admin') router.dismissTo('/settings');
+  }, [role]);
+
   const skeleton = (
     <>
       <Skeleton height={140} radius={RADII.hero} />
@@ -49,6 +57,14 @@ export function UsersScreen(): ReactElement {
 function Team({ team }: { team: TeamResponse }): ReactElement {
   const { seatLimit, usedSeatCount, users, invitations } = team;
   const freeSeatCount = seatLimit - usedSeatCount;
+  const adminCount = users.filter((user) => user.active && user.role === 'admin').length;
+  const renderMember = (member: TeamMemberResponse): ReactElement => (
+    <MemberRow
+      key={member.id}
+      member={member}
+      isLastAdmin={member.role === 'admin' && adminCount === 1}
+    />
+  );
   const activeRows = users.filter((user) => user.active).map(renderMember);
   const inactiveRows = users.filter((user) => !user.active).map(renderMember);
   const invitationRows = invitations.map((invitation) => (
@@ -80,10 +96,6 @@ function Team({ team }: { team: TeamResponse }): ReactElement {
       <Section title="Desactivados" rows={inactiveRows} />
     </>
   );
-}
-
-function renderMember(member: TeamResponse['users'][number]): ReactElement {
-  return <MemberRow key={member.id} member={member} />;
 }
 
 function Section({ title, rows }: { title: string; rows: ReactElement[] }): ReactElement | null {

@@ -7,10 +7,10 @@ from tests.support.commissions import (
     build_label_share,
     build_user_share,
     create_signed_credit,
+    list_event_summaries,
     set_bank_rate,
 )
 from zaguan.core.clock import get_today
-from zaguan.features.commissions.service import hand_over_shares
 from zaguan.models.credits import Stage
 
 
@@ -26,6 +26,11 @@ async def sign_credit(api, credit, signed_cents):
         f"/credits/{credit.id}/stage", json=body | {"signedCents": signed_cents}
     )
     response.raise_for_status()
+
+
+async def deactivate_user(api, user, *, successor):
+    body = {"successorUserId": str(successor.id)}
+    (await api.post(f"/users/{user.id}/deactivate", json=body)).raise_for_status()
 
 
 async def get_commission(api, credit_id):
@@ -88,29 +93,39 @@ async def test_default_split_change_leaves_existing_credits(admin_api, credit):
     assert await list_participant_names(admin_api, credit.id) == ["Mariana Solís"]
 
 
-async def test_hand_over_moves_default_shares(session, admin_api, admin, other_broker):
+async def test_hand_over_moves_default_shares(admin_api, admin, other_broker):
     shares = [build_user_share(other_broker, 100)]
     await admin_api.put("/default-commission-shares", json={"shares": shares})
 
-    await hand_over_shares(session, from_user_id=other_broker.id, to_user_id=admin.id)
+    await deactivate_user(admin_api, other_broker, successor=admin)
 
     default_split = (await admin_api.get("/default-commission-shares")).json()
     assert default_split["shares"][0]["userId"] == str(admin.id)
 
 
-async def test_hand_over_moves_unsigned_shares(session, admin_api, admin, other_broker, credit):
+async def test_hand_over_moves_unsigned_shares(admin_api, admin, other_broker, credit):
     shares = [build_user_share(other_broker, 100)]
     await admin_api.put(f"/credits/{credit.id}/commission-shares", json={"shares": shares})
 
-    await hand_over_shares(session, from_user_id=other_broker.id, to_user_id=admin.id)
+    await deactivate_user(admin_api, other_broker, successor=admin)
 
     assert await list_participant_names(admin_api, credit.id) == ["Laura Méndez"]
+
+
+async def test_hand_over_goes_into_the_history(session, admin_api, admin, other_broker, credit):
+    shares = [build_user_share(other_broker, 100)]
+    await admin_api.put(f"/credits/{credit.id}/commission-shares", json={"shares": shares})
+
+    await deactivate_user(admin_api, other_broker, successor=admin)
+
+    summaries = await list_event_summaries(session, credit=credit)
+    assert summaries[-1] == "La parte de Diego Herrera en el reparto pasó a Laura Méndez"
 
 
 async def test_hand_over_leaves_signed_shares(session, admin_api, admin, other_broker, client):
     shares = [build_user_share(other_broker, 100)]
     credit = await create_signed_credit(session, client=client, shares=shares)
 
-    await hand_over_shares(session, from_user_id=other_broker.id, to_user_id=admin.id)
+    await deactivate_user(admin_api, other_broker, successor=admin)
 
     assert await list_participant_names(admin_api, credit.id) == ["Diego Herrera"]

@@ -20,9 +20,11 @@ from zaguan.features.commissions.schemas import (
     ShareResponse,
 )
 from zaguan.features.commissions.splits import build_share_values, list_default_shares
+from zaguan.features.history.events import record_event
 from zaguan.models.agencies import Bank
 from zaguan.models.commissions import CommissionShare, DefaultCommissionShare
 from zaguan.models.credits import FINAL_STAGES, Credit, Stage
+from zaguan.models.history import EventKind
 from zaguan.models.users import User
 
 
@@ -136,29 +138,37 @@ async def get_commission(
     )
 
 
-async def hand_over_shares(session: AsyncSession, *, from_user_id: UUID, to_user_id: UUID) -> None:
+async def hand_over_shares(
+    session: AsyncSession, *, from_user: User, to_user: User, by_user_id: UUID
+) -> None:
     """Give a user's default and unsigned shares to another. Signed shares stay as they are."""
-    successor_values = {
-        "user_id": to_user_id,
-        "party_label": select(User.name).where(User.id == to_user_id).scalar_subquery(),
-    }
+    successor_values = {"user_id": to_user.id, "party_label": to_user.name}
     await session.execute(
         update(DefaultCommissionShare)
-        .where(DefaultCommissionShare.user_id == from_user_id)
+        .where(DefaultCommissionShare.user_id == from_user.id)
         .values(successor_values)
     )
     # The lock waits for a signing in progress, and then skips that credit.
     unsigned_share_ids = (
         select(CommissionShare.id)
         .join(Credit)
-        .where(CommissionShare.user_id == from_user_id, Credit.stage != Stage.FIRMADO)
+        .where(CommissionShare.user_id == from_user.id, Credit.stage != Stage.FIRMADO)
         .with_for_update(of=Credit, key_share=True)
     )
-    await session.execute(
+    credit_ids = await session.scalars(
         update(CommissionShare)
         .where(CommissionShare.id.in_(unsigned_share_ids))
         .values(successor_values)
+        .returning(CommissionShare.credit_id)
     )
+    for credit_id in set(credit_ids):
+        record_event(
+            session,
+            credit_id=credit_id,
+            kind=EventKind.COMMISSION,
+            summary=f"La parte de {from_user.name} en el reparto pasó a {to_user.name}",
+            by_user_id=by_user_id,
+        )
 
 
 def _calculate_amounts(

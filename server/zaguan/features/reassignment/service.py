@@ -53,7 +53,7 @@ async def hand_over_portfolio(
         to_user=to_user,
         by_user_id=by_user_id,
     )
-    await hand_over_shares(session, from_user_id=from_user.id, to_user_id=to_user.id)
+    await hand_over_shares(session, from_user=from_user, to_user=to_user, by_user_id=by_user_id)
 
 
 async def return_tasks_to_owners(session: AsyncSession, *, user_id: UUID) -> None:

@@ -4,21 +4,24 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import type { ParticipantResponse } from '@/lib/api/generated';
 import { getShortName } from '@/lib/domain/text';
-import { useParticipants } from '@/lib/queries/commissions';
 
 interface BrokerFilterProps {
+  brokers: ParticipantResponse[];
   /** Undefined stands for the whole agency. */
   broker: ParticipantResponse | undefined;
   onChange: (broker: ParticipantResponse | undefined) => void;
 }
 
-export function BrokerFilter({ broker, onChange }: BrokerFilterProps): ReactElement | null {
-  const users = useParticipants().data ?? [];
-  if (users.length < 2) return null;
+export function BrokerFilter({
+  brokers,
+  broker,
+  onChange,
+}: BrokerFilterProps): ReactElement | null {
+  if (brokers.length < 2) return null;
   return (
     <ChipRow isScrollable>
       <Chip label="Toda la agencia" isSelected={!broker} onPress={() => onChange(undefined)} />
-      {users.map((user) => (
+      {brokers.map((user) => (
         <Chip
           key={user.id}
           label={getShortName(user.name)}

@@ -16,7 +16,7 @@ import { useReportCredits } from '@/lib/queries/reports';
 import { useIsAdmin } from '@/lib/session/useSession';
 
 import { FigureCreditRow } from './FigureCreditRow';
-import { type FigureParams, getFigureLabel } from './figures';
+import { describePendingRates, type FigureParams, getFigureLabel } from './figures';
 
 const EMPTY_TITLES: Record<ReportFigure, string> = {
   signed: 'Sin firmas en este periodo',
@@ -71,7 +71,7 @@ interface TotalHeaderProps {
 
 function TotalHeader({ figure, total, period }: TotalHeaderProps): ReactElement {
   const isAdmin = useIsAdmin();
-  const { amountCents, creditCount } = total;
+  const { amountCents, creditCount, pendingRateCount } = total;
   const caption = `${formatCount(creditCount, 'crédito')} ${pluralize(creditCount, 'firmado')} ${formatPeriod(period)}`;
   if (figure === 'pending_rate') {
     const message = isAdmin
@@ -85,6 +85,11 @@ function TotalHeader({ figure, total, period }: TotalHeaderProps): ReactElement 
         {caption}
       </Text>
       <AmountText cents={amountCents} variant="display" color="heroText" />
+      {pendingRateCount > 0 && (
+        <Text variant="caption" color="heroSecondaryText">
+          No incluye {describePendingRates(pendingRateCount)}.
+        </Text>
+      )}
     </HeroCard>
   );
 }

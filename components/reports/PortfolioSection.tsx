@@ -3,20 +3,25 @@ import { type ReactElement, useState } from 'react';
 
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { QueryBoundary, type QueryState } from '@/components/ui/QueryBoundary';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
-import type { PortfolioCell } from '@/lib/api/generated';
+import type { Portfolio } from '@/lib/api/generated';
 import { formatCents } from '@/lib/domain/money';
 import { formatCount } from '@/lib/domain/text';
-import { usePortfolio } from '@/lib/queries/reports';
 
 import { groupPortfolio, type PortfolioGrouping, sumCells } from './groupPortfolio';
 import { PortfolioGroupRow } from './PortfolioGroupRow';
 
-export function PortfolioSection({ brokerId }: { brokerId: string | undefined }): ReactElement {
-  const query = usePortfolio(brokerId);
+interface PortfolioSectionProps {
+  query: QueryState<Portfolio>;
+  brokerId: string | undefined;
+}
+
+export function PortfolioSection({ query, brokerId }: PortfolioSectionProps): ReactElement {
+  const cells =
+    query.data?.cells.filter((cell) => !brokerId || cell.brokerUserId === brokerId) ?? [];
   const [grouping, setGrouping] = useState<PortfolioGrouping>('stage');
   const innerGrouping = grouping === 'stage' ? 'bank' : 'stage';
   const flipAction = {
@@ -24,7 +29,7 @@ export function PortfolioSection({ brokerId }: { brokerId: string | undefined })
     onPress: () => setGrouping(innerGrouping),
   };
 
-  function renderTable(cells: PortfolioCell[]): ReactElement {
+  function renderTable(): ReactElement {
     const groups = groupPortfolio(cells, grouping);
     const largestCents = Math.max(...groups.map((group) => group.requestedCents));
     const { creditCount, requestedCents } = sumCells(cells);
@@ -52,9 +57,9 @@ export function PortfolioSection({ brokerId }: { brokerId: string | undefined })
 
   return (
     <>
-      <SectionHeader title="Cartera" action={query.data?.length ? flipAction : undefined} />
+      <SectionHeader title="Cartera" action={cells.length > 0 ? flipAction : undefined} />
       <QueryBoundary query={query}>
-        {(cells) => (cells.length > 0 ? renderTable(cells) : <EmptyPortfolio />)}
+        {() => (cells.length > 0 ? renderTable() : <EmptyPortfolio />)}
       </QueryBoundary>
     </>
   );
@@ -68,7 +73,7 @@ function EmptyPortfolio(): ReactElement {
         title="Sin créditos en proceso"
         hint="Aquí verás cuánto hay en cada etapa y en cada banco."
         action={{
-          label: 'Nueva solicitud de crédito',
+          label: 'Nueva solicitud',
           icon: 'add',
           onPress: () => router.push('/sheets/credit-form'),
         }}

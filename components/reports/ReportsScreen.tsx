@@ -3,8 +3,8 @@ import { type ReactElement, useState } from 'react';
 
 import { TabScreen } from '@/components/ui/TabScreen';
 import type { ParticipantResponse } from '@/lib/api/generated';
+import { usePortfolio, useReportSummary } from '@/lib/queries/reports';
 import { useRefreshScreen } from '@/lib/queries/useRefreshScreen';
-import { useIsAdmin } from '@/lib/session/useSession';
 
 import { BrokerFilter } from './BrokerFilter';
 import { ExportButton } from './ExportButton';
@@ -15,11 +15,13 @@ import { TeamSection } from './TeamSection';
 import { usePeriodForm } from './usePeriodForm';
 
 export function ReportsScreen(): ReactElement {
-  const isAdmin = useIsAdmin();
   const refreshScreen = useRefreshScreen();
   const { form, period } = usePeriodForm();
   const [broker, setBroker] = useState<ParticipantResponse>();
   const filters = period && { ...period, broker: broker?.id };
+  const summaryQuery = useReportSummary(filters);
+  const portfolioQuery = usePortfolio();
+  const team = summaryQuery.data?.team;
 
   return (
     <TabScreen
@@ -30,10 +32,16 @@ export function ReportsScreen(): ReactElement {
       <FormikProvider value={form}>
         <PeriodFilter />
       </FormikProvider>
-      {isAdmin && <BrokerFilter broker={broker} onChange={setBroker} />}
-      {filters && <SummarySection filters={filters} brokerName={broker?.name} />}
-      <PortfolioSection brokerId={broker?.id} />
-      {isAdmin && period && !broker && <TeamSection period={period} />}
+      <BrokerFilter
+        brokers={portfolioQuery.data?.brokers ?? []}
+        broker={broker}
+        onChange={setBroker}
+      />
+      {filters && (
+        <SummarySection query={summaryQuery} filters={filters} brokerName={broker?.name} />
+      )}
+      <PortfolioSection query={portfolioQuery} brokerId={broker?.id} />
+      {period && team && <TeamSection team={team} period={period} />}
     </TabScreen>
   );
 }

@@ -1,22 +1,19 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { AmountText } from '@/components/ui/AmountText';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
-import { Divider } from '@/components/ui/Divider';
-import { ListRow } from '@/components/ui/ListRow';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { SPACING } from '@/constants/spacing';
 import type { ReportSummary } from '@/lib/api/generated';
-import { type CalendarMonth, formatMonth, getMonthRange } from '@/lib/domain/dates';
+import { type CalendarMonth, getMonthRange } from '@/lib/domain/dates';
 import { formatCents } from '@/lib/domain/money';
 import { formatPeriod, isMonthInPeriod, type ReportPeriod } from '@/lib/domain/reportPeriod';
-import { capitalize, formatCount } from '@/lib/domain/text';
+import { formatCount } from '@/lib/domain/text';
 
 import { MonthlyChart } from './MonthlyChart';
+import { SelectedMonthRow } from './SelectedMonthRow';
 
 interface SignedCardProps {
   summary: ReportSummary;
@@ -27,7 +24,8 @@ interface SignedCardProps {
 export function SignedCard({ summary, onOpenCredits }: SignedCardProps): ReactElement {
   const [selectedMonth, setSelectedMonth] = useState<CalendarMonth>();
   const { startDate, endDate, signedCents, signedCount, months } = summary;
-  const selectedTotal = months.find(({ month }) => month === selectedMonth);
+  const selectedIndex = months.findIndex(({ month }) => month === selectedMonth);
+  const selectedTotal = months[selectedIndex];
   const label = `Firmado ${formatPeriod(summary)}`;
   const countLabel = formatCount(signedCount, 'crédito');
 
@@ -53,20 +51,14 @@ export function SignedCard({ summary, onOpenCredits }: SignedCardProps): ReactEl
         onMonthPress={(month) => setSelectedMonth(month === selectedMonth ? undefined : month)}
       />
       {selectedTotal && (
-        <View style={styles.selectedMonth}>
-          <Divider />
-          <ListRow
-            title={capitalize(formatMonth(selectedTotal.month))}
-            caption={formatCount(selectedTotal.signedCount, 'crédito')}
-            trailing={<AmountText cents={selectedTotal.signedCents} />}
-            onPress={() => onOpenCredits(getMonthRange(selectedTotal.month))}
-          />
-        </View>
+        <SelectedMonthRow
+          total={selectedTotal}
+          previousMonth={months[selectedIndex - 1]?.month}
+          nextMonth={months[selectedIndex + 1]?.month}
+          onSelectMonth={setSelectedMonth}
+          onPress={() => onOpenCredits(getMonthRange(selectedTotal.month))}
+        />
       )}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  selectedMonth: { marginBottom: -SPACING.lg },
-});

@@ -5,28 +5,28 @@ import { AmountText } from '@/components/ui/AmountText';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
-import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { QueryBoundary, type QueryState } from '@/components/ui/QueryBoundary';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { RADII, SPACING } from '@/constants/spacing';
-import type { ReportFigure } from '@/lib/api/generated';
+import type { ReportFigure, ReportSummary } from '@/lib/api/generated';
 import { formatCents } from '@/lib/domain/money';
 import type { ReportPeriod } from '@/lib/domain/reportPeriod';
-import { formatCount, getFirstName, pluralize } from '@/lib/domain/text';
-import { type ReportFilters, useReportSummary } from '@/lib/queries/reports';
+import { getFirstName } from '@/lib/domain/text';
+import type { ReportFilters } from '@/lib/queries/reports';
 import { useIsAdmin } from '@/lib/session/useSession';
 
 import { FigureTile } from './FigureTile';
-import { FIGURE_LABELS, getFigureLabel, openFigureCredits } from './figures';
+import { describePendingRates, FIGURE_LABELS, getFigureLabel, openFigureCredits } from './figures';
 import { SignedCard } from './SignedCard';
 
 interface SummarySectionProps {
+  query: QueryState<ReportSummary>;
   filters: ReportFilters;
   brokerName: string | undefined;
 }
 
-export function SummarySection({ filters, brokerName }: SummarySectionProps): ReactElement {
-  const query = useReportSummary(filters);
+export function SummarySection({ query, filters, brokerName }: SummarySectionProps): ReactElement {
   const isAdmin = useIsAdmin();
 
   function openFigure(figure: ReportFigure, period?: ReportPeriod): void {
@@ -69,7 +69,7 @@ export function SummarySection({ filters, brokerName }: SummarySectionProps): Re
             <Notice
               tone="warning"
               title={FIGURE_LABELS.pending_rate}
-              message={describePendingRates(summary.pendingRateCount)}
+              message={`Las comisiones no incluyen ${describePendingRates(summary.pendingRateCount)}.`}
               action={{
                 label: isAdmin ? 'Revisar y fijar la tasa' : 'Ver cuáles',
                 onPress: () => openFigure('pending_rate'),
@@ -80,11 +80,6 @@ export function SummarySection({ filters, brokerName }: SummarySectionProps): Re
       )}
     </QueryBoundary>
   );
-}
-
-function describePendingRates(creditCount: number): string {
-  const verb = pluralize(creditCount, 'tiene', 'tienen');
-  return `Las comisiones no incluyen ${formatCount(creditCount, 'crédito')} que aún no ${verb} tasa.`;
 }
 
 function SummarySkeleton(): ReactElement {

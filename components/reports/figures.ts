@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import type { ReportFigure } from '@/lib/api/generated';
+import { formatCount, pluralize } from '@/lib/domain/text';
 import type { ReportFilters } from '@/lib/queries/reports';
 
 export const FIGURE_LABELS: Record<ReportFigure, string> = {
@@ -21,6 +22,12 @@ export interface FigureParams extends ReportFilters {
 
 export function getFigureLabel(figure: ReportFigure, ownerName: string | undefined): string {
   return figure === 'share' && ownerName ? `Parte de ${ownerName}` : FIGURE_LABELS[figure];
+}
+
+/** "2 créditos que aún no tienen tasa" */
+export function describePendingRates(creditCount: number): string {
+  const verb = pluralize(creditCount, 'tiene', 'tienen');
+  return `${formatCount(creditCount, 'crédito')} que aún no ${verb} tasa`;
 }
 
 export function openFigureCredits(params: FigureParams): void {

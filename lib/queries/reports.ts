@@ -2,15 +2,13 @@ import { useMutation, type UseMutationResult, useQuery } from '@tanstack/react-q
 
 import type {
   ListReportCreditsData,
-  PortfolioCell,
+  Portfolio,
   ReportCreditPage,
   ReportSummary,
-  TeamReport,
 } from '@/lib/api/generated';
 import {
   getPortfolioOptions,
   getReportSummaryOptions,
-  getTeamReportOptions,
   listReportCreditsInfiniteOptions,
 } from '@/lib/api/generated/@tanstack/react-query.gen';
 import type { ReportPeriod } from '@/lib/domain/reportPeriod';
@@ -25,16 +23,16 @@ export interface ReportFilters extends ReportPeriod {
   broker?: string;
 }
 
-export function useReportSummary(filters: ReportFilters): QueryResult<ReportSummary> {
-  return useQuery({ ...getReportSummaryOptions({ query: filters }), meta: PERSISTED });
+export function useReportSummary(filters: ReportFilters | undefined): QueryResult<ReportSummary> {
+  return useQuery({
+    ...getReportSummaryOptions({ query: filters }),
+    enabled: filters !== undefined,
+    meta: PERSISTED,
+  });
 }
 
-export function usePortfolio(broker: string | undefined): QueryResult<PortfolioCell[]> {
-  return useQuery({ ...getPortfolioOptions({ query: { broker } }), meta: PERSISTED });
-}
-
-export function useTeamReport({ startDate, endDate }: ReportPeriod): QueryResult<TeamReport> {
-  return useQuery({ ...getTeamReportOptions({ query: { startDate, endDate } }), meta: PERSISTED });
+export function usePortfolio(): QueryResult<Portfolio> {
+  return useQuery({ ...getPortfolioOptions(), meta: PERSISTED });
 }
 
 export function useReportCredits(

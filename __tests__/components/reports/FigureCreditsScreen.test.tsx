@@ -16,11 +16,11 @@ const CREDIT: ReportCredit = {
   amountCents: 1_200_000,
 };
 
-function renderList(credit: ReportCredit) {
+function renderList(credit: ReportCredit, pendingRateCount = 0) {
   const page: ReportCreditPage = {
     items: [credit],
     nextCursor: null,
-    total: { amountCents: 9_900_000, creditCount: 7 },
+    total: { amountCents: 9_900_000, creditCount: 7, pendingRateCount },
   };
   renderScreen(<FigureCreditsScreen />, {
     params: { figure: 'share', startDate: '2027-01-01', endDate: '2027-12-31' },
@@ -33,6 +33,14 @@ it("shows the server's total for all pages", async () => {
 
   expect(await screen.findByText('$99,000')).toBeOnTheScreen();
   expect(screen.getByText('7 créditos firmados en 2027')).toBeOnTheScreen();
+});
+
+it('says that the total leaves out pending rates of any page', async () => {
+  renderList(CREDIT, 2);
+
+  expect(
+    await screen.findByText('No incluye 2 créditos que aún no tienen tasa.'),
+  ).toBeOnTheScreen();
 });
 
 it('opens a credit from its row', async () => {

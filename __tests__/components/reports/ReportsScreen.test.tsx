@@ -7,13 +7,18 @@ import { createErrorResponse } from '@/__tests__/support/inMemoryServer';
 import { pressButton } from '@/__tests__/support/interactions';
 import { renderScreen } from '@/__tests__/support/renderScreen';
 import { ReportsScreen } from '@/components/reports/ReportsScreen';
-import type { PortfolioCell, ReportSummary, TeamReport } from '@/lib/api/generated';
+import type {
+  ParticipantTotal,
+  PortfolioCell,
+  ReportSummary,
+  TeamReport,
+} from '@/lib/api/generated';
 
 const SUMMARY_ROUTE = 'GET /reports/summary';
 const EXPORT_ROUTE = 'GET /reports/export.csv';
 const JANUARY = { startDate: '2027-01-01', endDate: '2027-01-31' };
-const BANORTE = { bankId: createId(), bankName: 'Banorte' };
-const HSBC = { bankId: createId(), bankName: 'HSBC' };
+const BANORTE = { bankId: createId(), bankName: 'Banorte', brokerUserId: BROKER.id };
+const HSBC = { bankId: createId(), bankName: 'HSBC', brokerUserId: ADMIN.id };
 
 const SUMMARY: ReportSummary = {
   ...JANUARY,
@@ -23,17 +28,25 @@ const SUMMARY: ReportSummary = {
   userShareCents: 1_725_000,
   receivableCents: 2_000_050,
   pendingRateCount: 0,
+  team: null,
   months: [
     { month: '2026-11', signedCents: 0, signedCount: 0 },
     { month: '2026-12', signedCents: 12_345_678_950, signedCount: 3 },
     { month: '2027-01', signedCents: 250_000_000, signedCount: 1 },
   ],
 };
-const PORTFOLIO: PortfolioCell[] = [
+const PORTFOLIO_CELLS: PortfolioCell[] = [
   { ...BANORTE, stage: 'prospecto', creditCount: 2, requestedCents: 500_000_000 },
   { ...BANORTE, stage: 'avaluo', creditCount: 1, requestedCents: 100_000_000 },
   { ...HSBC, stage: 'prospecto', creditCount: 1, requestedCents: 200_000_000 },
 ];
+const AGENCY_TOTAL: ParticipantTotal = {
+  userId: null,
+  name: 'Agencia',
+  shareCents: 1_150_000,
+  receivableCents: 0,
+  hasPendingRate: false,
+};
 const TEAM: TeamReport = {
   hasWholeMonths: true,
   brokers: [
@@ -46,18 +59,20 @@ const TEAM: TeamReport = {
       progressPct: 50,
     },
   ],
-  participants: [{ userId: null, name: 'Agencia', shareCents: 1_150_000, receivableCents: 0 }],
+  participants: [AGENCY_TOTAL],
 };
 
-async function renderReports({ user = BROKER, summary = SUMMARY } = {}) {
+async function renderReports({ user = BROKER, summary = SUMMARY, team = TEAM } = {}) {
+  const isAdmin = user.role === 'admin';
   const result = renderScreen(<ReportsScreen />, {
     user,
     now: '2027-02-01T01:30:00Z',
     routes: {
-      [SUMMARY_ROUTE]: () => summary,
-      'GET /reports/portfolio': () => PORTFOLIO,
-      'GET /reports/team': () => TEAM,
-      'GET /commission-participants': () => PARTICIPANTS,
+      [SUMMARY_ROUTE]: () => ({ ...summary, team: isAdmin ? team : null }),
+      'GET /reports/portfolio': () => ({
+        cells: PORTFOLIO_CELLS,
+        brokers: isAdmin ? PARTICIPANTS : [],
+      }),
       [EXPORT_ROUTE]: () => new Response('Cliente\r\n'),
     },
   });
@@ -112,6 +127,18 @@ it("shows a month's full amount when its bar is tapped", async () => {
   expect(screen.getByText('$123,456,789.50')).toBeOnTheScreen();
 });
 
+it.each([
+  ['Mes anterior', 'Noviembre de 2026'],
+  ['Mes siguiente', 'Enero de 2027'],
+])('moves the selected month with "%s"', async (arrowName, expectedMonth) => {
+  await renderReports();
+  await pressButton(/^Diciembre de 2026/);
+
+  await pressButton(arrowName);
+
+  expect(screen.getByText(expectedMonth)).toBeOnTheScreen();
+});
+
 it('requests a custom range', async () => {
   const { getLastQuery } = await renderReports();
 
@@ -153,6 +180,14 @@ it('flips the portfolio to group by bank', async () => {
   expect(screen.getByLabelText('Banorte: 3 créditos, $6,000,000')).toBeOnTheScreen();
 });
 
+it('limits the portfolio to the chosen broker', async () => {
+  await renderReports({ user: ADMIN });
+
+  await selectChoice('radio', 'Mariana Solís');
+
+  expect(screen.getByLabelText('Prospecto: 2 créditos, $5,000,000')).toBeOnTheScreen();
+});
+
 it('shows a broker neither the broker filter nor the team', async () => {
   await renderReports();
 
@@ -163,6 +198,14 @@ it('shows an admin each broker against their goal', async () => {
   await renderReports({ user: ADMIN });
 
   expect(await screen.findByText('50% de $5,000,000')).toBeOnTheScreen();
+});
+
+it('does not call a participant fully collected while a rate is pending', async () => {
+  const participants = [{ ...AGENCY_TOTAL, hasPendingRate: true }];
+  await renderReports({ user: ADMIN, team: { ...TEAM, participants } });
+
+  expect(screen.getByText('No incluye créditos sin tasa')).toBeOnTheScreen();
+  expect(screen.queryByText('Todo cobrado')).not.toBeOnTheScreen();
 });
 
 it("opens a label's shares from the totals per participant", async () => {

@@ -236,7 +236,6 @@ ROUTES = [
     Route(ADMIN, f"DELETE {SIGNED_CREDIT}/commission-collection"),
     Route(STAFF, "GET /reports/summary", query=BROKER_FILTER),
     Route(STAFF, "GET /reports/credits", query=BROKER_FILTER),
-    Route(STAFF, "GET /reports/portfolio", query=BROKER_FILTER),
+    Route(STAFF, "GET /reports/portfolio"),
     Route(STAFF, "GET /reports/export.csv", query=BROKER_FILTER),
-    Route(ADMIN, "GET /reports/team"),
 ]

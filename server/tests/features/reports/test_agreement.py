@@ -72,22 +72,22 @@ async def test_goal_card_shows_the_signed_amount_of_the_summary(broker_api):
 
 
 async def test_brokers_add_up_to_the_signed_amount(admin_api):
-    brokers = (await get_json(admin_api, "/reports/team"))["brokers"]
     summary = await get_json(admin_api, "/reports/summary")
+    brokers = summary["team"]["brokers"]
 
     assert sum(broker["signedCents"] for broker in brokers) == summary["signedCents"]
 
 
 async def test_participants_add_up_to_the_gross_and_the_receivable(admin_api):
-    participants = (await get_json(admin_api, "/reports/team"))["participants"]
     summary = await get_json(admin_api, "/reports/summary")
+    participants = summary["team"]["participants"]
 
     assert sum(item["shareCents"] for item in participants) == summary["grossCents"]
     assert sum(item["receivableCents"] for item in participants) == summary["receivableCents"]
 
 
 async def test_each_participants_list_adds_up_to_their_total(admin_api):
-    participants = (await get_json(admin_api, "/reports/team"))["participants"]
+    participants = (await get_json(admin_api, "/reports/summary"))["team"]["participants"]
 
     assert len(participants) == 4
     for item in participants:
@@ -97,9 +97,18 @@ async def test_each_participants_list_adds_up_to_their_total(admin_api):
 
 
 @pytest.mark.parametrize(
-    "path", ["summary", "credits", "credits?figure=share", "portfolio", "team", "export.csv"]
+    ("path", "expected_count"),
+    [
+        ("summary", 5),
+        ("credits", 3),
+        ("credits?figure=share", 3),
+        ("portfolio", 3),
+        ("export.csv", 2),
+    ],
 )
-async def test_statement_count_is_constant(session, admin_api, client, record_statements, path):
+async def test_statement_count_is_constant(
+    session, admin_api, client, record_statements, path, expected_count
+):
     async def count_statements():
         with record_statements() as statements:
             (await admin_api.get(f"/reports/{path}")).raise_for_status()
@@ -109,4 +118,4 @@ async def test_statement_count_is_constant(session, admin_api, client, record_st
     for _ in range(5):
         await create_signed_credit(session, client=client)
 
-    assert await count_statements() == initial_count <= 3
+    assert await count_statements() == initial_count == expected_count

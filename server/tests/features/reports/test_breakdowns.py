@@ -20,12 +20,12 @@ async def get_progress(session, user, *, whole_agency=False):
 
 
 async def get_broker_totals(api, **params):
-    team = (await api.get("/reports/team", params=params)).json()
+    team = (await api.get("/reports/summary", params=params)).json()["team"]
     return {broker["name"]: broker for broker in team["brokers"]}
 
 
 async def list_portfolio_cells(api):
-    cells = (await api.get("/reports/portfolio")).json()
+    cells = (await api.get("/reports/portfolio")).json()["cells"]
     return [
         (cell["bankName"], cell["stage"], cell["creditCount"], cell["requestedCents"])
         for cell in cells
@@ -90,6 +90,36 @@ async def test_deactivated_user_is_listed_only_with_signings(session, admin_api,
         "Laura Méndez",
         "Mariana Solís",
     ]
+
+
+@pytest.mark.usefixtures("march_signings")
+async def test_participant_total_flags_the_pending_rates_that_it_leaves_out(admin_api):
+    participants = (await admin_api.get("/reports/summary")).json()["team"]["participants"]
+
+    assert [(item["shareCents"], item["hasPendingRate"]) for item in participants] == [
+        (240_000_00, False),
+        (51_464_08, True),
+        (38_000_00, True),
+        (4_733_45, False),
+    ]
+
+
+async def test_broker_gets_no_team_totals(broker_api):
+    assert (await broker_api.get("/reports/summary")).json()["team"] is None
+
+
+@pytest.mark.usefixtures("admin")
+async def test_broker_gets_no_colleagues_to_filter_by(broker_api):
+    assert (await broker_api.get("/reports/portfolio")).json()["brokers"] == []
+
+
+async def test_admins_portfolio_has_a_cell_for_each_broker(session, admin_api, admin, credit):
+    admin_client = await factories.create_client(session, owner=admin)
+    await factories.create_credit(session, client=admin_client)
+
+    cells = (await admin_api.get("/reports/portfolio")).json()["cells"]
+
+    assert {cell["brokerUserId"] for cell in cells} == {str(admin.id), str(credit.broker_user_id)}
 
 
 async def test_portfolio_groups_by_stage_and_bank(session, broker_api, client):

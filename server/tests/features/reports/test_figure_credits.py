@@ -46,6 +46,16 @@ async def test_pending_rate_is_listed_without_an_amount(session, broker_api, cli
     assert item["amountCents"] is None
 
 
+@pytest.mark.usefixtures("march_signings")
+@pytest.mark.parametrize(("figure", "expected_count"), [("signed", 0), ("gross", 1), ("share", 1)])
+async def test_total_counts_the_pending_rates_that_it_leaves_out(
+    broker_api, figure, expected_count
+):
+    page = await get_page(broker_api, figure=figure)
+
+    assert page["total"]["pendingRateCount"] == expected_count
+
+
 @pytest.mark.parametrize("figure", ["signed", "share"])
 async def test_pages_of_one_signing_date_skip_and_repeat_nothing(
     session, broker_api, client, figure

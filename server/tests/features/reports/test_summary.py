@@ -101,6 +101,17 @@ async def test_chart_follows_a_period_older_than_twelve_months(session, broker_a
     assert summary["months"][-1] == expected_month
 
 
+@pytest.mark.parametrize(
+    ("end_date", "expected_last_month"), [("2026-12-31", "2026-12"), ("2027-12-31", "2027-03")]
+)
+async def test_chart_ends_with_a_long_period_but_never_in_the_future(
+    broker_api, end_date, expected_last_month
+):
+    summary = await get_summary(broker_api, startDate="2026-01-01", endDate=end_date)
+
+    assert summary["months"][-1]["month"] == expected_last_month
+
+
 async def test_reversed_period_is_rejected(broker_api):
     error = await get_summary(broker_api, startDate="2027-03-02", endDate="2027-03-01")
 
@@ -114,14 +125,14 @@ async def test_impossible_date_is_rejected(broker_api, end_date):
     assert response.status_code == 422
 
 
-@pytest.mark.parametrize("path", ["summary", "credits", "portfolio", "export.csv"])
+@pytest.mark.parametrize("path", ["summary", "credits", "export.csv"])
 async def test_broker_cannot_filter_by_a_colleague(broker_api, other_broker, path):
     response = await broker_api.get(f"/reports/{path}", params={"broker": str(other_broker.id)})
 
     assert response.status_code == 403
 
 
-@pytest.mark.parametrize("path", ["summary", "credits", "portfolio", "export.csv"])
+@pytest.mark.parametrize("path", ["summary", "credits", "export.csv"])
 async def test_broker_of_another_agency_is_not_found(other_agency_api, broker, path):
     response = await other_agency_api.get(f"/reports/{path}", params={"broker": str(broker.id)})
 

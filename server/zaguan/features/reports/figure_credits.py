@@ -116,10 +116,12 @@ def _is_participant_share(scope: ReportScope, party_label: str | None) -> Column
 
 
 async def _sum_amounts(session: AsyncSession, amounts: Select[Any, Any]) -> ReportCreditTotal:
+    amount_cents = amounts.subquery().c.amount_cents
     result = await session.execute(
         select(
-            sum_cents(amounts.subquery().c.amount_cents).label("amount_cents"),
+            sum_cents(amount_cents).label("amount_cents"),
             func.count().label("credit_count"),
+            func.count().filter(amount_cents.is_(None)).label("pending_rate_count"),
         )
     )
     return ReportCreditTotal.model_validate(result.one())

@@ -27,10 +27,10 @@ def format_month_key(day: date) -> str:
 
 
 def list_chart_months(period: Period, today: date) -> list[date]:
-    """Return the first days of the last twelve months, or of older ones if `period` is older."""
+    """Return the first days of the last twelve months, or else of those that end `period`."""
     recent_months = _list_months_through(today)
-    if period.end_date < recent_months[0]:
-        return _list_months_through(period.end_date)
+    if period.start_date < recent_months[0]:
+        return _list_months_through(min(period.end_date, today))
     return recent_months
 
 

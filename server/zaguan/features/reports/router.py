@@ -4,21 +4,15 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Query
 from fastapi.responses import StreamingResponse
 
-from zaguan.access.dependencies import SignedInAdmin, SignedInUser
+from zaguan.access.dependencies import SignedInUser
 from zaguan.core.clock import get_today
 from zaguan.core.dependencies import AppSessionFactory, DatabaseSession
 from zaguan.core.errors import InvalidFieldError
 from zaguan.core.fields import CalendarDate
 from zaguan.core.spreadsheets import CSV_MEDIA_TYPE
-from zaguan.features.reports import export, figure_credits, portfolio, summary, team
+from zaguan.features.reports import export, figure_credits, portfolio, summary
 from zaguan.features.reports.periods import Period, get_month_period
-from zaguan.features.reports.schemas import (
-    PortfolioCell,
-    ReportCreditPage,
-    ReportFigure,
-    ReportSummary,
-    TeamReport,
-)
+from zaguan.features.reports.schemas import Portfolio, ReportCreditPage, ReportFigure, ReportSummary
 from zaguan.features.reports.scope import ReportScope, resolve_scope
 
 router = APIRouter(prefix="/reports", tags=["reports"])
@@ -74,15 +68,8 @@ async def list_report_credits(
 
 
 @router.get("/portfolio")
-async def get_portfolio(session: DatabaseSession, scope: RequestedScope) -> list[PortfolioCell]:
-    return await portfolio.list_portfolio_cells(session, scope=scope)
-
-
-@router.get("/team")
-async def get_team_report(
-    session: DatabaseSession, user: SignedInAdmin, period: RequestedPeriod
-) -> TeamReport:
-    return await team.get_team_report(session, agency_id=user.agency_id, period=period)
+async def get_portfolio(session: DatabaseSession, user: SignedInUser) -> Portfolio:
+    return await portfolio.get_portfolio(session, user=user)
 
 
 @router.get(

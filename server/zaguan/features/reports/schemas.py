@@ -4,6 +4,7 @@ from uuid import UUID
 
 from zaguan.core.pagination import Page
 from zaguan.core.schemas import ResponseModel
+from zaguan.features.commissions.schemas import ParticipantResponse
 from zaguan.models.credits import Stage
 
 
@@ -28,6 +29,29 @@ class MonthTotal(ResponseModel):
     signed_count: int
 
 
+class BrokerTotal(GoalProgress):
+    user_id: UUID
+    name: str
+    signed_count: int
+
+
+class ParticipantTotal(ResponseModel):
+    # Null for a participant that is only a label.
+    user_id: UUID | None
+    name: str
+    share_cents: int
+    receivable_cents: int
+    # True when both amounts leave out a credit that has no rate yet.
+    has_pending_rate: bool
+
+
+class TeamReport(ResponseModel):
+    # Goals are monthly, so a period that cuts a month is compared with none.
+    has_whole_months: bool
+    brokers: list[BrokerTotal]
+    participants: list[ParticipantTotal]
+
+
 class ReportSummary(ResponseModel):
     start_date: date
     end_date: date
@@ -39,6 +63,8 @@ class ReportSummary(ResponseModel):
     # Credits that the three commission figures leave out, because they have no rate yet.
     pending_rate_count: int
     months: list[MonthTotal]
+    # Present only when the report covers the whole agency.
+    team: TeamReport | None
 
 
 class ReportCredit(ResponseModel):
@@ -56,6 +82,8 @@ class ReportCredit(ResponseModel):
 class ReportCreditTotal(ResponseModel):
     amount_cents: int
     credit_count: int
+    # The listed credits that `amount_cents` leaves out.
+    pending_rate_count: int
 
 
 class ReportCreditPage(Page[ReportCredit]):
@@ -67,26 +95,12 @@ class PortfolioCell(ResponseModel):
     stage: Stage
     bank_id: UUID
     bank_name: str
+    broker_user_id: UUID
     credit_count: int
     requested_cents: int
 
 
-class BrokerTotal(GoalProgress):
-    user_id: UUID
-    name: str
-    signed_count: int
-
-
-class ParticipantTotal(ResponseModel):
-    # Null for a participant that is only a label.
-    user_id: UUID | None
-    name: str
-    share_cents: int
-    receivable_cents: int
-
-
-class TeamReport(ResponseModel):
-    # Goals are monthly, so a period that cuts a month is compared with none.
-    has_whole_months: bool
-    brokers: list[BrokerTotal]
-    participants: list[ParticipantTotal]
+class Portfolio(ResponseModel):
+    cells: list[PortfolioCell]
+    # The users that an admin can filter by, deactivated ones included. Empty for a broker.
+    brokers: list[ParticipantResponse]

@@ -1,4 +1,4 @@
-"""The figures of a period, and the signed amount of each month in the chart."""
+"""The figures of a period, the chart's months and, for the whole agency, the team's totals."""
 
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -18,6 +18,7 @@ from zaguan.features.reports.scope import (
     sum_cents,
     sum_uncollected_cents,
 )
+from zaguan.features.reports.team import get_team_report
 from zaguan.models.commissions import CommissionShare
 from zaguan.models.credits import Credit
 
@@ -43,15 +44,19 @@ async def get_summary(
             pending_rate.correlate(None).label("pending_rate_count"),
         ).where(is_in_period, scope.includes_broker())
     )
+    team = None
+    if scope.broker_id is None:
+        team = await get_team_report(session, agency_id=scope.user.agency_id, period=period)
     return ReportSummary(
         start_date=period.start_date,
         end_date=period.end_date,
-        months=await list_month_totals(session, scope=scope, period=period),
+        months=await _list_month_totals(session, scope=scope, period=period),
+        team=team,
         **result.mappings().one(),
     )
 
 
-async def list_month_totals(
+async def _list_month_totals(
     session: AsyncSession, *, scope: ReportScope, period: Period
 ) -> list[MonthTotal]:
     months = list_chart_months(period, get_today())

@@ -74,15 +74,16 @@ async def _list_participant_totals(
             func.min(CommissionShare.party_label).label("party_label"),
             sum_cents(CommissionShare.amount_cents).label("share_cents"),
             sum_uncollected_cents(CommissionShare.amount_cents).label("receivable_cents"),
+            func.bool_or(CommissionShare.amount_cents.is_(None)).label("has_pending_rate"),
         )
         .join_from(CommissionShare, Credit)
-        .where(is_signed_in_period(agency_id, period), CommissionShare.amount_cents.is_not(None))
+        .where(is_signed_in_period(agency_id, period))
         .group_by(CommissionShare.user_id, label_key)
         .subquery()
     )
     name = func.coalesce(User.name, totals.c.party_label).label("name")
     rows = await session.execute(
-        select(totals.c.user_id, name, totals.c.share_cents, totals.c.receivable_cents)
+        select(totals, name)
         .outerjoin_from(totals, User, User.id == totals.c.user_id)
         .order_by(totals.c.share_cents.desc(), name)
     )

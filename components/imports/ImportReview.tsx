@@ -49,22 +49,37 @@ export function ImportReview({ draft, picker, onImported }: ImportReviewProps): 
     );
   }
 
-  const footer =
-    unmatchedLabels.length > 0 ? (
-      <Button label="Elegir columnas" onPress={() => router.push('/sheets/import-columns')} />
-    ) : (
+  function renderMainAction(): ReactElement {
+    if (unmatchedLabels.length > 0) {
+      return (
+        <Button label="Elegir columnas" onPress={() => router.push('/sheets/import-columns')} />
+      );
+    }
+    if (rowCount === 0) {
+      return (
+        <Button
+          label="Elegir otro archivo"
+          isLoading={picker.isLoading}
+          onPress={picker.pickFile}
+        />
+      );
+    }
+    return (
       <>
         <Text variant="caption" color="secondaryText" align="center">
-          {getFooterHint(rowCount, isUnanswered)}
+          {isUnanswered
+            ? 'Responde las preguntas para continuar.'
+            : 'Nada se guarda hasta que importes.'}
         </Text>
         <Button
-          label={rowCount > 0 ? `Importar ${formatCount(rowCount, 'fila')}` : 'Importar'}
-          disabled={rowCount === 0 || isUnanswered || picker.isLoading}
+          label={`Importar ${formatCount(rowCount, 'fila')}`}
+          disabled={isUnanswered || picker.isLoading}
           isLoading={runImport.isPending}
           onPress={requireOnline(confirmImport)}
         />
       </>
     );
+  }
 
   return (
     <StackScreen
@@ -73,7 +88,7 @@ export function ImportReview({ draft, picker, onImported }: ImportReviewProps): 
         <>
           {picker.errorMessage && <Notice tone="danger" message={picker.errorMessage} />}
           {errorMessage && <Notice tone="danger" message={errorMessage} />}
-          {footer}
+          {renderMainAction()}
         </>
       }
     >
@@ -85,7 +100,14 @@ export function ImportReview({ draft, picker, onImported }: ImportReviewProps): 
         />
       ) : (
         <>
-          <ImportTotals overline="Vas a agregar" summary={preview.summary} />
+          {rowCount > 0 ? (
+            <ImportTotals overline="Vas a agregar" summary={preview.summary} />
+          ) : (
+            <Notice
+              title="Nada que importar"
+              message="Todas las filas están repetidas o tienen errores. Tócalas para ver el motivo."
+            />
+          )}
           <ImportQuestions preview={preview} answers={answers} onChange={setAnswers} />
           <RowCategories summary={preview.summary} />
         </>
@@ -93,11 +115,4 @@ export function ImportReview({ draft, picker, onImported }: ImportReviewProps): 
       <ImportSource draft={draft} picker={picker} disabled={runImport.isPending} />
     </StackScreen>
   );
-}
-
-function getFooterHint(rowCount: number, isUnanswered: boolean): string {
-  if (rowCount === 0) return 'No hay filas nuevas y correctas en este archivo.';
-  return isUnanswered
-    ? 'Responde las preguntas para continuar.'
-    : 'Nada se guarda hasta que importes.';
 }

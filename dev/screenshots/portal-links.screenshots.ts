@@ -1,4 +1,4 @@
-import { captureScreen, createCredit, expect, openApp, test } from './support';
+import { API_URL, captureScreen, createCredit, expect, openApp, test } from './support';
 
 test('the link of a credit', async ({ page, agency: { broker } }) => {
   const credit = await createCredit(broker);
@@ -23,6 +23,20 @@ test('the link of a credit', async ({ page, agency: { broker } }) => {
   await page.getByRole('button', { name: 'Revocar liga' }).click();
   await expect(page.getByText('¿Revocar la liga?')).toBeVisible();
   await captureScreen(page, 'link-revoke');
+});
+
+test('an expired link', async ({ page, agency: { broker } }) => {
+  const creditPath = `/credits/${(await createCredit(broker)).id}`;
+  await broker.api.post(`${creditPath}/portal-link`);
+  await page.route(API_URL + creditPath, async (route) => {
+    const response = await route.fetch();
+    const credit = await response.json();
+    Object.assign(credit.portalLink, { isExpired: true, expiresAt: credit.createdAt });
+    await route.fulfill({ response, json: credit });
+  });
+  await openApp(page, broker, creditPath);
+  await page.getByText('Recordar con liga nueva').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'link-expired');
 });
 
 test('a link opened in the app', async ({ page }) => {

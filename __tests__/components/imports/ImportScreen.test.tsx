@@ -126,6 +126,18 @@ it('leads to the columns when a required one is unmatched', async () => {
   expect(screen).toHavePathname('/sheets/import-columns');
 });
 
+it('offers another file when no row is new', async () => {
+  const summary = buildImportSummary({
+    acceptedRows: buildRowReports(),
+    duplicateRows: buildRowReports({}),
+  });
+
+  await renderReview(buildImportPreview({ summary }));
+
+  expect(screen.getByRole('button', { name: 'Elegir otro archivo' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Importar/ })).toBeNull();
+});
+
 it('keeps the review after a failed import, for a retry', async () => {
   await renderReview(buildImportPreview(), {
     [IMPORT_ROUTE]: () => createErrorResponse(503, { message: 'No disponible.' }),

@@ -23,7 +23,9 @@ def write_sample_uploads(output_directory: Path) -> None:
         for is_front in (True, False)
     )
     front.save(output_directory / "ine-frente.jpg")
-    from_pillow(back).save(output_directory / "ine-reverso.heic", enc_params={"preset": "ultrafast"})
+    from_pillow(back).save(
+        output_directory / "ine-reverso.heic", enc_params={"preset": "ultrafast"}
+    )
 
     statement = sample_documents.create_paper_pdf("Estado de cuenta", HOLDER_NAME, page_count=3)
     (output_directory / "estado-de-cuenta.pdf").write_bytes(statement)

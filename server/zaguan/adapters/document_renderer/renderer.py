@@ -1,7 +1,6 @@
 """The API process's handle on the rendering processes."""
 
 import asyncio
-import os
 from collections.abc import Callable, Iterator, Sequence
 from concurrent.futures.process import BrokenProcessPool
 from contextlib import contextmanager
@@ -22,7 +21,8 @@ from zaguan.adapters.document_renderer.messages import (
 )
 from zaguan.adapters.document_renderer.process_pool import ProcessPool
 
-_PROCESS_COUNT = min(3, os.cpu_count() or 1)
+# Per API worker. More processes compete with requests for the cores during a burst of uploads.
+_PROCESS_COUNT = 2
 _TASK_TIMEOUT_SECONDS = 60
 
 ResultT = TypeVar("ResultT")

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { AmountField } from '@/components/ui/form/AmountField';
@@ -36,6 +36,7 @@ export function CreditForm({
   onSuccess,
 }: CreditFormProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
+  const isConfirmed = useRef(false);
   const [initialBrokerUserId] = useState(ownerUserId);
   const form = useForm({
     schema: creditFormSchema,
@@ -57,9 +58,9 @@ export function CreditForm({
     form.values.brokerUserId !== initialBrokerUserId &&
     creditFormSchema.safeParse(form.values).success;
 
-  function confirmReassignment(): void {
+  function closeDialog(didConfirm: boolean): void {
+    isConfirmed.current = didConfirm;
     setIsConfirming(false);
-    form.submit();
   }
 
   return (
@@ -81,8 +82,9 @@ export function CreditForm({
         title={`¿Reasignar a ${getShortName(clientName)}?`}
         message="El cliente pasa al asesor que elegiste, junto con sus solicitudes abiertas, tareas y sesiones."
         confirmLabel="Reasignar"
-        onConfirm={confirmReassignment}
-        onCancel={() => setIsConfirming(false)}
+        onConfirm={() => closeDialog(true)}
+        onCancel={() => closeDialog(false)}
+        onDismiss={() => isConfirmed.current && form.submit()}
       >
         <SwitchField
           name="revokePortalLinks"

@@ -12,7 +12,7 @@ test('an admin imports a spreadsheet from the empty client list', async ({ page,
 
   await page.getByRole('button', { name: 'Compartir filas omitidas' }).click();
   const { content } = await waitForSharedFile(page);
-  expect(content.toString()).toMatch(/^\ufeffFila,Motivo,NOMBRE.*\r\n9,.*Paulina Ibáñez Cano/);
+  expect(content.toString()).toMatch(/^\ufeff"Fila","Motivo","NOMBRE.*\r\n9,.*Paulina Ibáñez Cano/);
 
   await page.getByRole('button', { name: 'Ver clientes' }).click();
   await expect(page.getByRole('button', { name: /Íñigo Peña Lara.*\$2,600,000/ })).toBeVisible();

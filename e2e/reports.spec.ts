@@ -17,10 +17,10 @@ test('the CSV export reaches the share sheet with the figures on screen', async 
   const file = await waitForSharedFile(page);
   const [header, row] = file.content.toString().split('\r\n');
   expect(file.name).toMatch(/^zaguan-firmados-\d{4}-\d\d-01-a-\d{4}-\d\d-\d\d\.csv$/);
-  expect(header).toMatch(/^\ufeffFecha de firma,Cliente,/);
+  expect(header).toMatch(/^\ufeff"Fecha de firma","Cliente",/);
   expect(row).toBe(
-    `${getToday()},Íñigo Peña,Mariana Solís,Banorte,Adquisición,2000000.00,1.000,20000.00,` +
-      '20000.00,"Mariana Solís 60%, Agencia 40%",12000.00,Por cobrar,',
+    `"${getToday()}","Íñigo Peña","Mariana Solís","Banorte","Adquisición",2000000.00,1.000,` +
+      '20000.00,20000.00,"Mariana Solís 60%, Agencia 40%",12000.00,"Por cobrar",""',
   );
 });
 

@@ -22,14 +22,11 @@ def encode_csv_header(column_names: Sequence[str]) -> bytes:
 def encode_csv_rows(rows: Iterable[Sequence[CsvCell]]) -> bytes:
     """Return `rows` as CSV lines. Pass amounts as `Decimal`, since a `str` is always text."""
     buffer = io.StringIO()
-    csv.writer(buffer).writerows(
+    # An importer that also splits on semicolons would evaluate the end of an unquoted "Ana;=2+3".
+    csv.writer(buffer, quoting=csv.QUOTE_NONNUMERIC).writerows(
         [_escape_formula(cell) if isinstance(cell, str) else cell for cell in row] for row in rows
     )
     return buffer.getvalue().encode()
-
-
-def convert_cents_to_pesos(cents: int | None) -> Decimal | None:
-    return None if cents is None else Decimal(cents).scaleb(-2)
 
 
 def _escape_formula(text: str) -> str:

@@ -135,8 +135,9 @@ async def test_malformed_column_mapping_is_refused(post_file, mapping):
 async def test_skipped_rows_csv_keeps_formulas_as_text(preview_rows):
     preview = await preview_rows({"Nombre": "=2+3", "Celular": "123"})
 
-    assert list(csv.reader(io.StringIO(preview["summary"]["skippedRowsCsv"]))) == [
-        ["\ufeffFila", "Motivo", "Nombre", "Celular"],
+    text = preview["summary"]["skippedRowsCsv"].removeprefix("\ufeff")
+    assert list(csv.reader(io.StringIO(text))) == [
+        ["Fila", "Motivo", "Nombre", "Celular"],
         ["2", "Celular «123»: El teléfono debe tener 10 dígitos.", "'=2+3", "123"],
     ]
 

@@ -1,23 +1,29 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.server.seed.pipeline import SampleData
 from zaguan.adapters.meeting_provider import MeetingProvider
-from zaguan.core.clock import get_day_start, get_now, get_today
+from zaguan.core.clock import get_day_start, get_local_date, get_now, get_today
 from zaguan.models.meetings import Meeting
 
 DURATION_MIN = 30
+EARLIEST_START = timedelta(hours=10)
+LATEST_START = timedelta(hours=19)
+
+
+def get_start_in_working_hours(now: datetime) -> datetime:
+    """Return the current half hour, so that the call is open, clamped to today's working hours."""
+    midnight = get_day_start(get_local_date(now))
+    current_half_hour = now.replace(minute=now.minute // 30 * 30, second=0, microsecond=0)
+    return min(max(current_half_hour, midnight + EARLIEST_START), midnight + LATEST_START)
 
 
 async def seed_meetings(session: AsyncSession, data: SampleData, provider: MeetingProvider) -> None:
     midnight = get_day_start(get_today())
-    now = get_now()
-    current_half_hour = now.replace(minute=now.minute // 30 * 30, second=0, microsecond=0)
     starts_by_client_name = {
         "Ángela Núñez Ríos": midnight + timedelta(days=-8, hours=11),
-        # Its call is open, so it can be tried at once.
-        "Íñigo Peña Lara": current_half_hour,
+        "Íñigo Peña Lara": get_start_in_working_hours(get_now()),
         "Paulina Ibáñez Cano": midnight + timedelta(days=1, hours=17, minutes=30),
     }
     for client_name, starts_at in starts_by_client_name.items():

@@ -24,7 +24,7 @@ test('acceptance check 11: a scheduled 30-minute meeting has a join URL to share
   await expect(page.getByRole('heading', { name: /sesión con Mariana Solís/i })).toBeVisible();
 });
 
-test('rescheduling keeps the link', async ({ page, agency: { broker } }) => {
+test('changing the duration keeps the link', async ({ page, agency: { broker } }) => {
   const meeting = await createMeeting(broker, { startsInMin: 120 });
   await openApp(page, broker, `/meetings/${meeting.id}`);
 
@@ -32,7 +32,7 @@ test('rescheduling keeps the link', async ({ page, agency: { broker } }) => {
   await page.getByRole('radio', { name: '45 min' }).click();
   await page.getByRole('button', { name: 'Guardar cambios' }).click();
 
-  await expect(page.getByText('Sesión reagendada')).toBeVisible();
+  await expect(page.getByText('Sesión actualizada')).toBeVisible();
   expect(await broker.api.get(`/meetings/${meeting.id}`)).toMatchObject({
     durationMin: 45,
     joinUrl: meeting.joinUrl,

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
+import { NextPageButton } from '@/components/ui/NextPageButton';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
@@ -15,21 +16,16 @@ import { flattenPages } from '@/lib/queries/pagination';
 import { MeetingRow } from './MeetingRow';
 
 const COLLAPSED_ROW_COUNT = 4;
+const MORE_LABEL = 'Ver más sesiones';
 
 export function ClientMeetingsSection({ client }: { client: { id: string } }): ReactElement {
   const query = useClientMeetings(client.id);
   const [isExpanded, setIsExpanded] = useState(false);
   const meetings = sortMeetings(flattenPages(query.data), new Date());
   const visibleMeetings = isExpanded ? meetings : meetings.slice(0, COLLAPSED_ROW_COUNT);
-  const hasMore = visibleMeetings.length < meetings.length || query.hasNextPage;
 
   function openForm(): void {
     router.push({ pathname: '/sheets/meeting-form', params: { clientId: client.id } });
-  }
-
-  function showMore(): void {
-    if (isExpanded) void query.fetchNextPage();
-    setIsExpanded(true);
   }
 
   return (
@@ -48,17 +44,19 @@ export function ClientMeetingsSection({ client }: { client: { id: string } }): R
             {visibleMeetings.map((meeting) => (
               <MeetingRow key={meeting.id} meeting={meeting} titledBy="date" />
             ))}
-            {hasMore && (
-              <Button
-                label="Ver más sesiones"
-                variant="text"
-                isLoading={query.isFetchingNextPage}
-                onPress={showMore}
-              />
-            )}
           </RowGroup>
         )}
       </QueryBoundary>
+      {visibleMeetings.length < meetings.length ? (
+        <Button
+          label={MORE_LABEL}
+          variant="secondary"
+          size="small"
+          onPress={() => setIsExpanded(true)}
+        />
+      ) : (
+        <NextPageButton query={query} label={MORE_LABEL} />
+      )}
     </>
   );
 }

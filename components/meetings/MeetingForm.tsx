@@ -1,3 +1,4 @@
+import { isEqual } from 'date-fns/isEqual';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -15,13 +16,14 @@ import {
   combineDateAndTime,
   formatDuration,
   formatTime,
+  getNextFullHour,
   getToday,
   toCalendarDate,
-  getNextFullHour,
 } from '@/lib/domain/dates';
 import {
   createMeetingFormSchema,
   DEFAULT_MEETING_DURATION_MIN,
+  getMeetingPhase,
   MEETING_DURATIONS_MIN,
   type MeetingFormValues,
   NO_CREDIT,
@@ -46,14 +48,23 @@ interface MeetingFormProps {
 }
 
 function getInitialValues(meeting: MeetingResponse | undefined): MeetingFormValues {
-  const start = meeting
-    ? { date: toCalendarDate(meeting.startsAt), time: formatTime(meeting.startsAt) }
-    : getNextFullHour(new Date());
+  const now = new Date();
+  const start =
+    meeting && getMeetingPhase(meeting, now) !== 'ended'
+      ? { date: toCalendarDate(meeting.startsAt), time: formatTime(meeting.startsAt) }
+      : getNextFullHour(now);
   return {
     ...start,
     durationMin: meeting?.durationMin ?? DEFAULT_MEETING_DURATION_MIN,
     creditId: meeting?.creditId ?? NO_CREDIT,
   };
+}
+
+function getSuccessMessage(saved: MeetingResponse, previous: MeetingResponse | undefined): string {
+  if (!previous) return 'Sesión agendada';
+  return isEqual(saved.startsAt, previous.startsAt)
+    ? 'Sesión actualizada'
+    : 'Sesión reagendada con la misma liga. Avísale a tu cliente.';
 }
 
 export function MeetingForm({ title, client, meeting }: MeetingFormProps): ReactElement {
@@ -69,12 +80,10 @@ export function MeetingForm({ title, client, meeting }: MeetingFormProps): React
       meeting
         ? rescheduleMeeting.mutateAsync({ path: { meeting_id: meeting.id }, body })
         : createMeeting.mutateAsync({ path: { client_id: client.id }, body, headers }),
-    onSuccess: ({ id }) => {
+    onSuccess: (savedMeeting) => {
       if (meeting) closeScreen();
-      else router.replace(`/meetings/${id}`);
-      showToast(
-        meeting ? 'Sesión reagendada con la misma liga. Avísale a tu cliente.' : 'Sesión agendada',
-      );
+      else router.replace(`/meetings/${savedMeeting.id}`);
+      showToast(getSuccessMessage(savedMeeting, meeting));
       offerReminders();
     },
   });

@@ -105,6 +105,30 @@ it('keeps the chosen time when saving fails', async () => {
   expect(screen.getByRole('button', { name: 'Hora: 17:30' })).toBeOnTheScreen();
 });
 
+it('proposes the next full hour for a meeting that has ended', async () => {
+  await renderForm({ params: { meetingId: meeting.id }, now: '2027-01-25T16:20:00Z' });
+
+  expect(screen.getByRole('button', { name: 'Fecha: Lunes 25 de enero' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Hora: 11:00' })).toBeOnTheScreen();
+});
+
+it.each([
+  ['17:30', 'Sesión actualizada'],
+  ['19:00', 'Sesión reagendada con la misma liga. Avísale a tu cliente.'],
+])('confirms saving a 17:30 meeting at %s with "%s"', async (time, expectedMessage) => {
+  let storedMeeting = meeting;
+  const routes: Routes = {
+    'GET /meetings/:meetingId': () => storedMeeting,
+    [RESCHEDULE_ROUTE]: ({ body }) => (storedMeeting = { ...meeting, ...(body as object) }),
+  };
+  await renderForm({ params: { meetingId: meeting.id }, routes });
+
+  chooseTime(time);
+  submitForm();
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
 it('extends a started meeting and keeps its start and credit', async () => {
   const params = { meetingId: meeting.id };
   const { server } = await renderForm({ params, now: '2027-01-21T23:50:00Z' });

@@ -27,7 +27,8 @@ const CHROMIUM_ARGUMENTS = [
   '--disable-gpu',
   '--disable-quic',
   // The meeting page holds a call on loopback with generated audio and video.
-  '--use-fake-device-for-media-stream',
+  // Two cameras, as on a phone, at a frame rate that a busy machine can encode.
+  '--use-fake-device-for-media-stream=device-count=2,fps=10',
   '--use-fake-ui-for-media-stream',
   '--allow-loopback-in-peer-connection',
   '--disable-features=WebRtcHideLocalIpsWithMdns',

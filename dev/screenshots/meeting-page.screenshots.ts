@@ -1,10 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import {
-  blockPeerConnections,
+  blockAudioUntilTap,
   createMeeting,
   expectRemoteVideo,
+  getFutureStart,
   joinCall,
+  joinWithUnresponsivePeer,
   refuseMedia,
 } from '../../e2e/support/meetings';
 import { abortRequests, API_URL, captureScreen, expect, test } from './support';
@@ -16,7 +18,7 @@ async function captureState(page: Page, name: string, heading: string) {
 }
 
 test('a link whose call is not open', async ({ page, agency: { broker } }) => {
-  const meeting = await createMeeting(broker, { startsInMin: 26 * 60 });
+  const meeting = await createMeeting(broker, { startsAt: getFutureStart('17:30') });
   await page.goto(meeting.joinUrl);
   await captureState(page, 'early', 'Cómo entrar');
 
@@ -80,6 +82,10 @@ test('a call', async ({ page, context, agency }) => {
   await expectRemoteVideo(page);
   await captureState(page, 'in-call', 'En llamada');
 
+  await blockAudioUntilTap(page);
+  await expect(page.getByRole('button', { name: 'Activar sonido' })).toBeVisible();
+  await captureState(page, 'audio-blocked', 'En llamada');
+
   for (const participantPage of [page, peerPage]) {
     await participantPage.getByRole('button', { name: 'Apagar cámara' }).click();
     await participantPage.getByRole('button', { name: 'Silenciar micrófono' }).click();
@@ -95,14 +101,10 @@ test('a call', async ({ page, context, agency }) => {
   await captureState(page, 'left', 'Saliste de la sesión');
 });
 
-test('a call that cannot connect', async ({ page, context, agency }) => {
-  const { joinUrl } = await createMeeting(agency.broker);
-  await context.clock.install();
-  await blockPeerConnections(page);
-  await joinCall(await context.newPage(), joinUrl);
-  await joinCall(page, joinUrl);
+test('a call that cannot connect', async ({ page, agency }) => {
+  await joinWithUnresponsivePeer(page, (await createMeeting(agency.broker)).joinUrl);
   await captureState(page, 'connecting', 'Conectando');
 
-  await context.clock.fastForward('01:00');
+  await page.clock.fastForward('01:00');
   await captureState(page, 'failed', 'No pudimos conectar la llamada');
 });

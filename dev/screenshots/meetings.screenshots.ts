@@ -1,4 +1,4 @@
-import { createMeeting } from '../../e2e/support/meetings';
+import { createMeeting, getFutureStart } from '../../e2e/support/meetings';
 import {
   captureScreen,
   createCredit,
@@ -19,8 +19,8 @@ test('the meeting form', async ({ page, agency: { broker } }) => {
   await expect(page.getByText('Duración')).toBeVisible();
   await captureScreen(page, 'meeting-form');
 
-  await createMeeting(broker, { clientId, startsInMin: 130 });
-  const meeting = await createMeeting(broker, { clientId, startsInMin: 120 });
+  await createMeeting(broker, { clientId, startsAt: getFutureStart('17:45') });
+  const meeting = await createMeeting(broker, { clientId, startsAt: getFutureStart('17:30') });
   await page.goto(`/sheets/meeting-form?meetingId=${meeting.id}`);
   await expect(page.getByText('Se empalma con 1 sesión')).toBeVisible();
   await captureScreen(page, 'meeting-form-overlap');
@@ -28,7 +28,11 @@ test('the meeting form', async ({ page, agency: { broker } }) => {
 
 test('a meeting in each phase', async ({ page, agency: { broker } }) => {
   const { id: creditId, clientId } = await createCredit(broker);
-  const meeting = await createMeeting(broker, { clientId, creditId, startsInMin: 26 * 60 });
+  const meeting = await createMeeting(broker, {
+    clientId,
+    creditId,
+    startsAt: getFutureStart('17:30'),
+  });
   await openApp(page, broker, `/meetings/${meeting.id}`);
   await expect(page.getByText('La sala abre')).toBeVisible();
   await captureScreen(page, 'meeting-upcoming');
@@ -44,7 +48,7 @@ test('a meeting in each phase', async ({ page, agency: { broker } }) => {
 });
 
 test('cancelling a meeting', async ({ page, agency: { admin, broker } }) => {
-  const meeting = await createMeeting(broker, { startsInMin: 120 });
+  const meeting = await createMeeting(broker, { startsAt: getFutureStart('17:30') });
   await openApp(page, admin, `/meetings/${meeting.id}`);
   await page.getByRole('button', { name: 'Cancelar sesión' }).click();
   await captureScreen(page, 'meeting-cancel-dialog');
@@ -69,8 +73,11 @@ test('a meeting that is loading or failed to load', async ({ page, agency: { bro
 
 test('the meetings of a client', async ({ page, agency: { broker } }) => {
   const { clientId } = await createMeeting(broker);
-  await createMeeting(broker, { clientId, startsInMin: 3 * 24 * 60 });
-  const cancelledMeeting = await createMeeting(broker, { clientId, startsInMin: 24 * 60 });
+  await createMeeting(broker, { clientId, startsAt: getFutureStart('11:00', 3) });
+  const cancelledMeeting = await createMeeting(broker, {
+    clientId,
+    startsAt: getFutureStart('17:30'),
+  });
   await broker.api.post(`/meetings/${cancelledMeeting.id}/cancel`);
   await openApp(page, broker, `/clients/${clientId}`);
   await expect(page.getByText('Cancelada')).toBeVisible();

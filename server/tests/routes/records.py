@@ -61,7 +61,7 @@ async def create_records(session, file_storage, *, admin, owner, client_name):
     meeting = await create_meeting(
         session, client=client, starts_at=get_now() + timedelta(minutes=5)
     )
-    participant = CallParticipant(meeting_id=meeting.id, last_seen_at=get_now())
+    participant = CallParticipant(meeting_id=meeting.id, id=uuid4(), last_seen_at=get_now())
 
     values = {
         "admin_id": admin.id,

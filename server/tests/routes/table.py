@@ -223,7 +223,7 @@ ROUTES = [
     Route(STAFF, "POST /meetings/{meeting_id}/cancel"),
     Route(PUBLIC, f"GET {CALL}"),
     Route(PUBLIC, f"GET {CALL}/event.ics"),
-    Route(PUBLIC, f"POST {CALL}/participants", {}),
+    Route(PUBLIC, f"POST {CALL}/participants", {"participantId": "{participant_id}"}),
     Route(PUBLIC, f"PUT {CALL}/participants/{{participant_id}}", CALL_STATE),
     Route(PUBLIC, f"POST {CALL}/participants/{{participant_id}}/leave", accepts_any_token=True),
     # Commissions and reports

@@ -35,12 +35,15 @@ def build_state(sdp="v=0", candidate_count=1):
     }
 
 
-async def request_join(api, meeting, **body):
+async def request_join(api, meeting, **fields):
+    body = {"participantId": str(uuid4())} | fields
     return await api.post(f"{meeting.join_url}/participants", json=body)
 
 
 async def join_call(api, meeting):
-    return (await request_join(api, meeting)).json()["participantId"]
+    participant_id = str(uuid4())
+    (await request_join(api, meeting, participantId=participant_id)).raise_for_status()
+    return participant_id
 
 
 async def publish_state(api, meeting, participant_id, state=None):
@@ -89,6 +92,23 @@ async def test_reloaded_page_replaces_itself_in_a_full_call(
     assert replaced.json()["code"] == "participant_expired"
 
 
+async def test_repeated_join_adds_no_participant(anonymous_api, meeting):
+    participant_id = await join_call(anonymous_api, meeting)
+    await request_join(anonymous_api, meeting, participantId=participant_id)
+
+    assert (await request_join(anonymous_api, meeting)).status_code == 201
+
+
+async def test_participant_id_of_another_call_is_accepted(
+    session, anonymous_api, client, participant_ids
+):
+    other_meeting = await create_meeting(session, client=client, starts_in=timedelta(0))
+
+    response = await request_join(anonymous_api, other_meeting, participantId=participant_ids[0])
+
+    assert response.status_code == 201
+
+
 async def test_peer_that_stopped_polling_is_absent(
     anonymous_api, meeting, participant_ids, time_machine
 ):
@@ -106,7 +126,7 @@ async def test_absent_participant_does_not_fill_the_call(anonymous_api, meeting,
     assert (await request_join(anonymous_api, meeting)).status_code == 201
 
 
-async def test_peer_that_left_is_gone(anonymous_api, meeting, participant_ids):
+async def test_peer_that_left_is_not_returned(anonymous_api, meeting, participant_ids):
     await anonymous_api.post(f"{meeting.join_url}/participants/{participant_ids[1]}/leave")
 
     response = await publish_state(anonymous_api, meeting, participant_ids[0])

@@ -54,6 +54,7 @@ def build_page_context(invitation: Invitation, now: datetime) -> dict[str, objec
         "end_time_text": format_local_time(get_end_time(meeting.starts_at, meeting.duration_min)),
         "open_before_start_min": OPEN_BEFORE_START // timedelta(minutes=1),
         "opens_in_seconds": ceil((opens_at - now).total_seconds()),
+        "join_url": meeting.join_url,
         "calendar_url": f"/meet/{meeting.external_event_id}/event.ics",
     }
 

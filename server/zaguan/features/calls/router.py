@@ -81,12 +81,7 @@ async def download_calendar_event(token: str, session: DatabaseSession) -> Respo
 async def join_call(
     token: str, request: JoinRequest, session: DatabaseSession, settings: AppSettings
 ) -> JoinResponse:
-    return await service.join_call(
-        session,
-        settings=settings,
-        token=token,
-        previous_participant_id=request.previous_participant_id,
-    )
+    return await service.join_call(session, settings=settings, token=token, request=request)
 
 
 @router.put("/participants/{participant_id}")

@@ -38,6 +38,8 @@ class ParticipantState(RequestModel):
 
 
 class JoinRequest(RequestModel):
+    participant_id: UUID
+    # The participant of the same tab before a reload.
     previous_participant_id: UUID | None = None
 
 
@@ -48,7 +50,6 @@ class IceServer(ResponseModel):
 
 
 class JoinResponse(ResponseModel):
-    participant_id: UUID
     ice_servers: list[IceServer]
 
 

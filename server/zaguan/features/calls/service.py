@@ -10,7 +10,7 @@ from zaguan.core.clock import get_now
 from zaguan.core.errors import ConflictError, GoneError
 from zaguan.core.settings import Settings
 from zaguan.features.calls.ice_servers import build_ice_servers
-from zaguan.features.calls.schemas import JoinResponse, ParticipantState, Peer
+from zaguan.features.calls.schemas import JoinRequest, JoinResponse, ParticipantState, Peer
 from zaguan.features.meetings.rules import CallPhase, get_call_phase, get_closing_time
 from zaguan.models.calls import CallParticipant
 from zaguan.models.meetings import Meeting
@@ -37,7 +37,7 @@ def require_open_call(meeting: Meeting | None) -> Meeting:
 
 
 async def join_call(
-    session: AsyncSession, *, settings: Settings, token: str, previous_participant_id: UUID | None
+    session: AsyncSession, *, settings: Settings, token: str, request: JoinRequest
 ) -> JoinResponse:
     # The meeting's lock serializes joins, so that concurrent ones cannot exceed the limit.
     statement = select_meeting_by_token(token).with_for_update(key_share=True)
@@ -45,7 +45,7 @@ async def join_call(
     now = get_now()
     is_in_call = CallParticipant.meeting_id == meeting.id
     is_replaceable = or_(
-        CallParticipant.id == previous_participant_id,
+        CallParticipant.id.in_([request.participant_id, request.previous_participant_id]),
         CallParticipant.last_seen_at < now - PRESENCE_TIMEOUT,
     )
     await session.execute(delete(CallParticipant).where(is_in_call, is_replaceable))
@@ -57,13 +57,10 @@ async def join_call(
             user_message="Ya hay dos personas en la sesión.",
         )
 
-    participant = CallParticipant(meeting_id=meeting.id, last_seen_at=now)
-    session.add(participant)
-    await session.flush()
+    session.add(CallParticipant(meeting_id=meeting.id, id=request.participant_id, last_seen_at=now))
     closes_at = get_closing_time(meeting.starts_at, meeting.duration_min)
     return JoinResponse(
-        participant_id=participant.id,
-        ice_servers=build_ice_servers(settings, meeting_id=meeting.id, expires_at=closes_at),
+        ice_servers=build_ice_servers(settings, meeting_id=meeting.id, expires_at=closes_at)
     )
 
 

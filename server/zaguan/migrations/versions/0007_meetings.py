@@ -38,8 +38,8 @@ def upgrade() -> None:
 
     op.create_table(
         "call_participants",
-        sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("meeting_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("state", postgresql.JSONB(), nullable=True),
         sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -48,9 +48,8 @@ def upgrade() -> None:
             name=op.f("fk_call_participants_meeting_id"),
             ondelete="CASCADE",
         ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_call_participants")),
+        sa.PrimaryKeyConstraint("meeting_id", "id", name=op.f("pk_call_participants")),
     )
-    op.create_index(op.f("ix_call_participants_meeting_id"), "call_participants", ["meeting_id"])
 
 
 def downgrade() -> None:

@@ -1,5 +1,5 @@
 /** @import { LocalMedia } from './local-media.js' */
-/** @import { Admission, Peer } from './signalling.js' */
+/** @import { Peer } from './signalling.js' */
 import { Negotiation } from './negotiation.js';
 import { exchangeState, joinCall, leaveCall, SignallingError } from './signalling.js';
 
@@ -8,7 +8,6 @@ import { exchangeState, joinCall, leaveCall, SignallingError } from './signallin
  * @typedef {'left' | 'full' | 'closed' | 'failed'} CallOutcome
  *
  * @typedef {object} CallListener
- * @property {(participantId: string) => void} onJoin
  * @property {(status: CallStatus, peer: Peer | null) => void} onStatus
  * @property {(track: MediaStreamTrack) => void} onRemoteTrack
  */
@@ -20,9 +19,14 @@ const CONNECTION_TIMEOUT_MS = 45_000;
 
 /** Keeps this page connected to the other participant, by polling until the call ends. */
 export class Call {
+  participantId = crypto.randomUUID();
   connectionId = crypto.randomUUID();
-  /** @type {Admission | null} */
-  admission = null;
+  /**
+   * Null until the server has admitted this participant.
+   *
+   * @type {RTCIceServer[] | null}
+   */
+  iceServers = null;
   /** @type {Negotiation | null} */
   negotiation = null;
   /** @type {Peer | null} */
@@ -77,8 +81,7 @@ export class Call {
   end(outcome) {
     this.outcome ??= outcome;
     this.closeNegotiation();
-    if (this.admission) leaveCall(this.admission.participantId);
-    this.admission = null;
+    leaveCall(this.participantId);
   }
 
   async updateTracks() {
@@ -100,15 +103,11 @@ export class Call {
   /** @private */
   async poll() {
     try {
-      if (!this.admission) {
-        this.admission = await joinCall(this.previousParticipantId);
-        if (this.outcome) return;
-        this.listener.onJoin(this.admission.participantId);
-      }
-      const { participantId, iceServers } = this.admission;
-      this.peer = await exchangeState(participantId, this.getLocalState());
+      this.iceServers ??= await joinCall(this.participantId, this.previousParticipantId);
+      if (this.outcome) return;
+      this.peer = await exchangeState(this.participantId, this.getLocalState());
       this.isServerReachable = true;
-      if (!this.outcome) await this.negotiate(iceServers);
+      if (!this.outcome) await this.negotiate(this.iceServers);
     } catch (error) {
       this.handleError(error);
     }
@@ -122,8 +121,8 @@ export class Call {
     return {
       connectionId: this.connectionId,
       isConnected,
-      isMicrophoneOn: this.media.isMicrophoneOn,
-      isCameraOn: this.media.isCameraOn,
+      isMicrophoneOn: this.media.isCapturingAudio,
+      isCameraOn: this.media.isCapturingVideo,
       signal: (isSignalNeeded && this.negotiation?.getSignal()) || null,
     };
   }
@@ -165,7 +164,7 @@ export class Call {
     } else if (error.code === 'call_closed') {
       this.end('closed');
     } else if (error.code === 'participant_expired') {
-      this.admission = null;
+      this.iceServers = null;
     } else {
       this.isServerReachable = false;
     }

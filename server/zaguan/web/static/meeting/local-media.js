@@ -1,3 +1,8 @@
+/** @param {MediaStream | null} stream */
+function stopStream(stream) {
+  stream?.getTracks().forEach((track) => track.stop());
+}
+
 /** The microphone and camera of this device. Dispatches "change" after each change. */
 export class LocalMedia extends EventTarget {
   /** @type {MediaStreamTrack | null} */
@@ -9,6 +14,8 @@ export class LocalMedia extends EventTarget {
   cameraCount = 0;
   /** Whether the last request for the camera failed. */
   isCameraUnavailable = false;
+  /** Increments with each camera request and on closing, which supersede a pending request. */
+  cameraRequestId = 0;
 
   get isMicrophoneOn() {
     return this.audioTrack?.enabled ?? false;
@@ -16,6 +23,16 @@ export class LocalMedia extends EventTarget {
 
   get isCameraOn() {
     return this.videoTrack !== null;
+  }
+
+  /** The system mutes a track that it interrupts, as during a phone call. */
+  get isCapturingAudio() {
+    return this.isMicrophoneOn && !this.audioTrack?.muted;
+  }
+
+  /** iOS mutes the camera's track while the page is in the background. */
+  get isCapturingVideo() {
+    return this.isCameraOn && !this.videoTrack?.muted;
   }
 
   /**
@@ -33,6 +50,7 @@ export class LocalMedia extends EventTarget {
   }
 
   close() {
+    this.cameraRequestId += 1;
     this.audioTrack?.stop();
     this.videoTrack?.stop();
     this.audioTrack = null;
@@ -40,7 +58,8 @@ export class LocalMedia extends EventTarget {
   }
 
   /** @param {boolean} isOn */
-  setMicrophoneOn(isOn) {
+  async setMicrophoneOn(isOn) {
+    if (isOn && this.audioTrack?.readyState === 'ended') return this.replaceMicrophone(true);
     if (this.audioTrack) this.audioTrack.enabled = isOn;
     this.dispatchEvent(new Event('change'));
   }
@@ -53,7 +72,10 @@ export class LocalMedia extends EventTarget {
   async setCameraOn(isOn) {
     // Most phones cannot open a second camera while the first one is running.
     this.videoTrack?.stop();
-    await this.setVideoStream(isOn ? await this.requestCamera({ audio: false }) : null);
+    const requestId = ++this.cameraRequestId;
+    const stream = isOn ? await this.requestCamera({ audio: false }) : null;
+    if (requestId === this.cameraRequestId) await this.setVideoStream(stream);
+    else stopStream(stream);
   }
 
   async flipCamera() {
@@ -81,21 +103,25 @@ export class LocalMedia extends EventTarget {
    */
   setAudioStream(stream, isOn) {
     this.audioTrack = stream.getAudioTracks()[0] ?? null;
-    // A track ends when its device goes away, as when a headset is unplugged.
-    this.audioTrack?.addEventListener('ended', () => void this.replaceMicrophone());
-    this.setMicrophoneOn(isOn);
+    // A track ends when its device is removed, as when a headset is unplugged.
+    this.audioTrack?.addEventListener('ended', () => {
+      void this.replaceMicrophone(this.isMicrophoneOn);
+    });
+    void this.setMicrophoneOn(isOn);
   }
 
   /**
    * Switches to the default microphone, or shows as muted if there is none.
    *
    * @private
+   * @param {boolean} isOn
+   * @returns {Promise<void>}
    */
-  async replaceMicrophone() {
+  async replaceMicrophone(isOn) {
     const stream = await navigator.mediaDevices.getUserMedia({ audio: true }).catch(() => null);
-    if (stream && this.audioTrack) return this.setAudioStream(stream, this.isMicrophoneOn);
-    stream?.getTracks().forEach((track) => track.stop());
-    this.setMicrophoneOn(false);
+    if (stream && this.audioTrack) return this.setAudioStream(stream, isOn);
+    stopStream(stream);
+    await this.setMicrophoneOn(false);
   }
 
   /**
@@ -105,9 +131,6 @@ export class LocalMedia extends EventTarget {
   async setVideoStream(stream) {
     this.videoTrack = stream?.getVideoTracks()[0] ?? null;
     this.videoTrack?.addEventListener('ended', () => void this.setCameraOn(false));
-    // The user may have hung up while the camera was opening.
-    if (!this.audioTrack) return this.close();
-
     const devices = await navigator.mediaDevices.enumerateDevices();
     this.cameraCount = devices.filter((device) => device.kind === 'videoinput').length;
     this.dispatchEvent(new Event('change'));

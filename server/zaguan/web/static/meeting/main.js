@@ -1,13 +1,17 @@
 /** Entry point of the meeting page while the call is open. */
+/** @import { CallOutcome } from './call.js' */
 import { Call } from './call.js';
 import { LocalMedia } from './local-media.js';
 import {
   bindAction,
   playRemoteTrack,
   renderCallStatus,
+  renderCopyResult,
   renderLocalMedia,
+  resumePlayback,
   showScreen,
 } from './view.js';
+import { setWakeLock } from './wake-lock.js';
 
 /**
  * @typedef {object} SavedCall What a reload needs to rejoin as the user left the call.
@@ -26,16 +30,17 @@ function getSavedCall() {
   return history.state;
 }
 
-/** @param {string | undefined} participantId Undefined erases the saved call. */
-function saveCall(participantId) {
+/** @param {Call} call */
+function saveCall({ participantId }) {
   const { isMicrophoneOn, isCameraOn } = media;
-  history.replaceState(participantId ? { participantId, isMicrophoneOn, isCameraOn } : null, '');
+  history.replaceState({ participantId, isMicrophoneOn, isCameraOn }, '');
 }
 
-/** @param {'left' | 'full' | 'failed' | 'closed'} outcome */
+/** @param {CallOutcome} outcome */
 function finishCall(outcome) {
   activeCall = null;
-  saveCall(undefined);
+  history.replaceState(null, '');
+  void setWakeLock(false);
   media.close();
   // The server renders why the call is closed: rescheduled, cancelled or ended.
   if (outcome === 'closed') location.reload();
@@ -44,11 +49,12 @@ function finishCall(outcome) {
 
 async function runCall() {
   const call = new Call(media, getSavedCall()?.participantId ?? null, {
-    onJoin: saveCall,
     onStatus: renderCallStatus,
     onRemoteTrack: playRemoteTrack,
   });
   activeCall = call;
+  saveCall(call);
+  void setWakeLock(true);
   renderCallStatus('connecting', null);
   showScreen('call');
   const outcome = await call.run();
@@ -74,19 +80,44 @@ async function openPreview() {
   if (savedCall) void runCall();
 }
 
+async function copyLink() {
+  try {
+    await navigator.clipboard.writeText(location.href);
+    renderCopyResult(true);
+  } catch {
+    // In-app browsers often refuse access to the clipboard.
+    renderCopyResult(false);
+  }
+}
+
+/** Of these, Safari gained `randomUUID` last, in 15.4. */
+function isBrowserSupported() {
+  return Boolean(navigator.mediaDevices && window.RTCPeerConnection && 'randomUUID' in crypto);
+}
+
 media.addEventListener('change', () => {
   renderLocalMedia(media);
   if (!activeCall) return;
-  saveCall(getSavedCall()?.participantId);
+  saveCall(activeCall);
   void activeCall.updateTracks();
 });
 
 bindAction('join', () => void runCall());
 bindAction('hang-up', hangUp);
 bindAction('open-preview', openPreview);
+bindAction('reload', () => location.reload());
+bindAction('copy-link', copyLink);
+bindAction('resume-playback', resumePlayback);
 bindAction('toggle-microphone', () => media.setMicrophoneOn(!media.isMicrophoneOn));
 bindAction('toggle-camera', () => media.setCameraOn(!media.isCameraOn));
 bindAction('flip-camera', () => media.flipCamera());
+
+document.addEventListener('visibilitychange', () => {
+  if (document.hidden) return;
+  resumePlayback();
+  // The browser releases the wake lock whenever the page is hidden.
+  void setWakeLock(activeCall !== null);
+});
 
 // Leaves the room but keeps the saved call, so that a reload rejoins.
 window.addEventListener('pagehide', () => {
@@ -98,5 +129,5 @@ window.addEventListener('pageshow', (event) => {
 });
 
 if (!window.isSecureContext) showScreen('insecure');
-else if (!navigator.mediaDevices || !window.RTCPeerConnection) showScreen('unsupported');
+else if (!isBrowserSupported()) showScreen('unsupported');
 else void openPreview();

@@ -40,6 +40,13 @@
   line-height: 1.25;
 }
 
+.meeting-link {
+  display: block;
+  overflow-wrap: anywhere;
+  -webkit-user-select: all;
+  user-select: all;
+}
+
 .centered {
   text-align: center;
 }

@@ -14,7 +14,6 @@
  * @property {Signal | null} signal
  *
  * @typedef {{ state: ParticipantState, isPresent: boolean }} Peer
- * @typedef {{ participantId: string, iceServers: RTCIceServer[] }} Admission
  */
 
 const REQUEST_TIMEOUT_MS = 8000;
@@ -59,11 +58,16 @@ async function sendJson(method, url, body) {
 }
 
 /**
+ * Repeating a join with the same `participantId` adds no participant.
+ *
+ * @param {string} participantId
  * @param {string | null} previousParticipantId The participant of this tab before a reload.
- * @returns {Promise<Admission>}
+ * @returns {Promise<RTCIceServer[]>}
  */
-export function joinCall(previousParticipantId) {
-  return sendJson('POST', PARTICIPANTS_URL, { previousParticipantId });
+export async function joinCall(participantId, previousParticipantId) {
+  const body = { participantId, previousParticipantId };
+  const { iceServers } = await sendJson('POST', PARTICIPANTS_URL, body);
+  return iceServers;
 }
 
 /**

@@ -17,6 +17,7 @@ const STATUS_TEXTS = {
 };
 
 const callScreen = getElement(document, '[data-screen="call"]', HTMLElement);
+const remoteAudio = getElement(callScreen, '#remote-audio', HTMLAudioElement);
 
 /**
  * @param {string} selector
@@ -48,14 +49,25 @@ function playTrack(element, track) {
   element.srcObject = track && new MediaStream([track]);
 }
 
+/**
+ * Safari pauses an element that is hidden or interrupted, as by a phone call, and never resumes it.
+ * An element stays paused if the browser requires a tap to play it.
+ */
+export function resumePlayback() {
+  const elements = [...document.querySelectorAll('video'), remoteAudio];
+  const pausedElements = elements.filter(
+    (element) => element.srcObject && element.paused && !element.closest('[hidden]'),
+  );
+  void Promise.allSettled(pausedElements.map((element) => element.play()));
+}
+
 /** @param {ScreenName} name */
 export function showScreen(name) {
   const screen = getElement(document, `[data-screen="${name}"]`, HTMLElement);
   if (!screen.hidden) return;
   setVisible('[data-screen]', false);
   screen.hidden = false;
-  // Safari pauses a video while it is hidden. A load restarts its autoplay.
-  screen.querySelectorAll('video').forEach((video) => video.load());
+  resumePlayback();
   getElement(screen, 'h1', HTMLElement).focus();
 }
 
@@ -122,4 +134,13 @@ export function renderCallStatus(status, peer) {
   setText('#call-status', heading);
   setText('#call-hint', hasRemoteVideo ? '' : hint);
   setVisible('#remote-muted', isConnected && peer?.state.isMicrophoneOn === false);
+  resumePlayback();
+  setVisible('[data-action="resume-playback"]', isConnected && remoteAudio.paused);
+}
+
+/** @param {boolean} isCopied False shows the link, so that the user can select it. */
+export function renderCopyResult(isCopied) {
+  setVisible('[data-when="link-not-copied"]', !isCopied);
+  setVisible('[data-when="link-copied"]', isCopied);
+  setVisible('[data-when="copy-failed"]', !isCopied);
 }

@@ -1,7 +1,7 @@
 {# A meeting whose call is open. The script shows one `data-screen` at a time. #}
 {% extends "meeting/layout.html" %}
 {% from "macros.html" import icon %}
-{% from "meeting/macros.html" import media_controls, message_screen %}
+{% from "meeting/macros.html" import copy_link_button, media_controls, message_screen, retry_button %}
 
 {% block head %}
 {{ super() }}
@@ -57,6 +57,7 @@
       <span data-when="camera-off" hidden>{{ icon("videocam-off") }}</span>
     </div>
     <div class="call-footer">
+      <button type="button" class="button" data-action="resume-playback" hidden>Activar sonido</button>
       <p class="call-label" role="status" data-when="camera-unavailable" hidden>Sin acceso a tu cámara</p>
       <div class="controls">
         {{ media_controls() }}
@@ -74,30 +75,39 @@
     <li><span class="icon-tile">2</span>Abre «Permisos» o «Configuración del sitio web».</li>
     <li><span class="icon-tile">3</span>Permite el micrófono y la cámara.</li>
   </ol>
+  {# After a refusal, Safari prompts again only once the page is reloaded. #}
+  {{ retry_button(action="reload") }}
+  <p class="caption">¿Estás dentro de WhatsApp o de otra app? Copia la liga y ábrela en Safari o en Chrome.</p>
+  {{ copy_link_button(join_url) }}
   {% endcall %}
 
   {% call message_screen("unavailable", "mic-off", "No pudimos usar tu micrófono") %}
   <p class="secondary">Termina cualquier otra llamada y revisa que tu equipo tenga micrófono.</p>
+  {{ retry_button() }}
   {% endcall %}
 
-  {% call message_screen("insecure", "lock-closed-outline", "La llamada necesita una conexión segura", retry_label=none) %}
+  {% call message_screen("insecure", "lock-closed-outline", "La llamada necesita una conexión segura") %}
   <p class="secondary">Tu navegador solo permite usar la cámara en ligas que empiezan con https. Avísale a tu asesor.</p>
   {% endcall %}
 
-  {% call message_screen("unsupported", "videocam-off-outline", "Este navegador no permite videollamadas", retry_label=none) %}
-  <p class="secondary">Copia la liga y ábrela en Chrome o en Safari.</p>
+  {% call message_screen("unsupported", "videocam-off-outline", "Este navegador no permite videollamadas") %}
+  <p class="secondary">Copia la liga y ábrela en una versión reciente de Safari o de Chrome.</p>
+  {{ copy_link_button(join_url) }}
   {% endcall %}
 
   {% call message_screen("full", "people-outline", "La sala está llena", tone="info") %}
   <p class="secondary">Ya hay dos personas en la sesión. Si la tienes abierta en otra pestaña o en otro equipo, ciérrala ahí.</p>
+  {{ retry_button() }}
   {% endcall %}
 
   {% call message_screen("failed", "cloud-offline-outline", "No pudimos conectar la llamada") %}
   <p class="secondary">Revisa tu internet, o cambia entre wifi y datos móviles.</p>
+  {{ retry_button() }}
   {% endcall %}
 
-  {% call message_screen("left", "checkmark-circle-outline", "Saliste de la sesión", tone="success", retry_label="Volver a entrar") %}
+  {% call message_screen("left", "checkmark-circle-outline", "Saliste de la sesión", tone="success") %}
   <p class="secondary">Tu cámara y tu micrófono están apagados. Ya puedes cerrar esta página.</p>
+  {{ retry_button("Volver a entrar") }}
   {% endcall %}
 </main>
 {% endblock %}

@@ -22,14 +22,26 @@
 </button>
 {% endmacro %}
 
-{# A screen with a message, the caller's content and, given `retry_label`, a way back to the preview. #}
-{% macro message_screen(name, icon_name, heading, tone="danger", retry_label="Intentar de nuevo") %}
+{# A screen whose message is followed by the caller's content. #}
+{% macro message_screen(name, icon_name, heading, tone="danger") %}
 <section class="page page-centered" data-screen="{{ name }}" hidden>
   <span class="icon-circle tone-{{ tone }}">{{ icon(icon_name) }}</span>
   <h1 class="heading" tabindex="-1">{{ heading }}</h1>
   {{ caller() }}
-  {% if retry_label %}
-  <button type="button" class="button" data-action="open-preview">{{ retry_label }}</button>
-  {% endif %}
 </section>
+{% endmacro %}
+
+{% macro retry_button(label="Intentar de nuevo", action="open-preview") %}
+<button type="button" class="button" data-action="{{ action }}">{{ label }}</button>
+{% endmacro %}
+
+{# An in-app browser, such as WhatsApp's, has no address bar to copy the link from. #}
+{% macro copy_link_button(join_url) %}
+<button type="button" class="button button-secondary" data-action="copy-link" aria-live="polite">
+  <span data-when="link-not-copied">Copiar liga</span>
+  <span data-when="link-copied" hidden>Liga copiada</span>
+</button>
+<p class="caption" role="status" data-when="copy-failed" hidden>
+  Mantén presionada la liga para copiarla: <span class="meeting-link">{{ join_url }}</span>
+</p>
 {% endmacro %}

@@ -239,6 +239,13 @@
   background: var(--stage-overlay);
 }
 
+/* On a phone in landscape, the icon would push the status under the controls. */
+@media (max-height: 420px) {
+  .call .stage-message .icon-circle {
+    display: none;
+  }
+}
+
 @media (prefers-reduced-motion: no-preference) {
   .call:not([data-status='connected']) .stage-message .icon-circle {
     animation: pulse 1.8s ease-out infinite;

@@ -42,7 +42,7 @@ test('credit detail', async ({ page, sampleBroker }) => {
 
 test('missing credit', async ({ page, sampleBroker }) => {
   await openApp(page, sampleBroker, `/credits/${sampleBroker.id}`);
-  await expect(page.getByText('No encontramos lo que buscas.')).toBeVisible();
+  await expect(page.getByText('Puede que se haya eliminado')).toBeVisible();
   await captureScreen(page, 'credit-not-found');
 });
 

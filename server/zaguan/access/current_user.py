@@ -1,7 +1,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from zaguan.core.errors import AdminRequiredError
+from zaguan.core.errors import AdminRequiredError, UnauthorizedError
 from zaguan.models.users import Role
 
 
@@ -18,6 +18,15 @@ class CurrentUser:
     @property
     def is_admin(self) -> bool:
         return self.role is Role.ADMIN
+
+
+def build_session_error(detail: str) -> UnauthorizedError:
+    return UnauthorizedError(
+        detail,
+        code="session_expired",
+        user_message="Tu sesión terminó. Vuelve a entrar.",
+        headers={"WWW-Authenticate": "Bearer"},
+    )
 
 
 def require_admin(user: CurrentUser) -> None:

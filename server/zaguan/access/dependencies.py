@@ -6,11 +6,10 @@ from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy import bindparam, select
 
-from zaguan.access.current_user import CurrentUser, require_admin
+from zaguan.access.current_user import CurrentUser, build_session_error, require_admin
 from zaguan.access.tokens import decode_session_token
 from zaguan.core.clock import get_now
 from zaguan.core.dependencies import AppSettings, DatabaseSession
-from zaguan.core.errors import UnauthorizedError
 from zaguan.models.users import AuthSession, User
 
 BearerToken = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
@@ -24,15 +23,6 @@ SELECT_SESSION_USER = (
         User.active,
     )
 )
-
-
-def build_session_error(detail: str) -> UnauthorizedError:
-    return UnauthorizedError(
-        detail,
-        code="session_expired",
-        user_message="Tu sesión terminó. Vuelve a entrar.",
-        headers={"WWW-Authenticate": "Bearer"},
-    )
 
 
 async def authenticate_user(

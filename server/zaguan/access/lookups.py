@@ -1,7 +1,7 @@
 """Loads one visible row by identifier, or raises `NotFoundError`.
 
-Writers take row locks in one order, to avoid deadlocks: agency, then client, then credit. The
-credit's lock also guards the rows under it.
+Writers take row locks in one order, to avoid deadlocks: agency, user, client, credit. The
+credit's lock also guards the rows under it. Changing a client's owner needs the agency's lock.
 """
 
 from typing import Any, TypeVar
@@ -46,7 +46,10 @@ async def get_one_row(
     """Return the single row of columns that `statement` selects."""
     row = (await session.execute(statement, parameters)).one_or_none()
     if row is None:
-        raise NotFoundError("no visible row matches the request")
+        raise NotFoundError(
+            "no visible row matches the request",
+            user_message="Puede que se haya eliminado o que ahora lo lleve otro asesor.",
+        )
     return row
 
 
@@ -54,8 +57,16 @@ async def get_visible_user(session: AsyncSession, user: CurrentUser, user_id: UU
     return await get_one(session, scopes.select_visible_users(user).where(User.id == user_id))
 
 
+async def lock_assignee(session: AsyncSession, user: CurrentUser, user_id: UUID) -> User:
+    """Return a user who is about to receive work. Their deactivation or demotion waits for it."""
+    statement = scopes.select_visible_users(user).where(User.id == user_id)
+    return await get_one(session, statement.with_for_update(read=True))
+
+
 async def get_visible_bank(session: AsyncSession, user: CurrentUser, bank_id: UUID) -> Bank:
-    return await get_one(session, scopes.select_visible_banks(user).where(Bank.id == bank_id))
+    """FOR KEY SHARE keeps the bank from being deleted before the caller's row references it."""
+    statement = scopes.select_visible_banks(user).where(Bank.id == bank_id)
+    return await get_one(session, statement.with_for_update(read=True, key_share=True))
 
 
 async def get_visible_client(
@@ -69,7 +80,12 @@ async def get_visible_credit(
     session: AsyncSession, user: CurrentUser, credit_id: UUID, *, for_update: bool = False
 ) -> Credit:
     statement = scopes.select_visible_credits(user).where(Credit.id == credit_id)
-    return await get_one(session, statement, for_update=for_update)
+    credit = await get_one(session, statement, for_update=for_update)
+    if for_update and not user.is_admin and credit.broker_user_id != user.id:
+        # After waiting for a lock, PostgreSQL rereads only the locked row, so a reassignment
+        # that committed meanwhile shows in the credit's broker but not in the joined client.
+        return await get_one(session, statement)
+    return credit
 
 
 async def lock_client_and_credit(

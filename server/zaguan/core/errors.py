@@ -51,8 +51,8 @@ class NotFoundError(ApiError):
 
     status_code = 404
 
-    def __init__(self, detail: str) -> None:
-        super().__init__(detail, code="not_found", user_message="No encontramos lo que buscas.")
+    def __init__(self, detail: str, *, user_message: str = "No encontramos lo que buscas.") -> None:
+        super().__init__(detail, code="not_found", user_message=user_message)
 
 
 class ConflictError(ApiError):

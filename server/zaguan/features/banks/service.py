@@ -70,6 +70,7 @@ async def update_bank(
 
 
 async def delete_bank(session: AsyncSession, *, user: CurrentUser, bank_id: UUID) -> None:
+    await lock_agency(session, agency_id=user.agency_id)
     await session.delete(await get_visible_bank(session, user, bank_id))
     try:
         await session.flush()

@@ -4,8 +4,8 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from zaguan.access.current_user import CurrentUser
-from zaguan.access.lookups import get_visible_client
+from zaguan.access.current_user import CurrentUser, build_session_error
+from zaguan.access.lookups import get_visible_client, lock_assignee
 from zaguan.core.clock import get_now
 from zaguan.core.errors import ConflictError
 from zaguan.core.idempotency import reserve_resource_id
@@ -24,6 +24,10 @@ async def create_client(
     request: ClientCreateRequest,
     idempotency_key: str | None,
 ) -> UUID:
+    owner = await lock_assignee(session, user, user.id)
+    if not owner.active:
+        raise build_session_error(f"user_id={user.id} was deactivated during the request")
+
     reservation = await reserve_resource_id(
         session, caller_id=user.id, operation="create_client", key=idempotency_key, request=request
     )
@@ -90,6 +94,9 @@ def refresh_search_text(client: Client) -> None:
 
 async def lock_credits(session: AsyncSession, *, client: Client) -> Sequence[Credit]:
     result = await session.scalars(
-        select(Credit).where(Credit.client_id == client.id).with_for_update(key_share=True)
+        select(Credit)
+        .where(Credit.client_id == client.id)
+        .order_by(Credit.id)
+        .with_for_update(key_share=True)
     )
     return result.all()

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from zaguan.access.current_user import CurrentUser, require_admin
+from zaguan.access.current_user import CurrentUser
 from zaguan.access.lookups import (
     get_visible_bank,
     get_visible_client,
@@ -13,6 +13,7 @@ from zaguan.access.lookups import (
 from zaguan.core.errors import InvalidFieldError
 from zaguan.core.formatting import format_cents
 from zaguan.core.idempotency import reserve_resource_id
+from zaguan.features.agency.seats import lock_agency
 from zaguan.features.commissions.service import copy_default_shares
 from zaguan.features.credits.rules import validate_requested_amount
 from zaguan.features.credits.schemas import (
@@ -46,6 +47,7 @@ async def create_credit(
     validate_requested_amount(
         requested_cents=request.requested_cents, property_value_cents=request.property_value_cents
     )
+    await lock_agency_for_assignment(session, user=user, assignment=request)
     client = await get_visible_client(session, user, request.client_id, for_update=True)
     bank = await get_active_bank(session, user=user, bank_id=request.bank_id)
     await assign_broker(session, user=user, client=client, assignment=request)
@@ -79,6 +81,7 @@ async def create_credit(
 async def update_credit(
     session: AsyncSession, *, user: CurrentUser, credit_id: UUID, request: CreditUpdateRequest
 ) -> None:
+    await lock_agency_for_assignment(session, user=user, assignment=request)
     client, credit = await lock_client_and_credit(session, user, credit_id)
     require_editable_credit(credit)
     validate_requested_amount(
@@ -128,13 +131,20 @@ async def get_active_bank(session: AsyncSession, *, user: CurrentUser, bank_id: 
     return bank
 
 
+async def lock_agency_for_assignment(
+    session: AsyncSession, *, user: CurrentUser, assignment: BrokerAssignment
+) -> None:
+    """`assign_broker` may need the agency's lock, which has to precede the client's."""
+    if assignment.broker_user_id is not None:
+        await lock_agency(session, agency_id=user.agency_id)
+
+
 async def assign_broker(
     session: AsyncSession, *, user: CurrentUser, client: Client, assignment: BrokerAssignment
 ) -> None:
     if assignment.broker_user_id is None or assignment.broker_user_id == client.owner_user_id:
         return
     broker = await get_visible_user(session, user, assignment.broker_user_id)
-    require_admin(user)
     await reassign_client(
         session,
         user=user,

@@ -5,9 +5,10 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, func, insert, literal, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from zaguan.access.current_user import CurrentUser, require_admin
+from zaguan.access.current_user import CurrentUser
 from zaguan.access.lookups import get_one, get_visible_client
 from zaguan.core.errors import ConflictError
+from zaguan.features.agency.seats import lock_agency_as_admin
 from zaguan.features.commissions.service import hand_over_shares
 from zaguan.features.portal_links import service as portal_links_service
 from zaguan.models.clients import Client
@@ -25,7 +26,7 @@ async def reassign_client(
     new_owner_user_id: UUID,
     revoke_portal_links: bool,
 ) -> None:
-    require_admin(user)
+    await lock_agency_as_admin(session, user=user)
     client = await get_visible_client(session, user, client_id, for_update=True)
     if client.owner_user_id == new_owner_user_id:
         return
@@ -34,7 +35,7 @@ async def reassign_client(
         session,
         Client.id == client_id,
         from_user=await session.get_one(User, client.owner_user_id),
-        to_user=await lock_new_owner(session, agency_id=user.agency_id, user_id=new_owner_user_id),
+        to_user=await get_new_owner(session, agency_id=user.agency_id, user_id=new_owner_user_id),
         by_user_id=user.id,
     )
     if revoke_portal_links:
@@ -71,10 +72,10 @@ async def return_tasks_to_owners(session: AsyncSession, *, user_id: UUID) -> Non
     )
 
 
-async def lock_new_owner(session: AsyncSession, *, agency_id: UUID, user_id: UUID) -> User:
-    """Return the active user, locked so that nobody deactivates them while clients arrive."""
+async def get_new_owner(session: AsyncSession, *, agency_id: UUID, user_id: UUID) -> User:
+    """Return the active user. The caller holds the agency's lock, which keeps them active."""
     statement = select(User).where(User.agency_id == agency_id, User.id == user_id)
-    new_owner = await get_one(session, statement, for_update=True)
+    new_owner = await get_one(session, statement)
     if not new_owner.active:
         raise ConflictError(
             f"user_id={user_id} is deactivated and cannot receive clients",

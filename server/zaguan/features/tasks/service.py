@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zaguan.access.current_user import CurrentUser
-from zaguan.access.lookups import get_one, get_visible_user, lock_client_and_credit
+from zaguan.access.lookups import get_one, get_visible_user, lock_assignee, lock_client_and_credit
 from zaguan.access.scopes import select_visible_tasks
 from zaguan.core.clock import get_day_end, get_local_date, get_now
 from zaguan.core.errors import InvalidFieldError
@@ -11,7 +11,7 @@ from zaguan.core.idempotency import reserve_resource_id
 from zaguan.features.tasks.schemas import TaskCreateRequest, TaskUpdateRequest
 from zaguan.models.clients import Client
 from zaguan.models.tasks import Task
-from zaguan.models.users import Role
+from zaguan.models.users import Role, User
 
 
 async def create_task(
@@ -22,6 +22,7 @@ async def create_task(
     request: TaskCreateRequest,
     idempotency_key: str | None,
 ) -> UUID:
+    assignee = await lock_assignee(session, user, request.assignee_user_id or user.id)
     client, _ = await lock_client_and_credit(session, user, credit_id)
     reservation = await reserve_resource_id(
         session,
@@ -33,13 +34,12 @@ async def create_task(
     if reservation.is_replay:
         return reservation.resource_id
 
-    assignee_user_id = request.assignee_user_id or user.id
-    await validate_assignee(session, user=user, client=client, assignee_user_id=assignee_user_id)
+    validate_assignee(assignee, client=client)
     task = Task(
         id=reservation.resource_id,
         agency_id=user.agency_id,
         credit_id=credit_id,
-        assignee_user_id=assignee_user_id,
+        assignee_user_id=assignee.id,
         title=request.title,
         due_at=request.due_at,
         is_all_day=request.is_all_day,
@@ -52,11 +52,11 @@ async def create_task(
 async def update_task(
     session: AsyncSession, *, user: CurrentUser, task_id: UUID, request: TaskUpdateRequest
 ) -> None:
+    assignee_id = request.assignee_user_id
+    assignee = await lock_assignee(session, user, assignee_id) if assignee_id else None
     client, task = await lock_client_and_task(session, user=user, task_id=task_id)
-    if request.assignee_user_id not in (None, task.assignee_user_id):
-        await validate_assignee(
-            session, user=user, client=client, assignee_user_id=request.assignee_user_id
-        )
+    if assignee and assignee.id != task.assignee_user_id:
+        validate_assignee(assignee, client=client)
 
     changes = request.get_changes()
     if "is_done" in changes:
@@ -68,9 +68,10 @@ async def update_task(
     align_all_day_due_time(task)
 
     # Reassigning a client skips its done tasks, so a reopened task may need a new assignee.
-    is_reopened = was_done and task.done_at is None
-    if is_reopened and not await can_be_assigned(session, user, client, task.assignee_user_id):
-        task.assignee_user_id = client.owner_user_id
+    if was_done and task.done_at is None:
+        assignee = await get_visible_user(session, user, task.assignee_user_id)
+        if not can_be_assigned(assignee, client=client):
+            task.assignee_user_id = client.owner_user_id
 
 
 async def delete_task(session: AsyncSession, *, user: CurrentUser, task_id: UUID) -> None:
@@ -91,19 +92,14 @@ def align_all_day_due_time(task: Task) -> None:
         task.due_at = get_day_end(get_local_date(task.due_at))
 
 
-async def can_be_assigned(
-    session: AsyncSession, user: CurrentUser, client: Client, assignee_user_id: UUID
-) -> bool:
-    assignee = await get_visible_user(session, user, assignee_user_id)
+def can_be_assigned(assignee: User, *, client: Client) -> bool:
     return assignee.active and (assignee.role is Role.ADMIN or assignee.id == client.owner_user_id)
 
 
-async def validate_assignee(
-    session: AsyncSession, *, user: CurrentUser, client: Client, assignee_user_id: UUID
-) -> None:
-    if not await can_be_assigned(session, user, client, assignee_user_id):
+def validate_assignee(assignee: User, *, client: Client) -> None:
+    if not can_be_assigned(assignee, client=client):
         raise InvalidFieldError(
-            f"assignee_user_id={assignee_user_id} is not the client's owner or an active admin",
+            f"assignee_user_id={assignee.id} is not the client's owner or an active admin",
             field="assigneeUserId",
             user_message="Asigna la tarea al asesor del cliente o a un administrador.",
         )

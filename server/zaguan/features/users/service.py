@@ -12,8 +12,8 @@ from zaguan.core.clock import get_now
 from zaguan.core.errors import ConflictError, InvalidFieldError
 from zaguan.features.agency.seats import enforce_seat_limit, lock_agency_as_admin
 from zaguan.features.reassignment.service import (
+    get_new_owner,
     hand_over_portfolio,
-    lock_new_owner,
     return_tasks_to_owners,
 )
 from zaguan.features.users.queries import needs_successor
@@ -63,7 +63,7 @@ async def release_responsibilities(
     """Pass on all that is open of a departing `member`. The operator has no `by_user_id`."""
     await _require_other_admin(session, member)
     if successor_user_id is not None and successor_user_id != member.id:
-        successor = await lock_new_owner(
+        successor = await get_new_owner(
             session, agency_id=member.agency_id, user_id=successor_user_id
         )
         await hand_over_portfolio(

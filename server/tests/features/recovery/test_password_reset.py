@@ -117,6 +117,13 @@ async def test_new_code_replaces_the_earlier_one(anonymous_api, session, code):
     assert (await verify_code(anonymous_api, await read_mailed_code(session))).status_code == 204
 
 
+async def test_new_code_replaces_the_undelivered_mail(anonymous_api, session, code):
+    await request_code(anonymous_api)
+
+    [mail] = await list_queued_mail(session)
+    assert code not in mail.text_body
+
+
 async def test_code_does_not_reset_another_account(anonymous_api, code, broker):
     await request_code(anonymous_api, broker.email)
 

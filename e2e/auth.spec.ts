@@ -41,6 +41,7 @@ test('a deactivated user is signed out and told why', async ({ page, agency }) =
 
   await agency.admin.api.post(`/users/${agency.broker.id}/deactivate`);
   await page.reload();
+  await expect(page.getByText('Tu sesión terminó. Vuelve a entrar.')).toBeVisible();
   await signIn(page, agency.broker);
 
   await expect(page.getByText('Cuenta desactivada por tu agencia')).toBeVisible();

@@ -10,16 +10,19 @@ import { EmailField } from '@/components/ui/form/EmailField';
 import { PasswordField } from '@/components/ui/form/PasswordField';
 import { SubmitButton } from '@/components/ui/form/SubmitButton';
 import { useForm } from '@/components/ui/form/useForm';
+import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/spacing';
 import { signInSchema } from '@/lib/domain/accountForms';
 import { useSignIn } from '@/lib/queries/session';
+import { useSession } from '@/lib/session/useSession';
 
 import { BlockedAccountScreen, getBlockedReason } from './BlockedAccountScreen';
 import { BrandHeader } from './BrandHeader';
 
 export function SignInScreen(): ReactElement {
   const signIn = useSignIn();
+  const hasExpired = useSession((session) => session.hasExpired);
   const passwordInput = useRef<TextInput>(null);
   const form = useForm({
     schema: signInSchema,
@@ -36,6 +39,7 @@ export function SignInScreen(): ReactElement {
   return (
     <CenteredScreen>
       <BrandHeader title="Zaguán" caption="Tus créditos, del prospecto a la firma" />
+      {hasExpired && <Notice message="Tu sesión terminó. Vuelve a entrar." />}
       <FormikProvider value={form}>
         <Card style={styles.card}>
           <EmailField

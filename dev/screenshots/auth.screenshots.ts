@@ -41,6 +41,14 @@ test('sign-in', async ({ page, agency }) => {
   await captureScreen(page, 'sign-in-unreachable');
 });
 
+test('ended session', async ({ page, agency: { broker } }) => {
+  await openApp(page, broker);
+  await broker.api.post('/auth/logout');
+  await page.reload();
+  await expect(page.getByText('Tu sesión terminó')).toBeVisible();
+  await captureScreen(page, 'sign-in-session-ended');
+});
+
 test('blocked accounts', async ({ page, agency: { admin, broker, otherBroker } }) => {
   await admin.api.post(`/users/${broker.id}/deactivate`);
   await runPythonModule('zaguan.cli', 'remove-membership', `--email=${otherBroker.email}`);

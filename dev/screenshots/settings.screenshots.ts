@@ -27,7 +27,7 @@ async function captureWhenVisible(page: Page, text: string | RegExp, name: strin
 test('tab of an admin', async ({ page, sampleAdmin }) => {
   await openApp(page, sampleAdmin, '/settings');
   await expect(page.getByText(/^\d de \d$/)).toBeVisible();
-  await captureScreen(page, 'settings-admin', { height: 1300 });
+  await captureScreen(page, 'settings-admin', { height: 1450 });
 
   await pressButton(page, 'Datos de la agencia');
   await captureWhenVisible(page, 'Domicilio', 'settings-agency');
@@ -83,6 +83,11 @@ test('users', async ({ page }) => {
   await pressButton(page, broker.name);
   await pressButton(page, 'Desactivar');
   await captureWhenVisible(page, '¿Quién se queda con sus clientes?', 'users-deactivate');
+
+  await pressButton(page, 'Desactivar a Mariana');
+  await captureWhenVisible(page, 'Desactivados', 'users-deactivated');
+  await pressButton(page, admin.name);
+  await captureWhenVisible(page, 'Primero nombra a otro administrador', 'users-last-admin');
 });
 
 test('users while loading, failing and offline', async ({ page, sampleAdmin }) => {
@@ -123,6 +128,11 @@ test('banks', async ({ page, agency }) => {
   await captureScreen(page, 'banks-form');
   await pressButton(page, 'Guardar banco');
   await captureWhenVisible(page, '1.15%', 'banks');
+
+  await pressButton(page, 'Agregar banco');
+  await page.getByLabel('Nombre del banco').fill('banorte');
+  await pressButton(page, 'Guardar banco');
+  await captureWhenVisible(page, 'Ya tienes un banco con ese nombre.', 'banks-repeated-name');
 });
 
 test('document templates', async ({ page, sampleAdmin }) => {

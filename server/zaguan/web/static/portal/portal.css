@@ -129,8 +129,11 @@ progress::-moz-progress-bar {
 /* The negative margin makes a 44px target without making the row taller. */
 .files-toggle {
   position: relative;
-  display: block;
-  margin: -20px 0 -6px;
+  display: flex;
+  align-items: center;
+  width: calc(100% + 10px);
+  gap: 2px;
+  margin: -20px -10px -6px 0;
   padding: 20px 0 6px;
   border: 0;
   background: none;
@@ -143,7 +146,6 @@ progress::-moz-progress-bar {
 .files-toggle .icon {
   width: 14px;
   height: 14px;
-  vertical-align: middle;
 }
 
 .files-toggle[aria-expanded='true'] .icon {

@@ -34,7 +34,7 @@
     {% set status = "Aprobado" if item.is_approved else "En revisión · %d\u00a0%s" % (item.file_count, "archivo" if item.file_count == 1 else "archivos") %}
     {% if item.removable_files %}
     <button class="caption item-caption files-toggle" id="toggle-{{ item.id }}" data-action="toggle-files"
-            aria-expanded="false" aria-controls="files-{{ item.id }}">{{ status }}&nbsp;{{ icon("chevron-down") }}</button>
+            aria-expanded="false" aria-controls="files-{{ item.id }}"><span>{{ status }}</span>{{ icon("chevron-down") }}</button>
     {% else %}
     <p class="caption item-caption">{{ status }}</p>
     {% endif %}

@@ -1,5 +1,6 @@
 import { Children, type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { SPACING } from '@/constants/spacing';
 
@@ -20,13 +21,14 @@ export function ChipRow({
   selectedIndex,
 }: ChipRowProps): ReactElement {
   const scrollView = useRef<ScrollView>(null);
+  const prefersReducedMotion = useReducedMotion();
   const [chipOffsets, setChipOffsets] = useState<Record<number, number>>({});
   const selectedOffset = selectedIndex === undefined ? undefined : chipOffsets[selectedIndex];
 
   useEffect(() => {
     if (selectedOffset === undefined) return;
-    scrollView.current?.scrollTo({ x: Math.max(selectedOffset - SELECTED_CHIP_INSET, 0) });
-  }, [selectedOffset]);
+    scrollView.current?.scrollTo({ x: Math.max(selectedOffset - SELECTED_CHIP_INSET, 0), animated: !prefersReducedMotion });
+  }, [selectedOffset, prefersReducedMotion]);
 
   if (!isScrollable) return <View style={styles.wrappingRow}>{children}</View>;
   return (

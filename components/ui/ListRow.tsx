@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/spacing';
 
@@ -7,6 +7,9 @@ import type { ForegroundColor } from './foregroundColor';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** The trailing element wraps below the texts rather than leave them narrower than this. */
+const MIN_TEXT_WIDTH = 100;
 
 interface ListRowProps {
   title: string;
@@ -38,11 +41,12 @@ export function ListRow({
   'aria-label': accessibleName,
 }: ListRowProps): ReactElement {
   const hasChevron = onPress && !disabled && trailing === undefined && !trailingControl;
+  const textWidth = { flexBasis: MIN_TEXT_WIDTH * PixelRatio.getFontScale() };
   const content = (
     <>
       {Boolean(leading) && <View style={disabled && styles.dimmed}>{leading}</View>}
       <View style={styles.columns}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, textWidth]}>
           <Text variant="bodyStrong" color={titleColor} style={disabled && styles.dimmed}>
             {title}
           </Text>
@@ -90,7 +94,6 @@ const styles = StyleSheet.create({
     opacity: 1,
   },
   dimmed: { opacity: 0.5 },
-  // The trailing element wraps below the texts rather than leave them under 100 points.
   columns: {
     flex: 1,
     flexDirection: 'row',
@@ -99,6 +102,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+  texts: { flexGrow: 1, flexShrink: 1 },
   trailing: { maxWidth: '100%' },
 });

@@ -16,7 +16,12 @@ import {
 import { getBaselineCorrection } from './baselineCorrection';
 import { type ForegroundColor, useForegroundColor } from './foregroundColor';
 
-const LARGE_VARIANTS: readonly TextVariant[] = ['display', 'title'];
+/** Large variants scale less, so that a long word still fits a line. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: MAX_COMPACT_FONT_SCALE,
+  title: MAX_COMPACT_FONT_SCALE,
+  subtitle: 1.6,
+};
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -30,9 +35,7 @@ export function Text({
   color = 'text',
   align,
   style,
-  maxFontSizeMultiplier = LARGE_VARIANTS.includes(variant)
-    ? MAX_COMPACT_FONT_SCALE
-    : MAX_FONT_SCALE,
+  maxFontSizeMultiplier = MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE,
   ...textProps
 }: TextProps): ReactElement {
   const appearance = { color: useForegroundColor(color), textAlign: align };

@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, Keyboard, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -16,6 +17,7 @@ import { WindowOverlay } from './WindowOverlay';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 const TONE_ICONS = {
   success: 'checkmark-circle',
@@ -31,6 +33,7 @@ const TOAST_CONFIG: ToastConfig = {
 export function ToastHost(): ReactElement | null {
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();
+  const prefersReducedMotion = useReducedMotion();
   // Clears the tab bar and a footer's button alike.
   const bottomOffset = useTabBarOffset() + SIZES.tabBar + SPACING.xl;
 
@@ -52,6 +55,7 @@ export function ToastHost(): ReactElement | null {
     <WindowOverlay key={toast.id}>
       <Toast
         config={TOAST_CONFIG}
+        animationConfig={prefersReducedMotion ? NO_ANIMATION : undefined}
         topOffset={insets.top + SPACING.sm}
         bottomOffset={bottomOffset}
         avoidKeyboard={false}

@@ -27,7 +27,10 @@ export function ChipRow({
 
   useEffect(() => {
     if (selectedOffset === undefined) return;
-    scrollView.current?.scrollTo({ x: Math.max(selectedOffset - SELECTED_CHIP_INSET, 0), animated: !prefersReducedMotion });
+    scrollView.current?.scrollTo({
+      x: Math.max(selectedOffset - SELECTED_CHIP_INSET, 0),
+      animated: !prefersReducedMotion,
+    });
   }, [selectedOffset, prefersReducedMotion]);
 
   if (!isScrollable) return <View style={styles.wrappingRow}>{children}</View>;

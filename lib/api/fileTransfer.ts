@@ -1,6 +1,6 @@
 import type { ZodType } from 'zod';
 
-import type { FileTransferAdapter, LocalFile } from '@/lib/device/types';
+import type { FileTransferAdapter, LocalFile, UploadRequest } from '@/lib/device/types';
 
 import { fetchFromApi, getApiUrl, sendRequest } from './client';
 import { AbortError } from './errors';
@@ -13,8 +13,7 @@ export interface UploadOptions<TReply> {
   fields?: Record<string, string>;
   headers?: Record<string, string>;
   responseSchema: ZodType<TReply>;
-  /** Receives the fraction sent so far, from 0 to 1. */
-  onProgress?: (fraction: number) => void;
+  onProgress?: UploadRequest['onProgress'];
   signal?: AbortSignal;
 }
 
@@ -36,7 +35,7 @@ export async function uploadFile<TReply>(
         headers: { ...options.headers, ...authHeaders },
         file: options.file,
         fields: options.fields ?? {},
-        onProgress: (fraction) => options.onProgress?.(fraction),
+        onProgress: options.onProgress,
         signal,
       });
       return { status, text: async () => body };

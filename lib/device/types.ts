@@ -64,8 +64,11 @@ export interface UploadRequest {
   /** Sent as the multipart part named `file`. */
   file: LocalFile;
   fields: Record<string, string>;
-  /** Receives the fraction sent so far, from 0 to 1. */
-  onProgress: (fraction: number) => void;
+  /**
+   * Receives the fraction sent so far, from 0 to 1. Omit it for a route that may take over a minute
+   * to reply: the uploader that reports progress fails after 60 s without traffic.
+   */
+  onProgress?: (fraction: number) => void;
   signal: AbortSignal;
 }
 

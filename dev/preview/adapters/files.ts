@@ -29,7 +29,7 @@ export const fileTransfer: FileTransferAdapter = {
       const request = new XMLHttpRequest();
       request.open('POST', url);
       Object.entries(headers).forEach(([name, value]) => request.setRequestHeader(name, value));
-      request.upload.onprogress = ({ loaded, total }) => onProgress(loaded / total);
+      request.upload.onprogress = ({ loaded, total }) => onProgress?.(loaded / total);
       request.onload = () => resolve({ status: request.status, body: request.responseText });
       request.onerror = () => reject(new Error(`Upload to ${url} failed`));
       request.onabort = () => reject(signal.reason);

@@ -1,14 +1,19 @@
+import { fetch } from 'expo/fetch';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 
-import type { FileTransferAdapter } from '../types';
+import type { FileTransferAdapter, UploadRequest, UploadResponse } from '../types';
 
 const DOWNLOADS_DIRECTORY_NAME = 'Downloads';
 /** Where expo-image-picker and expo-document-picker leave their copies, inside the cache. */
 const PICKER_DIRECTORY_NAMES = ['ImagePicker', 'DocumentPicker'];
 
 export const fileTransfer: FileTransferAdapter = {
-  upload({ url, headers, file, fields, onProgress, signal }) {
+  upload({ onProgress, ...request }) {
+    if (!onProgress) {
+      return uploadWithFetch(request);
+    }
+    const { url, headers, file, fields, signal } = request;
     return new File(file.uri).upload(url, {
       uploadType: UploadType.MULTIPART,
       fieldName: 'file',
@@ -53,6 +58,21 @@ export const fileTransfer: FileTransferAdapter = {
     }
   },
 };
+
+/** expo/fetch has no idle timeout. It reports no progress, and holds the file in memory. */
+async function uploadWithFetch({
+  url,
+  headers,
+  file,
+  fields,
+  signal,
+}: UploadRequest): Promise<UploadResponse> {
+  const body = new FormData();
+  Object.entries(fields).forEach(([name, value]) => body.append(name, value));
+  body.append('file', new File(file.uri));
+  const response = await fetch(url, { method: 'POST', headers, body, signal });
+  return { status: response.status, body: await response.text() };
+}
 
 /** A directory per download keeps a file that is still being shared from being overwritten. */
 function createDownloadFile(fileName: string): File {

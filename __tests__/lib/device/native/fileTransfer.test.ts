@@ -1,6 +1,8 @@
 // The test environment's global streams are a polyfill, which Node's `Response` does not accept.
 import { ReadableStream } from 'node:stream/web';
 
+import { fetch } from 'expo/fetch';
+
 import { buildLocalFile } from '@/__tests__/support/fixtures/localFiles';
 import { fileTransfer } from '@/lib/device/native/fileTransfer';
 
@@ -8,6 +10,7 @@ const mockUpload = jest.fn();
 const mockDelete = jest.fn();
 let mockChunks: Uint8Array[] = [];
 
+jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'uuid' }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
@@ -84,6 +87,26 @@ describe('upload', () => {
       status: 413,
       body: '{}',
     });
+  });
+
+  it('avoids the idle timeout of the uploader when no progress is requested', async () => {
+    const request = { ...buildUploadRequest(), onProgress: undefined };
+    const appendPart = jest.spyOn(FormData.prototype, 'append').mockImplementation(() => {});
+    jest.mocked(fetch).mockResolvedValue({ status: 422, text: async () => '{}' } as never);
+
+    const response = await fileTransfer.upload(request);
+
+    expect(response).toEqual({ status: 422, body: '{}' });
+    expect(fetch).toHaveBeenCalledWith(request.url, {
+      method: 'POST',
+      headers: request.headers,
+      body: expect.any(FormData),
+      signal: request.signal,
+    });
+    expect(appendPart.mock.calls).toEqual([
+      ['password', 'secret'],
+      ['file', expect.objectContaining({ uri: request.file.uri })],
+    ]);
   });
 
   it('reports progress as a fraction once the total is known', async () => {

@@ -1,5 +1,6 @@
 """The paged list of the credits behind one figure."""
 
+from dataclasses import dataclass
 from typing import Any
 
 from sqlalchemy import ColumnElement, Select, and_, case, func, select, true, tuple_
@@ -7,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from zaguan.access.current_user import require_admin
 from zaguan.access.scopes import is_client_visible
+from zaguan.core.database import cache_statement
 from zaguan.core.pagination import DATE_AND_ID_KEY, PAGE_QUERY_LIMIT, decode_cursor, split_page
 from zaguan.features.reports.periods import Period
 from zaguan.features.reports.schemas import (
@@ -28,29 +30,55 @@ from zaguan.models.credits import Credit
 from zaguan.models.users import User
 
 
+@dataclass(frozen=True)
+class FigureFilter:
+    figure: ReportFigure
+    scope: ReportScope
+    period: Period
+    # Replaces the scope's participant in the share figure. Only an admin may set it.
+    party_label: str | None
+
+
 async def list_figure_credits(
-    session: AsyncSession,
-    *,
-    scope: ReportScope,
-    period: Period,
-    figure: ReportFigure,
-    party_label: str | None,
-    cursor: str | None,
+    session: AsyncSession, *, figure_filter: FigureFilter, cursor: str | None
 ) -> ReportCreditPage:
-    """List newest first. `party_label` replaces the scope's participant in the share figure."""
-    amounts = _select_amounts(scope, figure, party_label).where(
-        is_signed_in_period(scope.user.agency_id, period)
-    )
+    """List newest first."""
+    if figure_filter.party_label is not None:
+        require_admin(figure_filter.scope.user)
     total = None
     if cursor is None:
-        total = await _sum_amounts(session, amounts)
-    else:
+        result = await session.execute(_select_total(figure_filter))
+        total = ReportCreditTotal.model_validate(result.one())
+
+    result = await session.execute(_select_page(figure_filter, cursor))
+    rows, next_cursor = split_page(result.all(), lambda row: (row.signed_at, row.id))
+    return ReportCreditPage(
+        items=[ReportCredit.model_validate(row) for row in rows],
+        next_cursor=next_cursor,
+        total=total,
+    )
+
+
+@cache_statement
+def _select_total(figure_filter: FigureFilter) -> Select[int, int, int]:
+    amount_cents = _select_amounts(figure_filter).subquery().c.amount_cents
+    return select(
+        sum_cents(amount_cents).label("amount_cents"),
+        func.count().label("credit_count"),
+        func.count().filter(amount_cents.is_(None)).label("pending_rate_count"),
+    )
+
+
+@cache_statement
+def _select_page(figure_filter: FigureFilter, cursor: str | None) -> Select[*tuple[Any, ...]]:
+    user = figure_filter.scope.user
+    amounts = _select_amounts(figure_filter)
+    if cursor is not None:
         sort_key = decode_cursor(cursor, DATE_AND_ID_KEY)
         amounts = amounts.where(tuple_(Credit.signed_at, Credit.id) < sort_key)
-
     newest_first = (Credit.signed_at.desc(), Credit.id.desc())
     page = amounts.order_by(*newest_first).limit(PAGE_QUERY_LIMIT).subquery()
-    result = await session.execute(
+    return (
         select(
             Credit.id,
             case((Client.id.is_not(None), Credit.id)).label("credit_id"),
@@ -64,25 +92,21 @@ async def list_figure_credits(
         .join_from(page, Credit, Credit.id == page.c.id)
         .join(Bank, Bank.id == Credit.bank_id)
         .join(User, User.id == Credit.broker_user_id)
-        .outerjoin(Client, and_(Client.id == Credit.client_id, is_client_visible(scope.user)))
+        .outerjoin(Client, and_(Client.id == Credit.client_id, is_client_visible(user)))
         .order_by(*newest_first)
     )
-    rows, next_cursor = split_page(result.all(), lambda row: (row.signed_at, row.id))
-    return ReportCreditPage(
-        items=[ReportCredit.model_validate(row) for row in rows],
-        next_cursor=next_cursor,
-        total=total,
+
+
+def _select_amounts(figure_filter: FigureFilter) -> Select[*tuple[Any, ...]]:
+    """Select `id` and `amount_cents`, with one row for each credit that counts for the figure."""
+    scope = figure_filter.scope
+    credit_ids = select(Credit.id).where(
+        is_signed_in_period(scope.user.agency_id, figure_filter.period)
     )
-
-
-def _select_amounts(
-    scope: ReportScope, figure: ReportFigure, party_label: str | None
-) -> Select[Any, Any]:
-    """Select `id` and `amount_cents`, with one row for each credit that counts for `figure`."""
-    gross = select(Credit.id, Credit.commission_gross_cents.label("amount_cents"))
-    match figure:
+    gross = credit_ids.add_columns(Credit.commission_gross_cents.label("amount_cents"))
+    match figure_filter.figure:
         case ReportFigure.SIGNED:
-            signed = select(Credit.id, Credit.signed_cents.label("amount_cents"))
+            signed = credit_ids.add_columns(Credit.signed_cents.label("amount_cents"))
             return signed.where(scope.includes_broker())
         case ReportFigure.GROSS:
             return gross.where(scope.includes_broker())
@@ -96,32 +120,19 @@ def _select_amounts(
                 select(func.sum(CommissionShare.amount_cents).label("amount_cents"))
                 .where(
                     CommissionShare.credit_id == Credit.id,
-                    _is_participant_share(scope, party_label),
+                    _is_participant_share(scope, figure_filter.party_label),
                 )
                 .having(func.count() > 0)
                 .lateral()
             )
-            return select(Credit.id, shares.c.amount_cents).join_from(Credit, shares, true())
+            return credit_ids.add_columns(shares.c.amount_cents).join_from(Credit, shares, true())
 
 
 def _is_participant_share(scope: ReportScope, party_label: str | None) -> ColumnElement[bool]:
     if party_label is None:
         return CommissionShare.user_id == scope.participant_id
-    require_admin(scope.user)
     return and_(
         CommissionShare.user_id.is_(None),
         func.lower(CommissionShare.party_label) == func.lower(party_label),
         scope.includes_broker(),
     )
-
-
-async def _sum_amounts(session: AsyncSession, amounts: Select[Any, Any]) -> ReportCreditTotal:
-    amount_cents = amounts.subquery().c.amount_cents
-    result = await session.execute(
-        select(
-            sum_cents(amount_cents).label("amount_cents"),
-            func.count().label("credit_count"),
-            func.count().filter(amount_cents.is_(None)).label("pending_rate_count"),
-        )
-    )
-    return ReportCreditTotal.model_validate(result.one())

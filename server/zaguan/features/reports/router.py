@@ -62,8 +62,9 @@ async def list_report_credits(
     ] = None,
     cursor: str | None = None,
 ) -> ReportCreditPage:
+    figure_filter = figure_credits.FigureFilter(figure, scope, period, party_label)
     return await figure_credits.list_figure_credits(
-        session, scope=scope, period=period, figure=figure, party_label=party_label, cursor=cursor
+        session, figure_filter=figure_filter, cursor=cursor
     )
 
 

@@ -1,10 +1,12 @@
 """The admin's breakdowns of a period: by broker against their goal, and by participant."""
 
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import case, func, literal, or_, select
+from sqlalchemy import Select, case, func, literal, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from zaguan.core.database import cache_statement
 from zaguan.features.reports.goals import build_goal_progress, is_goal_in_period
 from zaguan.features.reports.periods import Period
 from zaguan.features.reports.schemas import BrokerTotal, ParticipantTotal, TeamReport
@@ -15,17 +17,26 @@ from zaguan.models.users import MonthlyGoal, User
 
 
 async def get_team_report(session: AsyncSession, *, agency_id: UUID, period: Period) -> TeamReport:
+    broker_rows = await session.execute(_select_broker_totals(agency_id, period))
+    participant_rows = await session.execute(_select_participant_totals(agency_id, period))
     return TeamReport(
         has_whole_months=period.has_whole_months,
-        brokers=await _list_broker_totals(session, agency_id, period),
-        participants=await _list_participant_totals(session, agency_id, period),
+        brokers=[
+            BrokerTotal(
+                user_id=row.id,
+                name=row.name,
+                signed_count=row.signed_count,
+                **dict(build_goal_progress(row.signed_cents, row.goal_cents)),
+            )
+            for row in broker_rows
+        ],
+        participants=[ParticipantTotal.model_validate(row) for row in participant_rows],
     )
 
 
-async def _list_broker_totals(
-    session: AsyncSession, agency_id: UUID, period: Period
-) -> list[BrokerTotal]:
-    """Return every active user, and each deactivated one who signed in the period."""
+@cache_statement
+def _select_broker_totals(agency_id: UUID, period: Period) -> Select[*tuple[Any, ...]]:
+    """Select every active user, and each deactivated one who signed in the period."""
     signings = (
         select(
             Credit.broker_user_id,
@@ -40,7 +51,7 @@ async def _list_broker_totals(
         MonthlyGoal.user_id == User.id, is_goal_in_period(period)
     )
     signed_cents = func.coalesce(signings.c.signed_cents, 0).label("signed_cents")
-    rows = await session.execute(
+    return (
         select(
             User.id,
             User.name,
@@ -52,39 +63,35 @@ async def _list_broker_totals(
         .where(User.agency_id == agency_id, or_(User.active, signings.c.signed_count > 0))
         .order_by(signed_cents.desc(), User.name)
     )
-    return [
-        BrokerTotal(
-            user_id=row.id,
-            name=row.name,
-            signed_count=row.signed_count,
-            **dict(build_goal_progress(row.signed_cents, row.goal_cents)),
-        )
-        for row in rows
-    ]
 
 
-async def _list_participant_totals(
-    session: AsyncSession, agency_id: UUID, period: Period
-) -> list[ParticipantTotal]:
-    """Return one total per user, and one per label whatever its letter case."""
-    label_key = case((CommissionShare.user_id.is_(None), func.lower(CommissionShare.party_label)))
+@cache_statement
+def _select_participant_totals(agency_id: UUID, period: Period) -> Select[*tuple[Any, ...]]:
+    """Select one total per user, and one per label whatever its letter case."""
+    # OFFSET 0 keeps this an index lookup per credit. A plain join may scan every agency's shares.
+    shares = (
+        select(CommissionShare.user_id, CommissionShare.party_label, CommissionShare.amount_cents)
+        .where(CommissionShare.credit_id == Credit.id)
+        .offset(0)
+        .lateral()
+    )
+    label_key = case((shares.c.user_id.is_(None), func.lower(shares.c.party_label)))
     totals = (
         select(
-            CommissionShare.user_id,
-            func.min(CommissionShare.party_label).label("party_label"),
-            sum_cents(CommissionShare.amount_cents).label("share_cents"),
-            sum_uncollected_cents(CommissionShare.amount_cents).label("receivable_cents"),
-            func.bool_or(CommissionShare.amount_cents.is_(None)).label("has_pending_rate"),
+            shares.c.user_id,
+            func.min(shares.c.party_label).label("party_label"),
+            sum_cents(shares.c.amount_cents).label("share_cents"),
+            sum_uncollected_cents(shares.c.amount_cents).label("receivable_cents"),
+            func.bool_or(shares.c.amount_cents.is_(None)).label("has_pending_rate"),
         )
-        .join_from(CommissionShare, Credit)
+        .join_from(Credit, shares, true())
         .where(is_signed_in_period(agency_id, period))
-        .group_by(CommissionShare.user_id, label_key)
+        .group_by(shares.c.user_id, label_key)
         .subquery()
     )
     name = func.coalesce(User.name, totals.c.party_label).label("name")
-    rows = await session.execute(
+    return (
         select(totals, name)
         .outerjoin_from(totals, User, User.id == totals.c.user_id)
         .order_by(totals.c.share_cents.desc(), name)
     )
-    return [ParticipantTotal.model_validate(row) for row in rows]

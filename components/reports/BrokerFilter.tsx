@@ -8,25 +8,28 @@ import { getShortName } from '@/lib/domain/text';
 interface BrokerFilterProps {
   brokers: ParticipantResponse[];
   /** Undefined stands for the whole agency. */
-  broker: ParticipantResponse | undefined;
-  onChange: (broker: ParticipantResponse | undefined) => void;
+  brokerId: string | undefined;
+  onChange: (brokerId: string | undefined) => void;
 }
 
 export function BrokerFilter({
   brokers,
-  broker,
+  brokerId,
   onChange,
 }: BrokerFilterProps): ReactElement | null {
   if (brokers.length < 2) return null;
+  const options = [
+    { id: undefined, label: 'Toda la agencia' },
+    ...brokers.map(({ id, name }) => ({ id, label: getShortName(name) })),
+  ];
   return (
-    <ChipRow isScrollable>
-      <Chip label="Toda la agencia" isSelected={!broker} onPress={() => onChange(undefined)} />
-      {brokers.map((user) => (
+    <ChipRow isScrollable selectedIndex={options.findIndex(({ id }) => id === brokerId)}>
+      {options.map(({ id, label }) => (
         <Chip
-          key={user.id}
-          label={getShortName(user.name)}
-          isSelected={user.id === broker?.id}
-          onPress={() => onChange(user)}
+          key={id ?? label}
+          label={label}
+          isSelected={id === brokerId}
+          onPress={() => onChange(id)}
         />
       ))}
     </ChipRow>

@@ -101,7 +101,7 @@ export function MonthlyChart({
 }
 
 const styles = StyleSheet.create({
-  chart: { flexDirection: 'row', marginHorizontal: -BAR_GAP / 2 },
+  chart: { flexDirection: 'row', marginTop: SPACING.xs, marginHorizontal: -BAR_GAP / 2 },
   bars: {
     position: 'absolute',
     top: -CHART_TOP_PADDING,

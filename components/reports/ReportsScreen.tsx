@@ -2,7 +2,6 @@ import { FormikProvider } from 'formik';
 import { type ReactElement, useState } from 'react';
 
 import { TabScreen } from '@/components/ui/TabScreen';
-import type { ParticipantResponse } from '@/lib/api/generated';
 import { usePortfolio, useReportSummary } from '@/lib/queries/reports';
 import { useRefreshScreen } from '@/lib/queries/useRefreshScreen';
 
@@ -17,10 +16,12 @@ import { usePeriodForm } from './usePeriodForm';
 export function ReportsScreen(): ReactElement {
   const refreshScreen = useRefreshScreen();
   const { form, period } = usePeriodForm();
-  const [broker, setBroker] = useState<ParticipantResponse>();
+  const portfolioQuery = usePortfolio();
+  const [brokerId, setBrokerId] = useState<string>();
+  const brokers = portfolioQuery.data?.brokers ?? [];
+  const broker = brokers.find(({ id }) => id === brokerId);
   const filters = period && { ...period, broker: broker?.id };
   const summaryQuery = useReportSummary(filters);
-  const portfolioQuery = usePortfolio();
   const team = summaryQuery.data?.team;
 
   return (
@@ -32,11 +33,7 @@ export function ReportsScreen(): ReactElement {
       <FormikProvider value={form}>
         <PeriodFilter />
       </FormikProvider>
-      <BrokerFilter
-        brokers={portfolioQuery.data?.brokers ?? []}
-        broker={broker}
-        onChange={setBroker}
-      />
+      <BrokerFilter brokers={brokers} brokerId={broker?.id} onChange={setBrokerId} />
       {filters && (
         <SummarySection query={summaryQuery} filters={filters} brokerName={broker?.name} />
       )}

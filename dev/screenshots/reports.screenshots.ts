@@ -48,7 +48,8 @@ test('reports with long amounts and a pending rate', async ({ page, agency }) =>
   await createCredit(agency.broker, { clientId, requestedCents, propertyValueCents: signedCents });
   await openApp(page, agency.admin, '/reports');
   await expect(page.getByRole('heading', { name: 'Reparto' })).toBeVisible();
-  await captureScreen(page, 'reports-long-amounts', { height: 1600 });
+  await page.getByRole('group').getByRole('button').last().click();
+  await captureScreen(page, 'reports-long-amounts', { height: 1700 });
 
   await page.getByRole('button', { name: /^Comisión bruta/ }).click();
   await expect(page.getByText(LONG_NAME)).toHaveCount(2);

@@ -190,16 +190,31 @@ async def test_reverting_a_signing_clears_its_frozen_values(session, admin_api, 
     assert signable_credit.commission_rate_pct is None
 
 
-async def test_reverted_signing_goes_to_the_clients_current_owner(
-    session, admin_api, client, signable_credit, other_broker
-):
-    await sign_credit(admin_api, signable_credit)
+@pytest.fixture
+async def reverted_credit(session, admin_api, client, signable_credit, other_broker):
+    """A credit whose signing was reverted after its client had been reassigned."""
+    await sign_credit(admin_api, signable_credit, signedCents=2_500_000_00, signedAt="2026-03-01")
     client.owner_user_id = other_broker.id
     await session.commit()
-
     await revert_move(admin_api, signable_credit, "firmado")
+    return signable_credit
 
-    assert (await get_detail(admin_api, signable_credit))["brokerName"] == "Diego Herrera"
+
+async def test_reverted_signing_goes_to_the_clients_current_owner(admin_api, reverted_credit):
+    assert (await get_detail(admin_api, reverted_credit))["brokerName"] == "Diego Herrera"
+
+
+@pytest.mark.parametrize(
+    "summary",
+    [
+        "Firma anulada: $2,500,000 el 1 de marzo de 2026",
+        "Cambio de asesor: de Mariana Solís a Diego Herrera",
+    ],
+)
+async def test_history_keeps_what_a_revert_replaced(admin_api, reverted_credit, summary):
+    history = (await admin_api.get(f"/credits/{reverted_credit.id}/history")).json()
+
+    assert summary in [event["summary"] for event in history["items"]]
 
 
 async def test_correcting_a_signing_recalculates_the_commission(admin_api, signable_credit):

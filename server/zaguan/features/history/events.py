@@ -3,6 +3,11 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zaguan.models.history import CreditEvent, EventKind
+from zaguan.models.users import User
+
+
+def describe_reassignment(*, from_user: User, to_user: User) -> str:
+    return f"Cambio de asesor: de {from_user.name} a {to_user.name}"
 
 
 def record_event(

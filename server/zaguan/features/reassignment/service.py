@@ -10,6 +10,7 @@ from zaguan.access.lookups import get_one, get_visible_client
 from zaguan.core.errors import ConflictError
 from zaguan.features.agency.seats import lock_agency_as_admin
 from zaguan.features.commissions.service import hand_over_shares
+from zaguan.features.history.events import describe_reassignment
 from zaguan.features.portal_links import service as portal_links_service
 from zaguan.models.clients import Client
 from zaguan.models.credits import Credit, Stage
@@ -104,7 +105,7 @@ async def _move_clients(
         "id": func.gen_random_uuid(),
         "credit_id": Credit.id,
         "kind": literal(EventKind.REASSIGNED.value),
-        "summary": literal(f"Cambio de asesor: de {from_user.name} a {to_user.name}"),
+        "summary": literal(describe_reassignment(from_user=from_user, to_user=to_user)),
         "by_user_id": literal(by_user_id),
     }
     await session.execute(

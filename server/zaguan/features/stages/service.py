@@ -10,7 +10,7 @@ from zaguan.core.clock import get_now
 from zaguan.core.errors import ConflictError, InvalidFieldError, InvalidInputError
 from zaguan.core.formatting import format_cents, format_long_date
 from zaguan.features.commissions import service as commissions
-from zaguan.features.history.events import record_event
+from zaguan.features.history.events import describe_reassignment, record_event
 from zaguan.features.portal_links.service import revoke_portal_links
 from zaguan.features.stages.queries import REVERT_STAGE
 from zaguan.features.stages.rules import list_allowed_stages
@@ -22,6 +22,7 @@ from zaguan.features.stages.schemas import (
 from zaguan.models.clients import Client
 from zaguan.models.credits import FINAL_STAGES, OPEN_STAGES, STAGE_LABELS, Credit, Stage
 from zaguan.models.history import EventKind, StageEvent
+from zaguan.models.users import User
 
 
 async def change_stage(
@@ -31,7 +32,7 @@ async def change_stage(
     require_stage(credit, expected_stage=request.from_stage)
     require_allowed_move(request)
 
-    apply_move(
+    await apply_move(
         session, user=user, client=client, credit=credit, stage=request.to_stage, note=request.note
     )
     if credit.stage is Stage.FIRMADO:
@@ -58,7 +59,7 @@ async def revert_stage(
             user_message="Este crédito no tiene un cambio de etapa que se pueda deshacer.",
         )
 
-    apply_move(
+    await apply_move(
         session,
         user=user,
         client=client,
@@ -67,7 +68,14 @@ async def revert_stage(
         note=request.note,
         is_revert=True,
     )
-    if request.from_stage is Stage.FIRMADO:
+    if credit.signed_at is not None and credit.signed_cents is not None:
+        record_event(
+            session,
+            credit_id=credit.id,
+            kind=EventKind.EDITED,
+            summary=f"Firma anulada: {format_signing(credit.signed_cents, credit.signed_at)}",
+            by_user_id=user.id,
+        )
         credit.signed_at = credit.signed_cents = None
         await commissions.unfreeze_commission(session, credit=credit)
     return credit
@@ -138,7 +146,7 @@ def require_allowed_move(request: StageChangeRequest) -> None:
         )
 
 
-def apply_move(
+async def apply_move(
     session: AsyncSession,
     *,
     user: CurrentUser,
@@ -158,9 +166,24 @@ def apply_move(
             note=note,
         )
     )
-    credit.stage = stage
-    credit.stage_changed_at = get_now()
     if stage in OPEN_STAGES:
         # While the credit was closed, its client may have been reassigned or archived.
-        credit.broker_user_id = client.owner_user_id
         client.archived_at = None
+        if credit.broker_user_id != client.owner_user_id:
+            await transfer_credit(session, user=user, credit=credit, client=client)
+    credit.stage = stage
+    credit.stage_changed_at = get_now()
+
+
+async def transfer_credit(
+    session: AsyncSession, *, user: CurrentUser, credit: Credit, client: Client
+) -> None:
+    """Make the client's owner the credit's broker."""
+    summary = describe_reassignment(
+        from_user=await session.get_one(User, credit.broker_user_id),
+        to_user=await session.get_one(User, client.owner_user_id),
+    )
+    credit.broker_user_id = client.owner_user_id
+    record_event(
+        session, credit_id=credit.id, kind=EventKind.REASSIGNED, summary=summary, by_user_id=user.id
+    )

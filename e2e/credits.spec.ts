@@ -65,6 +65,24 @@ test('acceptance check 3: signing is refused until it has an amount and a date',
   await expect(getVisibleText(page, '$2,500,000')).toBeVisible();
 });
 
+test('an edit keeps what another user changed while the form was open', async ({
+  page,
+  agency,
+}) => {
+  const { id } = await createCredit(agency.broker);
+  await openApp(page, agency.broker, `/sheets/credit-form?creditId=${id}`);
+  await page.getByRole('radio', { name: '15 años' }).click();
+  await agency.admin.api.patch(`/credits/${id}`, { requestedCents: 240_000_000 });
+
+  await page.getByRole('button', { name: 'Guardar solicitud' }).click();
+
+  await expect(page.getByText('Cambios guardados')).toBeVisible();
+  expect(await agency.broker.api.get(`/credits/${id}`)).toMatchObject({
+    requestedCents: 240_000_000,
+    termYears: 15,
+  });
+});
+
 test('a move that another user made first is not repeated', async ({ page, agency }) => {
   const { id } = await createCredit(agency.broker);
   await openApp(page, agency.broker, `/credits/${id}`);

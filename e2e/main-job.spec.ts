@@ -34,8 +34,7 @@ test('a broker gets a client’s INE, from sign-in to approval', async ({
     await page.getByRole('button', { name: 'Crear cliente' }).click();
     await page.getByLabel('Nombre completo').fill('Ángela Núñez Ríos');
     await page.getByLabel('Teléfono', { exact: true }).fill('55 5550 0142');
-    await page.getByRole('button', { name: 'Guardar cliente' }).click();
-    await page.getByRole('button', { name: 'Nueva solicitud de crédito' }).click();
+    await page.getByRole('button', { name: 'Guardar y crear solicitud' }).click();
     await page.getByLabel('Banco', { exact: true }).selectOption({ label: 'Banorte' });
     await page.getByLabel('Valor del inmueble').pressSequentially('3000000');
     await page.getByLabel('Monto solicitado').pressSequentially('2600000');

@@ -1,43 +1,35 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { closeWithToast } from '@/components/ui/closeWithToast';
 import { FormSheet } from '@/components/ui/form/FormSheet';
 import { useForm } from '@/components/ui/form/useForm';
 import { QuerySheet } from '@/components/ui/QuerySheet';
-import { showToast } from '@/components/ui/toast';
 import type { ClientDetail } from '@/lib/api/generated';
+import { pickChangedFields } from '@/lib/domain/changes';
 import { clientFormSchema } from '@/lib/domain/clientForm';
 import { formatPhone } from '@/lib/domain/phone';
-import { useClient, useCreateClient, useUpdateClient } from '@/lib/queries/clients';
-import { useIdempotencyHeaders } from '@/lib/queries/useIdempotencyHeaders';
+import { useClient, useUpdateClient } from '@/lib/queries/clients';
 
 import { ClientFormFields } from './ClientFormFields';
+import { NewClientForm } from './NewClientForm';
 
 const EDIT_TITLE = 'Editar cliente';
 
 export function ClientFormSheet(): ReactElement {
   const { clientId } = useLocalSearchParams<{ clientId?: string }>();
-  return clientId ? <EditClientSheet clientId={clientId} /> : <NewClientForm />;
-}
-
-function NewClientForm(): ReactElement {
-  const createClient = useCreateClient();
-  const headers = useIdempotencyHeaders();
-  const form = useForm({
-    schema: clientFormSchema,
-    initialValues: { fullName: '', phone: '', email: '', curp: '' },
-    onSubmit: (body) => createClient.mutateAsync({ body, headers }),
-    onSuccess: (client) => {
-      router.replace(`/clients/${client.id}`);
-      showToast('Cliente guardado');
-    },
-  });
-
+  if (clientId) return <EditClientSheet clientId={clientId} />;
   return (
-    <FormSheet form={form} title="Nuevo cliente" submitLabel="Guardar cliente">
-      <ClientFormFields clientId={createClient.data?.id} isNew />
-    </FormSheet>
+    <NewClientForm
+      primaryAction={{
+        label: 'Guardar cliente',
+        onSaved: (id) => router.replace(`/clients/${id}`),
+      }}
+      secondaryAction={{
+        label: 'Guardar y crear solicitud',
+        onSaved: (id) => router.replace(`/sheets/credit-form?clientId=${id}`),
+      }}
+    />
   );
 }
 
@@ -50,6 +42,7 @@ function EditClientSheet({ clientId }: { clientId: string }): ReactElement {
 }
 
 function EditClientForm({ client }: { client: ClientDetail }): ReactElement {
+  const [originalClient] = useState(client);
   const updateClient = useUpdateClient();
   const form = useForm({
     schema: clientFormSchema,
@@ -59,7 +52,11 @@ function EditClientForm({ client }: { client: ClientDetail }): ReactElement {
       email: client.email ?? '',
       curp: client.curp ?? '',
     },
-    onSubmit: (body) => updateClient.mutateAsync({ path: { client_id: client.id }, body }),
+    onSubmit: (fields) =>
+      updateClient.mutateAsync({
+        path: { client_id: client.id },
+        body: pickChangedFields(fields, originalClient),
+      }),
     onSuccess: () => closeWithToast('Cambios guardados'),
   });
 

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { AmountText } from '@/components/ui/AmountText';
 import { Badge } from '@/components/ui/Badge';
@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
   },
   content: { flex: 1, gap: SPACING.xs },
   // The amount wraps below the titles rather than leave them narrower than this.
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 120 * PixelRatio.getFontScale() },
 });

@@ -1,12 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import { ClientSearchList } from '@/components/clients/ClientSearchList';
+import { ClientPickerSheet } from '@/components/clients/ClientPickerSheet';
 import { closeWithToast } from '@/components/ui/closeWithToast';
 import { QuerySheet } from '@/components/ui/QuerySheet';
-import { Sheet } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/toast';
 import type { CreditDetail } from '@/lib/api/generated';
+import { pickChangedFields } from '@/lib/domain/changes';
 import { formatCents } from '@/lib/domain/money';
 import { useClient } from '@/lib/queries/clients';
 import { useCreateCredit, useUpdateCredit } from '@/lib/queries/credits';
@@ -32,9 +32,11 @@ export function CreditFormSheet(): ReactElement {
   }
   if (clientId) return <NewCreditForm clientId={clientId} />;
   return (
-    <Sheet title={NEW_TITLE} subtitle="¿Para qué cliente?" isScrollable={false}>
-      <ClientSearchList onSelect={(client) => router.setParams({ clientId: client.id })} />
-    </Sheet>
+    <ClientPickerSheet
+      title={NEW_TITLE}
+      subtitle="¿Para qué cliente?"
+      onSelect={(id) => router.setParams({ clientId: id })}
+    />
   );
 }
 
@@ -75,6 +77,7 @@ function NewCreditForm({ clientId }: { clientId: string }): ReactElement {
 }
 
 function EditCreditForm({ credit }: { credit: CreditDetail }): ReactElement {
+  const [originalCredit] = useState(credit);
   const updateCredit = useUpdateCredit();
   return (
     <CreditForm
@@ -88,7 +91,12 @@ function EditCreditForm({ credit }: { credit: CreditDetail }): ReactElement {
         requestedCents: formatInitialAmount(credit.requestedCents),
         termYears: String(credit.termYears ?? ''),
       }}
-      onSubmit={(body) => updateCredit.mutateAsync({ path: { credit_id: credit.id }, body })}
+      onSubmit={(fields) =>
+        updateCredit.mutateAsync({
+          path: { credit_id: credit.id },
+          body: pickChangedFields(fields, originalCredit),
+        })
+      }
       onSuccess={() => closeWithToast('Cambios guardados')}
     />
   );

@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { NextPageButton } from '@/components/ui/NextPageButton';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { showErrorToast } from '@/components/ui/toast';
 import { useRequireOnline } from '@/components/ui/useRequireOnline';
 import type { CreditDetail } from '@/lib/api/generated';
 import { useCreditHistory } from '@/lib/queries/history';
@@ -47,15 +46,7 @@ export function HistorySection({ credit }: { credit: CreditDetail }): ReactEleme
           )
         }
       </QueryBoundary>
-      {historyQuery.hasNextPage && (
-        <Button
-          variant="secondary"
-          size="small"
-          label="Ver anteriores"
-          isLoading={historyQuery.isFetchingNextPage}
-          onPress={() => historyQuery.fetchNextPage({ throwOnError: true }).catch(showErrorToast)}
-        />
-      )}
+      <NextPageButton query={historyQuery} label="Ver anteriores" />
     </>
   );
 }

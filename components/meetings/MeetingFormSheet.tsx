@@ -1,9 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
-import { ClientSearchList } from '@/components/clients/ClientSearchList';
+import { ClientPickerSheet } from '@/components/clients/ClientPickerSheet';
 import { QuerySheet } from '@/components/ui/QuerySheet';
-import { Sheet } from '@/components/ui/Sheet';
 import type { MeetingResponse } from '@/lib/api/generated';
 import { useClient } from '@/lib/queries/clients';
 import { useMeeting } from '@/lib/queries/meetings';
@@ -21,9 +20,7 @@ export function MeetingFormSheet(): ReactElement {
   if (params.meetingId) return <RescheduleSheet meetingId={params.meetingId} />;
   if (clientId) return <ClientMeetingSheet clientId={clientId} />;
   return (
-    <Sheet title={CREATE_TITLE} subtitle="¿Con qué cliente?" isScrollable={false}>
-      <ClientSearchList onSelect={(client) => setClientId(client.id)} />
-    </Sheet>
+    <ClientPickerSheet title={CREATE_TITLE} subtitle="¿Con qué cliente?" onSelect={setClientId} />
   );
 }
 

@@ -20,7 +20,7 @@ const CREATE_ACTIONS: SheetAction[] = [
   },
   {
     label: 'Nueva solicitud de crédito',
-    caption: 'Para un cliente que ya tienes',
+    caption: 'Banco, monto y plazo',
     icon: 'home-outline',
     tone: 'info',
     onPress: () => router.push('/sheets/credit-form'),

@@ -52,7 +52,7 @@ export function SigningCelebration({ credit }: { credit: CreditDetail }): ReactE
           </Text>
         </HeroCard>
         <Text color="secondaryText" align="center">
-          La liga de {getFirstName(credit.clientName)} ya se cerró. Dale tú la buena noticia.
+          Dale tú la buena noticia a {getFirstName(credit.clientName)}.
         </Text>
       </View>
     </Sheet>

@@ -70,10 +70,11 @@ function StageChangeForm({ credit, onSigned }: StageChangeFormProps): ReactEleme
   }
 
   function getDisabledReason(): string | undefined {
-    if (isOutdated) return 'Revisa la etapa actual antes de continuar.';
-    return allowedStages.length === 0
-      ? `Un crédito en ${currentLabel} ya no cambia de etapa.`
-      : undefined;
+    const availableStages = isOutdated ? credit.allowedStages : allowedStages;
+    if (availableStages.length === 0) {
+      return `Un crédito ${currentLabel.toLowerCase()} ya no cambia de etapa.`;
+    }
+    return isOutdated ? 'Revisa la etapa actual antes de continuar.' : undefined;
   }
 
   return (
@@ -89,7 +90,7 @@ function StageChangeForm({ credit, onSigned }: StageChangeFormProps): ReactEleme
       {isOutdated ? (
         <Notice
           tone="warning"
-          title="El crédito se movió mientras tanto"
+          title="El crédito ya cambió de etapa"
           message={`Ahora está en ${currentLabel}.`}
           action={
             credit.allowedStages.length > 0

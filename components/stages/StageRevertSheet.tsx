@@ -54,6 +54,13 @@ function StageRevertForm({ credit }: { credit: CreditDetail }): ReactElement {
           message={`${CONSEQUENCES[fromStage] ?? ''}Queda en el historial y no se puede deshacer.`}
         />
       )}
+      {credit.brokerUserId !== credit.ownerUserId && (
+        <Notice
+          tone="warning"
+          icon="swap-horizontal-outline"
+          message={`La solicitud y la comisión de asesor pasan de ${credit.brokerName} a quien hoy lleva al cliente.`}
+        />
+      )}
       <TextField name="note" label="Motivo" multiline />
     </FormSheet>
   );

@@ -105,6 +105,10 @@ test('signing', async ({ page, agency }) => {
   await page.getByRole('button', { name: 'Registrar firma' }).click();
   await captureScreen(page, 'stage-signing');
 
+  await page.getByLabel('Monto firmado').fill('1234567895');
+  await page.getByText('Es más de lo solicitado').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'stage-signing-warning');
+
   await page.getByLabel('Monto firmado').fill('123456789.50');
   await page.getByRole('button', { name: 'Registrar firma' }).click();
   await expect(page.getByText('¡Crédito firmado!')).toBeVisible();

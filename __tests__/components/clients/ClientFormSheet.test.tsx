@@ -53,6 +53,16 @@ it('sends normalized values', async () => {
   });
 });
 
+it('continues to the credit form on request', async () => {
+  renderForm();
+  await fillRequiredFields();
+
+  await pressButton('Guardar y crear solicitud');
+
+  await waitFor(() => expect(screen).toHavePathname('/sheets/credit-form'));
+  expect(screen).toHaveSearchParams(expect.objectContaining({ clientId: CLIENT.id }));
+});
+
 it('refuses a phone of nine digits', async () => {
   renderForm();
   await fillField('Teléfono', '555550014');
@@ -120,12 +130,12 @@ it('does not count an edited client as its own duplicate', async () => {
   );
 });
 
-it('removes an e-mail that was erased', async () => {
+it('sends only the erased e-mail in an edit', async () => {
   const { server } = renderForm({ params: { clientId: CLIENT.id } });
   await fillField('Correo (opcional)', '');
 
   await pressButton('Guardar cambios');
   await screen.findByText('Cambios guardados');
 
-  expect(server.getRequests('PATCH /clients/:clientId')[0]?.body).toMatchObject({ email: null });
+  expect(server.getRequests('PATCH /clients/:clientId')[0]?.body).toEqual({ email: null });
 });

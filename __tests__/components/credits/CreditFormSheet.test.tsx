@@ -22,7 +22,9 @@ function renderForm(params: Record<string, string>, { user = BROKER, credit = CR
       'GET /banks': () => buildPage([BANK]),
       'GET /users': () => buildPage([buildMember(ADMIN), buildMember(BROKER)]),
       'GET /clients': () => buildPage([buildClientListItem({ id: CLIENT.id })]),
+      'GET /clients/duplicates': () => buildPage([]),
       'GET /clients/:clientId': () => CLIENT,
+      'POST /clients': () => CLIENT,
       'GET /credits/:creditId': () => credit,
       'POST /credits': () => credit,
       [UPDATE_ROUTE]: () => credit,
@@ -56,6 +58,17 @@ it("starts from the simulator's figures", async () => {
   expect(screen.getByLabelText('Otro plazo')).toHaveDisplayValue('18');
 });
 
+it("keeps the simulator's figures while a new client is registered", async () => {
+  renderForm({ requestedCents: '180000000' });
+  await pressButton('Es un cliente nuevo');
+  await fillField('Nombre completo', CLIENT.fullName);
+  await fillField('Teléfono', CLIENT.phone);
+
+  await pressButton('Guardar y continuar');
+
+  expect(await screen.findByLabelText('Monto solicitado')).toHaveDisplayValue('$1,800,000');
+});
+
 it('asks for the term that an imported credit lacks', async () => {
   renderForm({ creditId: CREDIT.id }, { credit: { ...CREDIT, termYears: null } });
 
@@ -64,13 +77,14 @@ it('asks for the term that an imported credit lacks', async () => {
   expect(await screen.findByText('El plazo debe ser de 5 a 30 años.')).toBeOnTheScreen();
 });
 
-it('leaves the broker out of an edit that did not change it', async () => {
+it('sends only the field that an edit changed', async () => {
   const { server } = renderForm({ creditId: CREDIT.id }, { user: ADMIN });
+  await fillField('Monto solicitado', '2500000');
 
   await pressButton('Guardar solicitud');
   await screen.findByText('Cambios guardados');
 
-  expect(server.getRequests(UPDATE_ROUTE)[0]?.body).not.toHaveProperty('brokerUserId');
+  expect(server.getRequests(UPDATE_ROUTE)[0]?.body).toEqual({ requestedCents: 250_000_000 });
 });
 
 it('reassigns nothing when the confirmation is cancelled', async () => {

@@ -5,7 +5,7 @@ import { createErrorResponse } from '@/__tests__/support/inMemoryServer';
 import { fillField, pressButton } from '@/__tests__/support/interactions';
 import { renderScreen } from '@/__tests__/support/renderScreen';
 import { StageChangeSheet } from '@/components/stages/StageChangeSheet';
-import type { StageChangeRequest } from '@/lib/api/generated';
+import type { StageChangeRequest, StageStatus } from '@/lib/api/generated';
 
 const STAGE_ROUTE = 'POST /credits/:creditId/stage';
 const READY_TO_SIGN = buildCredit({
@@ -73,6 +73,14 @@ it("dates a signing with Mexico City's day", async () => {
   expect(listBodies()).toMatchObject([{ signedAt: '2027-03-31', signedCents: 260_000_000 }]);
 });
 
+it('warns about a signed amount above the requested one', async () => {
+  renderSheet(READY_TO_SIGN);
+
+  await fillField('Monto firmado', '26000000');
+
+  expect(screen.getByText(/^Es más de lo solicitado \(\$2,600,000\)/)).toBeOnTheScreen();
+});
+
 it('offers a WhatsApp congratulation after a signing', async () => {
   const { device } = renderSheet(READY_TO_SIGN);
   await fillField('Monto firmado', '2500000');
@@ -88,21 +96,22 @@ it('offers a WhatsApp congratulation after a signing', async () => {
 });
 
 describe('when another user moved the credit first', () => {
-  async function submitOutdatedMove() {
+  async function submitOutdatedMove(
+    currentStatus: Partial<StageStatus> = { stage: 'enviado_banco', allowedStages: ['autorizado'] },
+  ) {
     const credit = buildCredit();
     const rendered = renderSheet(credit);
     await fillField('Nota (opcional)', 'Folio 4821');
     rendered.server.setRoutes({
       'GET /credits/:creditId': () => ({
         ...credit,
-        stage: 'enviado_banco',
-        allowedStages: ['autorizado'],
+        ...currentStatus,
       }),
       [STAGE_ROUTE]: () =>
         createErrorResponse(409, { code: 'stage_changed', message: 'Ya cambió.' }),
     });
     await pressButton('Pasar a Enviado al banco');
-    await screen.findByText('Ahora está en Enviado al banco.');
+    await screen.findByText(/^Ahora está en/);
     return rendered;
   }
 
@@ -110,6 +119,12 @@ describe('when another user moved the credit first', () => {
     await submitOutdatedMove();
 
     expect(screen.getByRole('button', { name: 'Pasar a Enviado al banco' })).toBeDisabled();
+  });
+
+  it('says that no move is left after a cancellation', async () => {
+    await submitOutdatedMove({ stage: 'cancelado', allowedStages: [] });
+
+    expect(screen.getByText('Un crédito cancelado ya no cambia de etapa.')).toBeOnTheScreen();
   });
 
   it('continues from the new stage and keeps the note', async () => {

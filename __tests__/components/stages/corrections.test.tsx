@@ -35,6 +35,13 @@ it('warns that reverting a signing clears its figures', async () => {
   expect(await screen.findByText(/Se borran la fecha, el monto firmado/)).toBeOnTheScreen();
 });
 
+it("warns that reverting hands a reassigned client's credit to the current owner", async () => {
+  const routes = { 'GET /credits/:creditId': () => ({ ...CREDIT, ownerUserId: ADMIN.id }) };
+  renderScreen(<StageRevertSheet />, { ...OPTIONS, routes });
+
+  expect(await screen.findByText(/a quien hoy lleva al cliente/)).toBeOnTheScreen();
+});
+
 it('keeps the signing date when only the amount is corrected', async () => {
   const { server } = renderScreen(<SigningCorrectionSheet />, OPTIONS);
   await fillField('Monto firmado', '2450000');

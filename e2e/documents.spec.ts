@@ -45,7 +45,7 @@ test('a review leads to the next item, and the last one back to the checklist', 
   await getItemRow(page, 'INE').click();
 
   for (const [label, reason] of [
-    ['INE', 'Falta el reverso'],
+    ['INE', 'No se lee bien'],
     ['Predial', 'Es otro documento'],
   ]) {
     await expect(page.getByRole('heading', { name: label })).toBeVisible();
@@ -54,8 +54,24 @@ test('a review leads to the next item, and the last one back to the checklist', 
     await page.getByRole('button', { name: 'Rechazar y pedir otro' }).click();
   }
 
-  await expect(getItemRow(page, 'INE')).toContainText('Falta el reverso');
+  await expect(getItemRow(page, 'INE')).toContainText('No se lee bien');
   await expect(getItemRow(page, 'Predial')).toContainText('Es otro documento');
+});
+
+test('a double tap does not approve the next item unseen', async ({ page, agency: { broker } }) => {
+  const credit = await createCredit(broker);
+  for (const label of ['INE', 'Predial']) {
+    await uploadSamples(broker, getItemPath(credit, label), 'ine-frente.jpg');
+  }
+  await openApp(page, broker, getItemPath(credit, 'INE'));
+  await waitForPage(page, 'INE, archivo 1, página 1');
+  // Leaves the next item's page loading.
+  await page.route(/\/pages\//, () => undefined);
+
+  await page.getByRole('button', { name: 'Aprobar' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Predial' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Aprobar' })).toBeDisabled();
 });
 
 test('a file that arrives during a review is shown before it can be approved', async ({

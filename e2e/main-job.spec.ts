@@ -56,7 +56,7 @@ test('a broker gets a client’s INE, from sign-in to approval', async ({
     await waitForPage(page, 'INE, archivo 1, página 1');
     await page.getByRole('button', { name: 'Rechazar', exact: true }).click();
     await page.getByRole('radio', { name: 'Falta el reverso' }).click();
-    await page.getByRole('button', { name: 'Rechazar y pedir otro' }).click();
+    await page.getByRole('button', { name: 'Pedir lo que falta' }).click();
     await expect(getItemRow(page, 'INE')).toContainText('Rechazado');
   });
 
@@ -70,7 +70,7 @@ test('a broker gets a client’s INE, from sign-in to approval', async ({
   await test.step('the broker approves it, and the client sees so', async () => {
     await returnToForeground(page);
     await getItemRow(page, 'INE').filter({ hasText: 'Por revisar' }).click();
-    await page.getByRole('button', { name: 'Aprobar' }).click();
+    await page.getByRole('button', { name: 'Aprobar los 2' }).click();
     await expect(getItemRow(page, 'INE')).toContainText('Aprobado');
     await returnToForeground(clientPage);
     await expect(getPortalItem(clientPage, 'INE')).toContainText('Aprobado');

@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useRequireOnline } from '@/components/ui/useRequireOnline';
 import type { CreditDetail } from '@/lib/api/generated';
-import { isChecklistComplete } from '@/lib/domain/documents';
+import { isChecklistComplete, isWaitingForClient } from '@/lib/domain/documents';
 
 import { ChecklistGroups } from './checklist/ChecklistGroups';
 import { PackageRow } from './package/PackageRow';
@@ -16,6 +16,7 @@ import { PackageRow } from './package/PackageRow';
 export function DocumentsSection({ credit }: { credit: CreditDetail }): ReactElement {
   const requireOnline = useRequireOnline();
   const isComplete = isChecklistComplete(credit.documents);
+  const showsLinkFirst = isWaitingForClient(credit.documents);
   const isEmpty = credit.documents.length === 0;
 
   return (
@@ -28,8 +29,9 @@ export function DocumentsSection({ credit }: { credit: CreditDetail }): ReactEle
           hint={credit.isEditable ? 'Agrega los que vas a pedirle a tu cliente.' : undefined}
         />
       )}
+      {showsLinkFirst && <PortalLinkCard credit={credit} />}
       <ChecklistGroups credit={credit} />
-      <PortalLinkCard credit={credit} />
+      {!showsLinkFirst && <PortalLinkCard credit={credit} />}
       {!isComplete && !isEmpty && <PackageRow credit={credit} />}
       {credit.isEditable && (
         <RowGroup>

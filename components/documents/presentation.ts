@@ -2,6 +2,7 @@ import type { IconName } from '@/components/ui/Icon';
 import type { Tone } from '@/constants/palette';
 import type {
   CreditDetail,
+  DocumentFileResponse,
   DocumentGroup,
   DocumentRequirementResponse,
   FileStatus,
@@ -16,7 +17,7 @@ interface StatusPresentation {
 }
 
 const STATUS_PRESENTATIONS: Record<
-  RequirementStatus | FileStatus | Exclude<ExpiryState, 'valid'>,
+  RequirementStatus | FileStatus | 'incomplete' | Exclude<ExpiryState, 'valid'>,
   StatusPresentation
 > = {
   missing: { label: 'Falta', tone: 'warning', icon: 'time-outline' },
@@ -24,6 +25,7 @@ const STATUS_PRESENTATIONS: Record<
   pending: { label: 'Por revisar', tone: 'info', icon: 'eye-outline' },
   approved: { label: 'Aprobado', tone: 'success', icon: 'checkmark' },
   rejected: { label: 'Rechazado', tone: 'danger', icon: 'close' },
+  incomplete: { label: 'Incompleto', tone: 'warning', icon: 'time-outline' },
   expiring: { label: 'Por vencer', tone: 'warning', icon: 'hourglass-outline' },
   expired: { label: 'Vencido', tone: 'danger', icon: 'hourglass-outline' },
   not_applicable: { label: 'No aplica', tone: 'neutral', icon: 'remove' },
@@ -49,6 +51,6 @@ export function getRequirementPresentation(
   return STATUS_PRESENTATIONS[expiryState === 'valid' ? requirement.status : expiryState];
 }
 
-export function getFilePresentation(status: FileStatus): StatusPresentation {
-  return STATUS_PRESENTATIONS[status];
+export function getFilePresentation(file: DocumentFileResponse): StatusPresentation {
+  return STATUS_PRESENTATIONS[file.isIncomplete ? 'incomplete' : file.status];
 }

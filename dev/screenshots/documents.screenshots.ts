@@ -47,6 +47,8 @@ test('the checklist and its viewer', async ({ page, sampleBroker }) => {
   await page.getByRole('radio', { name: 'No se lee bien' }).click();
   await page.getByRole('radio', { name: 'Solo el archivo 1' }).click();
   await captureScreen(page, 'documents-reject');
+  await page.getByRole('radio', { name: 'Falta el reverso' }).click();
+  await captureScreen(page, 'documents-reject-incomplete');
 
   await page.goto(getItemPath(credit, 'Comprobante de domicilio'));
   await waitForPage(page, 'archivo 1');

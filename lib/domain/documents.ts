@@ -33,7 +33,7 @@ export const coBorrowerSchema = z.object({
 
 export const rejectionSchema = z.object({
   rejectReason: createNoteField('Elige un motivo o escribe el tuyo.'),
-  scope: z.enum(['all', 'current']),
+  scope: z.enum(['all', 'current', 'incomplete']),
 });
 
 export const pdfPasswordSchema = z.object({
@@ -52,6 +52,12 @@ export function isApplicable({ status }: ChecklistItem): boolean {
 export function isChecklistComplete(items: ChecklistItem[]): boolean {
   const applicableItems = items.filter(isApplicable);
   return applicableItems.length > 0 && applicableItems.every((item) => item.status === 'approved');
+}
+
+/** Whether the next step is the client's: something is missing and nothing awaits a review. */
+export function isWaitingForClient(items: ChecklistItem[]): boolean {
+  const statuses = new Set(items.map(({ status }) => status));
+  return !statuses.has('uploaded') && (statuses.has('missing') || statuses.has('rejected'));
 }
 
 export function sortByUrgency<Item extends ChecklistItem>(items: Item[]): Item[] {

@@ -17,6 +17,7 @@ import {
   removeRequirementMutation,
   reopenRequirementMutation,
   reviewRequirementMutation,
+  rotateDocumentFileMutation,
   setCoBorrowerMutation,
   setRequirementApplicabilityMutation,
   updateRequirementMutation,
@@ -81,6 +82,10 @@ export function useReopenRequirement(): MutationResult<typeof reopenRequirementM
 
 export function useMoveFile(): MutationResult<typeof moveDocumentFileMutation> {
   return useMutation(moveDocumentFileMutation());
+}
+
+export function useRotateFile(): MutationResult<typeof rotateDocumentFileMutation> {
+  return useMutation({ ...rotateDocumentFileMutation(), onSuccess: useStoreRequirement() });
 }
 
 export function useRemoveFile(): MutationResult<typeof removeDocumentFileMutation> {

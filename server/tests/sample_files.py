@@ -99,6 +99,11 @@ def create_pdf(text="Documento", page_count=1):
     return output.getvalue()
 
 
+def create_scanned_pdf(size=(300, 400)):
+    """Return `create_image(size)` on a page of one point per pixel, as scanner apps write it."""
+    return encode_image(create_image(size), "PDF")
+
+
 def create_filled_form(value):
     output = BytesIO()
     canvas = Canvas(output)

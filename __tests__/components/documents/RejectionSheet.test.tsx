@@ -34,7 +34,7 @@ function renderSheet(seenFiles = [FRONT, BACK]) {
 
 async function rejectWithChips(...names: string[]) {
   for (const name of names) fireEvent.press(await screen.findByRole('radio', { name }));
-  await pressButton('Rechazar y pedir otro');
+  await pressButton(/Rechazar y pedir otro|Pedir lo que falta/);
 }
 
 async function expectReview(server: ReturnType<typeof renderSheet>, body: object) {
@@ -50,6 +50,7 @@ it('rejects every file with a common reason', async () => {
     status: 'rejected',
     rejectReason: 'No se lee bien',
     rejectedFileIds: null,
+    isIncomplete: false,
   });
 });
 
@@ -59,6 +60,22 @@ it('rejects only the file that was on screen', async () => {
   await rejectWithChips('Está cortado', 'Solo el archivo 2');
 
   await expectReview(server, { rejectedFileIds: [BACK.id] });
+});
+
+it('keeps the files when the reason is that more are missing', async () => {
+  const server = renderSheet();
+
+  await rejectWithChips('Falta el reverso');
+
+  await expectReview(server, { isIncomplete: true });
+});
+
+it('stops keeping the files when the reason changes to a fault in them', async () => {
+  const server = renderSheet();
+
+  await rejectWithChips('Falta el reverso', 'No se lee bien');
+
+  await expectReview(server, { isIncomplete: false });
 });
 
 it('does not claim a file that arrived after the viewer was left', async () => {

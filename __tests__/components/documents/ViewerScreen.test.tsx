@@ -32,6 +32,18 @@ function renderViewer(
   return { ...result, credit };
 }
 
+async function findFirstPage() {
+  fireEvent(await screen.findByTestId('page-pager'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 500 } },
+  });
+  return screen.getByLabelText('INE, archivo 1, página 1');
+}
+
+async function approveLoadedPage() {
+  fireEvent(await findFirstPage(), 'loadEnd');
+  await pressButton('Aprobar');
+}
+
 async function chooseMenuAction(name: RegExp) {
   await pressButton('Opciones del documento');
   await pressButton(name);
@@ -51,18 +63,36 @@ it('pages through every page of every file', async () => {
 it('keeps pages out of the disk cache', async () => {
   renderViewer([buildUploadedRequirement()]);
 
-  fireEvent(await screen.findByTestId('page-pager'), 'layout', {
-    nativeEvent: { layout: { width: 390, height: 500 } },
-  });
+  expect(await findFirstPage()).toHaveProp('cachePolicy', 'memory');
+});
 
-  expect(screen.getByLabelText('INE, archivo 1, página 1')).toHaveProp('cachePolicy', 'memory');
+it('takes no approval before a page has loaded', async () => {
+  renderViewer([buildUploadedRequirement()]);
+
+  expect(await screen.findByRole('button', { name: 'Aprobar' })).toBeDisabled();
+});
+
+it('rotates the file on screen by 90 degrees more', async () => {
+  const rotationRoute = 'PUT /credits/:creditId/files/:fileId/rotation';
+  const files = [buildDocumentFile(), buildDocumentFile({ rotationDegrees: 270 })];
+  const requirement = buildUploadedRequirement({ files });
+  const { server } = renderViewer([requirement], { [rotationRoute]: () => requirement });
+
+  await pressButton('Página siguiente');
+  await pressButton('Girar archivo');
+
+  await waitFor(() =>
+    expect(server.getRequests(rotationRoute)).toMatchObject([
+      { params: { fileId: files[1]!.id }, body: { rotationDegrees: 0 } },
+    ]),
+  );
 });
 
 it('names the files that were on screen when approving', async () => {
   const requirement = buildUploadedRequirement();
   const { server } = renderViewer([requirement]);
 
-  await pressButton('Aprobar');
+  await approveLoadedPage();
 
   await waitFor(() =>
     expect(server.getRequests(REVIEW_ROUTE)).toMatchObject([
@@ -85,7 +115,7 @@ it('goes on to the next item to review after an approval', async () => {
     nextRequirement,
   ]);
 
-  await pressButton('Aprobar');
+  await approveLoadedPage();
 
   await waitFor(() =>
     expect(screen).toHavePathname(`/credits/${credit.id}/documents/${nextRequirement.id}`),
@@ -95,7 +125,7 @@ it('goes on to the next item to review after an approval', async () => {
 it('closes after the last approval', async () => {
   renderViewer([buildUploadedRequirement()]);
 
-  await pressButton('Aprobar');
+  await approveLoadedPage();
 
   await waitFor(() => expect(screen).toHavePathname('/'));
 });
@@ -109,7 +139,7 @@ it('offers no decision until a file that arrived meanwhile has been shown', asyn
     },
   });
 
-  await pressButton('Aprobar');
+  await approveLoadedPage();
   await screen.findByText(/Llegó otro archivo/);
   expect(screen.queryByRole('button', { name: /Aprobar/ })).toBeNull();
   await pressButton('Ver archivo nuevo');

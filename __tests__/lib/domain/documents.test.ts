@@ -13,6 +13,7 @@ import {
   formatItemCaption,
   getExpiryState,
   isChecklistComplete,
+  isWaitingForClient,
   sortByUrgency,
 } from '@/lib/domain/documents';
 
@@ -89,3 +90,14 @@ it('counts the files that a removal deletes', () => {
     ' Se eliminarán para siempre 2 archivos.',
   );
 });
+
+it.each([
+  [[buildRejectedRequirement(), buildApprovedRequirement()], true],
+  [[buildRequirement(), buildUploadedRequirement()], false],
+  [[buildApprovedRequirement()], false],
+])(
+  'waits for the client only with something missing and nothing to review (%#)',
+  (items, expected) => {
+    expect(isWaitingForClient(items)).toBe(expected);
+  },
+);

@@ -47,7 +47,7 @@ export function PageCaption({
           <Text variant="captionStrong" align="center" aria-live="polite">
             {capitalize(position)}
           </Text>
-          <Badge {...getFilePresentation(file.status)} />
+          <Badge {...getFilePresentation(file)} />
         </View>
         <Text variant="caption" color="secondaryText" align="center">
           {joinCaption(uploader, formatTimeAgo(file.uploadedAt))}

@@ -9,10 +9,19 @@ import { useTheme } from '@/lib/theme/useTheme';
 
 import type { ViewerPage } from './useViewerPages';
 
-export function PageImage({ page, label }: { page: ViewerPage; label: string }): ReactElement {
+interface PageImageProps {
+  page: ViewerPage;
+  label: string;
+  /** Called when the page has loaded or failed. */
+  onLoadEnd: () => void;
+}
+
+export function PageImage({ page, label, onLoadEnd }: PageImageProps): ReactElement {
   const { colors } = useTheme();
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
-  const path = `/files/${page.file.storageKey}/pages/${page.pageNumber}`;
+  const { storageKey, rotationDegrees } = page.file;
+  // The server ignores the query, which gives each rotation its own entry in the memory cache.
+  const path = `/files/${storageKey}/pages/${page.pageNumber}?rotation=${rotationDegrees}`;
   const source = useMemo(() => getAuthenticatedSource(path), [path]);
 
   if (status === 'failed') {
@@ -41,6 +50,7 @@ export function PageImage({ page, label }: { page: ViewerPage; label: string }):
         allowDownscaling={false}
         onLoad={() => setStatus('loaded')}
         onError={() => setStatus('failed')}
+        onLoadEnd={onLoadEnd}
         style={styles.image}
       />
       {status === 'loading' && (

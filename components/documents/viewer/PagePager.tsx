@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { SPACING } from '@/constants/spacing';
@@ -11,6 +11,9 @@ import { ZoomableView } from './ZoomableView';
 
 interface PagePagerProps extends Pick<ViewerPages, 'pages' | 'pageIndex' | 'showPage'> {
   label: string;
+  onPageLoadEnd: () => void;
+  /** Drawn over the pages. */
+  children: ReactNode;
 }
 
 function getPageKey({ file, pageNumber }: ViewerPage): string {
@@ -18,7 +21,14 @@ function getPageKey({ file, pageNumber }: ViewerPage): string {
 }
 
 /** Swipes through the pages. It mounts only the neighbours of the visible one. */
-export function PagePager({ pages, pageIndex, showPage, label }: PagePagerProps): ReactElement {
+export function PagePager({
+  pages,
+  pageIndex,
+  showPage,
+  label,
+  onPageLoadEnd,
+  children,
+}: PagePagerProps): ReactElement {
   const styles = useStyles();
   const list = useRef<FlatList<ViewerPage>>(null);
   const scrolledIndex = useRef(0);
@@ -65,11 +75,17 @@ export function PagePager({ pages, pageIndex, showPage, label }: PagePagerProps)
           onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.x)}
           renderItem={({ item, index }) => (
             <ZoomableView size={size} isActive={index === pageIndex} onZoomChange={setIsZoomed}>
-              <PageImage page={item} label={label} />
+              <PageImage
+                key={item.file.rotationDegrees}
+                page={item}
+                label={label}
+                onLoadEnd={onPageLoadEnd}
+              />
             </ZoomableView>
           )}
         />
       )}
+      {children}
     </View>
   );
 }

@@ -19,16 +19,21 @@ import { getRequirementPath, type RequirementScope } from '../requirementScope';
 import { continueReview } from './useReviewActions';
 
 const TITLE = 'Rechazar documento';
+/** These find no fault with the files that arrived, so the client sends only the rest. */
+const INCOMPLETE_REASONS = ['Falta el reverso', 'Faltan páginas', 'Faltan meses'];
 const COMMON_REASONS = [
   'No se lee bien',
   'Está cortado',
-  'Faltan páginas',
-  'Falta el reverso',
+  ...INCOMPLETE_REASONS,
   'Tiene más de 3 meses',
   'Ya no está vigente',
   'Falta la firma',
   'Es otro documento',
 ];
+const SCOPE_HINTS: Record<string, string | undefined> = {
+  current: 'Los demás quedan aprobados.',
+  incomplete: 'Lo que ya subió se conserva, y lo revisas junto con lo nuevo.',
+};
 
 type RejectionParams = {
   requirementId: string;
@@ -73,21 +78,31 @@ function RejectionForm(scope: RequirementScope): ReactElement {
           fileIds: fileIds.split(','),
           rejectReason: values.rejectReason,
           rejectedFileIds: values.scope === 'current' && viewedPage ? [viewedPage.file.id] : null,
+          isIncomplete: values.scope === 'incomplete',
         },
       }),
     onSuccess: () => {
       closeScreen();
-      continueReview(scope, 'documento rechazado');
+      continueReview(scope, isIncomplete ? 'se pidió lo que falta' : 'documento rechazado');
     },
   });
+  const isIncomplete = form.values.scope === 'incomplete';
+
+  function selectReason(rejectReason: string): void {
+    const replacementScope = isIncomplete ? 'all' : form.values.scope;
+    void form.setValues({
+      rejectReason,
+      scope: INCOMPLETE_REASONS.includes(rejectReason) ? 'incomplete' : replacementScope,
+    });
+  }
 
   return (
     <FormSheet
-      isDestructive
+      isDestructive={!isIncomplete}
       form={form}
       title={TITLE}
       subtitle={formatItemLabel(scope.requirement)}
-      submitLabel="Rechazar y pedir otro"
+      submitLabel={isIncomplete ? 'Pedir lo que falta' : 'Rechazar y pedir otro'}
     >
       <ChipRow>
         {COMMON_REASONS.map((reason) => (
@@ -95,7 +110,7 @@ function RejectionForm(scope: RequirementScope): ReactElement {
             key={reason}
             label={reason}
             isSelected={form.values.rejectReason === reason}
-            onPress={() => void form.setFieldValue('rejectReason', reason)}
+            onPress={() => selectReason(reason)}
           />
         ))}
       </ChipRow>
@@ -106,17 +121,18 @@ function RejectionForm(scope: RequirementScope): ReactElement {
         placeholder="Elige uno o escribe el tuyo"
         hint="Tu cliente lo lee en su liga."
       />
-      {viewedPage && currentFiles.length > 1 && (
-        <ChipsField
-          name="scope"
-          label="¿Qué archivos rechazas?"
-          hint={form.values.scope === 'current' ? 'Los demás quedan aprobados.' : undefined}
-          options={[
-            { value: 'all', label: hasPendingFile && hasApprovedFile ? 'Los nuevos' : 'Todos' },
-            { value: 'current', label: `Solo el archivo ${viewedPage.fileNumber}` },
-          ]}
-        />
-      )}
+      <ChipsField
+        name="scope"
+        label="¿Qué debe subir tu cliente?"
+        hint={SCOPE_HINTS[form.values.scope]}
+        options={[
+          { value: 'all', label: hasPendingFile && hasApprovedFile ? 'Lo nuevo' : 'Todo' },
+          ...(viewedPage && currentFiles.length > 1
+            ? [{ value: 'current', label: `Solo el archivo ${viewedPage.fileNumber}` }]
+            : []),
+          { value: 'incomplete', label: 'Solo lo que falta' },
+        ]}
+      />
     </FormSheet>
   );
 }

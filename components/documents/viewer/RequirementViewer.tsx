@@ -12,6 +12,7 @@ import { PageCaption } from './PageCaption';
 import { PagePager } from './PagePager';
 import { ReopenDialog } from './ReopenDialog';
 import { ReviewFooter } from './ReviewFooter';
+import { RotateFileButton } from './RotateFileButton';
 import { ShareFileButton } from './ShareFileButton';
 import { StatusNotice } from './StatusNotice';
 import { useViewerPages } from './useViewerPages';
@@ -23,6 +24,7 @@ export function RequirementViewer(scope: RequirementScope): ReactElement {
   const { currentPage } = viewerPages;
   const requireOnline = useRequireOnline();
   const [openOverlay, setOpenOverlay] = useState<'upload' | 'reopen' | null>(null);
+  const [hasShownPage, setHasShownPage] = useState(false);
   const openUploadSheet = requireOnline(() => setOpenOverlay('upload'));
   const closeOverlay = (): void => setOpenOverlay(null);
   const ownerName =
@@ -49,6 +51,7 @@ export function RequirementViewer(scope: RequirementScope): ReactElement {
           <ReviewFooter
             {...scope}
             viewerPages={viewerPages}
+            hasShownPage={hasShownPage}
             onUpload={openUploadSheet}
             onReopen={requireOnline(() => setOpenOverlay('reopen'))}
           />
@@ -59,7 +62,13 @@ export function RequirementViewer(scope: RequirementScope): ReactElement {
       <UploadStatus requirementId={requirement.id} />
       {currentPage ? (
         <>
-          <PagePager {...viewerPages} label={requirement.label} />
+          <PagePager
+            {...viewerPages}
+            label={requirement.label}
+            onPageLoadEnd={() => setHasShownPage(true)}
+          >
+            {credit.isEditable && <RotateFileButton creditId={credit.id} file={currentPage.file} />}
+          </PagePager>
           <PageCaption {...viewerPages} currentPage={currentPage} />
         </>
       ) : (

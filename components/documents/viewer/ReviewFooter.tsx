@@ -12,6 +12,8 @@ import type { ViewerPages } from './useViewerPages';
 
 interface ReviewFooterProps extends RequirementScope {
   viewerPages: ViewerPages;
+  /** Until then, the second tap of a double tap would approve this item unseen. */
+  hasShownPage: boolean;
   onUpload: () => void;
   onReopen: () => void;
 }
@@ -19,6 +21,7 @@ interface ReviewFooterProps extends RequirementScope {
 /** The decisions that the item's status allows. */
 export function ReviewFooter({
   viewerPages,
+  hasShownPage,
   onUpload,
   onReopen,
   ...scope
@@ -59,7 +62,7 @@ export function ReviewFooter({
           icon="checkmark"
           label={pendingCount > 1 ? `Aprobar los ${pendingCount}` : 'Aprobar'}
           isLoading={isApproving}
-          disabled={isUploading}
+          disabled={isUploading || !hasShownPage}
           onPress={approve}
         />
       )}

@@ -30,7 +30,7 @@ function describeStatus({ requirement }: RequirementScope): string | null {
     case 'uploaded':
       return hint && `Se pidió así: ${hint}`;
     case 'rejected':
-      return `Rechazado: ${rejectReason}`;
+      return `${files.some((file) => file.isIncomplete) ? 'Incompleto' : 'Rechazado'}: ${rejectReason}`;
     case 'approved':
       if (expiresOn === null) return null;
       return getExpiryState(requirement) === 'valid'

@@ -4,7 +4,7 @@ import { closeScreen } from '@/components/ui/closeScreen';
 import { showErrorToast, showToast } from '@/components/ui/toast';
 import { useRequireOnline } from '@/components/ui/useRequireOnline';
 import { useDevice } from '@/lib/device/DeviceContext';
-import { findNextToReview } from '@/lib/domain/documents';
+import { findNextToReview, formatItemLabel } from '@/lib/domain/documents';
 import { useReviewRequirement } from '@/lib/queries/documents';
 
 import { getRequirementPath, getViewerHref, type RequirementScope } from '../requirementScope';
@@ -20,7 +20,7 @@ export function continueReview({ credit, requirement }: RequirementScope, outcom
   const nextRequirement = findNextToReview(credit.documents, requirement.id);
   if (nextRequirement) router.replace(getViewerHref({ credit, requirement: nextRequirement }));
   else closeScreen();
-  showToast(`${requirement.label}: ${outcome}`);
+  showToast(`${formatItemLabel(requirement)}: ${outcome}`);
 }
 
 export function useReviewActions(scope: RequirementScope): ReviewActions {

@@ -198,6 +198,7 @@ ROUTES = [
     Route(
         STAFF, f"POST {CREDIT}/files/{{file_id}}/move", {"requirementId": "{empty_requirement_id}"}
     ),
+    Route(STAFF, f"PUT {CREDIT}/files/{{file_id}}/rotation", {"rotationDegrees": 90}),
     Route(STAFF, f"DELETE {CREDIT}/files/{{file_id}}"),
     Route(STAFF, f"PUT {CREDIT}/co-borrower", {"name": "Luis Peña"}),
     Route(STAFF, f"DELETE {CREDIT}/co-borrower"),

@@ -44,6 +44,14 @@ async def add_approved_files(api, requirement, *contents):
     return files
 
 
+async def rotate_file(api, requirement, file, rotation_degrees):
+    response = await api.put(
+        f"/credits/{requirement.credit_id}/files/{file['id']}/rotation",
+        json={"rotationDegrees": rotation_degrees},
+    )
+    assert response.status_code == 200, response.text
+
+
 async def fetch_checklist(api, credit_id):
     return (await api.get(f"/credits/{credit_id}")).json()["documents"]
 

@@ -111,6 +111,7 @@ class DocumentFile(Base):
         CheckConstraint(build_enum_check("status", FileStatus), name="status"),
         CheckConstraint(build_enum_check("uploaded_by", Uploader), name="uploaded_by"),
         CheckConstraint("size_bytes > 0", name="size_bytes"),
+        CheckConstraint("rotation_degrees IN (0, 90, 180, 270)", name="rotation_degrees"),
     )
 
     id: Mapped[PrimaryKey]
@@ -121,8 +122,12 @@ class DocumentFile(Base):
     mime: Mapped[str]
     size_bytes: Mapped[int]
     page_count: Mapped[int]
+    # Clockwise. Applies to rendered pages and the package, never to the stored bytes.
+    rotation_degrees: Mapped[int] = mapped_column(default=0, server_default="0")
     status: Mapped[FileStatus] = mapped_column(default=FileStatus.PENDING)
     reject_reason: Mapped[str | None]
+    # Rejected only because other files are missing. It is pending again when one arrives.
+    is_incomplete: Mapped[bool] = mapped_column(default=False, server_default="false")
     uploaded_by: Mapped[Uploader]
     uploaded_at: Mapped[Timestamp]
     reviewed_at: Mapped[datetime | None]

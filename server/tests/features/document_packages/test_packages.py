@@ -10,7 +10,13 @@ from pypdf import PdfReader
 
 from tests import factories, sample_files
 from tests.sample_files import create_pdf, extract_page_texts
-from tests.support.documents import add_approved_files, add_file, list_stored_paths, reject_files
+from tests.support.documents import (
+    add_approved_files,
+    add_file,
+    list_stored_paths,
+    reject_files,
+    rotate_file,
+)
 from zaguan.models.documents import DocumentGroup, RequirementStatus
 
 FRONT_MATTER_PAGE_COUNT = 2
@@ -158,6 +164,36 @@ async def test_photo_is_upright_on_a_letter_page(add_item, download_package, ima
 
         assert page.get_size() == (612, 792)
         assert sample_files.find_marked_corners(page.render().to_pil()) == ["top left"]
+
+
+@pytest.mark.parametrize("create", [sample_files.create_jpeg, sample_files.create_scanned_pdf])
+async def test_file_keeps_the_rotation_that_staff_gave_it(
+    broker_api, add_item, download_package, create
+):
+    requirement = await add_item("INE")
+    [file] = await add_approved_files(broker_api, requirement, create())
+    await rotate_file(broker_api, requirement, file, 90)
+
+    with pdfium.PdfDocument((await download_package()).content) as document:
+        image = document[FRONT_MATTER_PAGE_COUNT].render().to_pil()
+
+    assert sample_files.find_marked_corners(image) == ["top right"]
+
+
+async def test_oversized_scan_is_scaled_to_letter_width(add_item, download_package):
+    await add_item("Escritura", sample_files.create_scanned_pdf((1500, 2000)))
+
+    with pdfium.PdfDocument((await download_package()).content) as document:
+        page = document[FRONT_MATTER_PAGE_COUNT]
+
+        assert page.get_size() == (612, 816)
+        assert sample_files.find_marked_corners(page.render().to_pil()) == ["top left"]
+
+
+async def test_photo_of_the_co_borrower_is_captioned_so(add_item, download_package):
+    await add_item("INE", sample_files.create_jpeg(), group=DocumentGroup.CO_BORROWER)
+
+    assert extract_document_texts(await download_package()) == ["INE (coacreditado)"]
 
 
 async def test_rotated_form_looks_as_it_does_in_the_original(add_item, download_package):

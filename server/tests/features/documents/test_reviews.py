@@ -63,6 +63,42 @@ async def test_approving_a_replacement_supersedes_the_rejected_file(broker_api, 
     assert (item["status"], item["rejectReason"]) == ("approved", None)
 
 
+async def test_incomplete_file_is_reviewed_again_with_the_next_upload(broker_api, requirement):
+    front = await add_file(broker_api, requirement)
+    await reject_files(broker_api, requirement, [front], "Falta el reverso", isIncomplete=True)
+
+    await add_file(broker_api, requirement)
+
+    item = await fetch_requirement(broker_api, requirement)
+    assert list_file_statuses(item) == ["pending", "pending"]
+
+
+async def test_incomplete_file_is_reviewed_again_with_a_moved_file(
+    broker_api, credit, requirement, other_requirement
+):
+    front = await add_file(broker_api, requirement)
+    await reject_files(broker_api, requirement, [front], isIncomplete=True)
+    back = await add_file(broker_api, other_requirement)
+
+    await broker_api.post(
+        f"/credits/{credit.id}/files/{back['id']}/move", json={"requirementId": str(requirement.id)}
+    )
+
+    item = await fetch_requirement(broker_api, requirement)
+    assert list_file_statuses(item) == ["pending", "pending"]
+
+
+async def test_incomplete_file_that_was_approved_after_all_stays_approved(broker_api, requirement):
+    files = [await add_file(broker_api, requirement)]
+    await reject_files(broker_api, requirement, files, isIncomplete=True)
+    await review_files(broker_api, requirement, files, overridesRejection=True)
+
+    await add_file(broker_api, requirement)
+
+    item = await fetch_requirement(broker_api, requirement)
+    assert list_file_statuses(item) == ["approved", "pending"]
+
+
 async def test_item_shows_the_latest_rejection_reason(broker_api, requirement):
     for reason in ("Está borrosa", "Falta el reverso"):
         file = await add_file(broker_api, requirement)

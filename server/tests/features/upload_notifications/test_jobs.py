@@ -8,6 +8,7 @@ from tests import factories
 from tests.support.portal import create_portal_url, upload_file
 from zaguan.core.clock import get_now
 from zaguan.features.upload_notifications.jobs import enqueue_upload_notifications
+from zaguan.models.documents import DocumentGroup
 from zaguan.models.outbox import OutboxMessage
 
 
@@ -26,8 +27,10 @@ async def portal_url(clock, anonymous_api, broker_api, credit):
 
 @pytest.fixture
 def upload_document(anonymous_api, portal_url, session, credit):
-    async def upload(label, file_count=1):
-        requirement = await factories.create_requirement(session, credit=credit, label=label)
+    async def upload(label, file_count=1, **columns):
+        requirement = await factories.create_requirement(
+            session, credit=credit, label=label, **columns
+        )
         for _ in range(file_count):
             response = await upload_file(anonymous_api, portal_url, requirement)
         return response.json()["fileId"]
@@ -60,6 +63,14 @@ async def test_burst_gives_one_mail_that_lists_its_documents(
     assert message.subject == "Ángela Núñez Ríos subió 2 documentos"
     assert "INE (2 archivos)" in message.text_body
     assert "Predial (1 archivo)" in message.text_body
+
+
+async def test_mail_tells_the_co_borrowers_documents_apart(upload_document, run_job_after):
+    await upload_document("INE", group=DocumentGroup.CO_BORROWER)
+
+    [message] = await run_job_after(minutes=10)
+
+    assert "INE (coacreditado)" in message.text_body
 
 
 async def test_mail_waits_while_the_client_keeps_uploading(upload_document, run_job_after):

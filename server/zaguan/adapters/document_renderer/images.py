@@ -38,6 +38,10 @@ def load_upright_image(path: Path, max_edge_pixels: int) -> Image.Image:
     return _flatten_to_rgb(upright_image)
 
 
+def rotate_clockwise(image: Image.Image, degrees: int) -> Image.Image:
+    return image.rotate(-degrees, expand=True)
+
+
 def encode_jpeg(image: Image.Image, *, quality: int) -> bytes:
     output = BytesIO()
     image.save(output, "JPEG", quality=quality, optimize=True)

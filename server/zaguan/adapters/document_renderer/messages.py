@@ -48,6 +48,8 @@ class FileInspection:
 class SourceFile:
     path: Path
     mime: str
+    rotation_degrees: int = 0
+    """Clockwise, after the orientation that the file itself declares."""
 
 
 @dataclass(frozen=True)
@@ -56,6 +58,8 @@ class PackageSection:
 
     group_title: str
     label: str
+    full_label: str
+    """Names the item where `group_title` is not shown."""
     files: tuple[SourceFile, ...]
 
 

@@ -4,10 +4,13 @@ from collections.abc import Sequence
 from itertools import groupby
 from pathlib import Path
 
-from pypdf import PdfReader, PdfWriter
+from pypdf import PageObject, PdfReader, PdfWriter
+from reportlab.lib.pagesizes import TABLOID, letter
 
 from zaguan.adapters.document_renderer.front_matter import IndexEntry, write_front_matter
 from zaguan.adapters.document_renderer.messages import PackageCover, PackageSection
+
+_MAX_SHORT_EDGE_POINTS = min(TABLOID)
 
 
 def assemble_package(
@@ -16,6 +19,8 @@ def assemble_package(
     """Write the package to `output_path`. Every file of `sections` is an unencrypted PDF."""
     writer = PdfWriter()
     entries = [_append_section(writer, section) for section in sections]
+    for page in writer.pages:
+        _fit_oversized_page(page)
     front_matter = _create_front_matter(cover, entries)
     writer.merge(0, front_matter)
     _add_bookmarks(writer, entries, first_page_index=len(front_matter.pages))
@@ -31,6 +36,14 @@ def _append_section(writer: PdfWriter, section: PackageSection) -> IndexEntry:
         # After flattening, the only annotations left are links and scripts.
         writer.append(source.path, import_outline=False, excluded_fields=["/Annots", "/AA"])
     return IndexEntry(section.group_title, section.label, len(writer.pages) - first_page_index)
+
+
+def _fit_oversized_page(page: PageObject) -> None:
+    """Scanner apps give a page one point per pixel, which dwarfs the other pages in a reader."""
+    short_edge = min(abs(page.cropbox.width), abs(page.cropbox.height))
+    if short_edge > _MAX_SHORT_EDGE_POINTS:
+        page.scale_by(letter[0] / short_edge)
+        page.compress_content_streams()
 
 
 def _create_front_matter(cover: PackageCover, entries: Sequence[IndexEntry]) -> PdfReader:

@@ -12,6 +12,7 @@ from zaguan.adapters.document_renderer.messages import (
     MAX_PDF_PAGE_COUNT,
     FileProblem,
     InvalidFileError,
+    SourceFile,
 )
 
 
@@ -39,16 +40,17 @@ def rasterize_page(path: Path, page_index: int, edge_pixels: int) -> Image.Image
         return image.convert("RGB")
 
 
-def write_flattened_copy(path: Path, output_path: Path) -> None:
+def write_flattened_copy(source: SourceFile, output_path: Path) -> None:
     """Copy the pages without encryption, with form values and annotations drawn into them.
 
     Flattening keeps two filled copies of one bank form from sharing their fields once merged.
     """
     content = BytesIO()
-    with _open_document(path) as document, pdfium.PdfDocument.new() as copy:
+    with _open_document(source.path) as document, pdfium.PdfDocument.new() as copy:
         document.init_forms()
         for page in document:
             pdfium.raw.FPDFPage_Flatten(page, pdfium.raw.FLAT_NORMALDISPLAY)
+            page.set_rotation((page.get_rotation() + source.rotation_degrees) % 360)
             page.close()
         copy.import_pages(document)
         copy.save(content)

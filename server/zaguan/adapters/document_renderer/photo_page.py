@@ -7,6 +7,7 @@ from reportlab.lib.pagesizes import letter
 from reportlab.pdfgen.canvas import Canvas
 
 from zaguan.adapters.document_renderer import images
+from zaguan.adapters.document_renderer.messages import SourceFile
 from zaguan.adapters.document_renderer.typography import SECONDARY_STYLE, create_paragraph
 
 # About 200 dots per inch on the page, which keeps 6-point print legible.
@@ -19,8 +20,9 @@ _CAPTION_GAP_POINTS = 6
 rl_config.useA85 = 0
 
 
-def write_photo_page(path: Path, caption: str, output_path: Path) -> None:
-    photo = images.load_upright_image(path, _PHOTO_EDGE_PIXELS)
+def write_photo_page(source: SourceFile, caption: str, output_path: Path) -> None:
+    photo = images.load_upright_image(source.path, _PHOTO_EDGE_PIXELS)
+    photo = images.rotate_clockwise(photo, source.rotation_degrees)
     # Given the path of a JPEG, ReportLab embeds its bytes without decoding them again.
     jpeg_path = output_path.with_suffix(".jpg")
     jpeg_path.write_bytes(images.encode_jpeg(photo, quality=_JPEG_QUALITY))

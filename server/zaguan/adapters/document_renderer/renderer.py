@@ -1,10 +1,10 @@
 """The API process's handle on the rendering processes."""
 
 import asyncio
-from collections.abc import Callable, Iterator, Sequence
+from collections.abc import Callable, Sequence
 from concurrent.futures.process import BrokenProcessPool
-from contextlib import contextmanager
 from dataclasses import replace
+from functools import partial
 from pathlib import Path
 from typing import TypeVar
 
@@ -34,18 +34,18 @@ class DocumentRenderer:
 
     async def run_task(self, task: Callable[[], ResultT]) -> ResultT:
         """Call `task` in a child. Raises `InvalidFileError` past the time or memory limit."""
-        with _translate_resource_errors():
+        try:
             return await self._pool.run_task(task)
+        except (BrokenProcessPool, MemoryError) as error:
+            raise InvalidFileError(FileProblem.TOO_COMPLEX) from error
 
     async def inspect_file(self, path: Path, *, password: str | None = None) -> FileInspection:
         """Identify and validate the file, and decrypt it in place if it needs `password`."""
-        with _translate_resource_errors():
-            return await self._pool.run_task(tasks.inspect_file, path, password)
+        return await self.run_task(partial(tasks.inspect_file, path, password))
 
     async def render_page(self, source: SourceFile, *, page_index: int) -> bytes:
         """Return one page as an upright JPEG without metadata."""
-        with _translate_resource_errors():
-            return await self._pool.run_task(tasks.render_page, source, page_index)
+        return await self.run_task(partial(tasks.render_page, source, page_index))
 
     async def build_package(
         self, *, cover: PackageCover, sections: Sequence[PackageSection], output_directory: Path
@@ -56,14 +56,12 @@ class DocumentRenderer:
 
         async def convert_file(section: PackageSection, source: SourceFile) -> None:
             output_path = output_directory / source.path.name
+            task = partial(tasks.convert_to_pdf, source, section.full_label, output_path)
             try:
                 async with semaphore:
-                    with _translate_resource_errors():
-                        await self._pool.run_task(
-                            tasks.convert_to_pdf, source, section.label, output_path
-                        )
+                    await self.run_task(task)
             except (InvalidFileError, FileNotFoundError) as error:
-                raise PackageSectionError(section.label) from error
+                raise PackageSectionError(section.full_label) from error
 
         try:
             async with asyncio.TaskGroup() as task_group:
@@ -75,10 +73,9 @@ class DocumentRenderer:
 
         package_path = output_directory / "package.pdf"
         converted_sections = [_relocate_files(section, output_directory) for section in sections]
-        with _translate_resource_errors():
-            await self._pool.run_task(
-                tasks.assemble_package, cover, converted_sections, package_path
-            )
+        await self.run_task(
+            partial(tasks.assemble_package, cover, converted_sections, package_path)
+        )
         return package_path
 
     def close(self) -> None:
@@ -88,11 +85,3 @@ class DocumentRenderer:
 def _relocate_files(section: PackageSection, directory: Path) -> PackageSection:
     files = tuple(SourceFile(directory / source.path.name, PDF_MIME) for source in section.files)
     return replace(section, files=files)
-
-
-@contextmanager
-def _translate_resource_errors() -> Iterator[None]:
-    try:
-        yield
-    except (BrokenProcessPool, MemoryError) as error:
-        raise InvalidFileError(FileProblem.TOO_COMPLEX) from error

@@ -31,6 +31,7 @@ def render_page(source: SourceFile, page_index: int) -> bytes:
         image = pdfs.rasterize_page(source.path, page_index, _VIEWER_PAGE_EDGE_PIXELS)
     else:
         image = images.load_upright_image(source.path, _VIEWER_PAGE_EDGE_PIXELS)
+    image = images.rotate_clockwise(image, source.rotation_degrees)
     return images.encode_jpeg(image, quality=_VIEWER_JPEG_QUALITY)
 
 
@@ -38,9 +39,9 @@ def convert_to_pdf(source: SourceFile, caption: str, output_path: Path) -> None:
     from zaguan.adapters.document_renderer import pdfs, photo_page
 
     if source.mime == PDF_MIME:
-        pdfs.write_flattened_copy(source.path, output_path)
+        pdfs.write_flattened_copy(source, output_path)
     else:
-        photo_page.write_photo_page(source.path, caption, output_path)
+        photo_page.write_photo_page(source, caption, output_path)
 
 
 def assemble_package(

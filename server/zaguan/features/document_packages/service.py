@@ -25,6 +25,7 @@ from zaguan.features.document_packages.cover import GROUP_TITLES, build_cover
 from zaguan.features.documents.downloads import EXTENSION_BY_MIME, sanitize_file_name
 from zaguan.features.documents.files import get_content_path
 from zaguan.features.documents.queries import list_requirements
+from zaguan.features.documents.rules import format_label
 from zaguan.models.documents import FileStatus, RequirementStatus
 
 
@@ -49,16 +50,21 @@ async def load_content(
 
     sections = []
     for requirement in requirements:
+        full_label = format_label(requirement.label, requirement.group)
         source_files = tuple(
             SourceFile(
-                get_content_path(file_storage, file.storage_key, requirement.label), file.mime
+                get_content_path(file_storage, file.storage_key, full_label),
+                file.mime,
+                file.rotation_degrees,
             )
             for file in requirement.files
             if file.status is FileStatus.APPROVED
         )
         if source_files:
             group_title = GROUP_TITLES[requirement.group]
-            sections.append(PackageSection(group_title, requirement.label, source_files))
+            sections.append(
+                PackageSection(group_title, requirement.label, full_label, source_files)
+            )
     if not sections:
         raise ConflictError(
             f"credit_id={credit.id} has no approved file",

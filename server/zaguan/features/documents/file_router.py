@@ -24,6 +24,7 @@ from zaguan.features.documents.requirements import get_requirement
 from zaguan.features.documents.schemas import (
     DocumentRequirementResponse,
     MoveFileRequest,
+    RotateFileRequest,
     UploadFields,
 )
 from zaguan.features.documents.upload_form import describe_upload_body
@@ -86,6 +87,24 @@ async def move_document_file(
     )
 
 
+@router.put("/credits/{credit_id}/files/{file_id}/rotation")
+async def rotate_document_file(
+    credit_id: UUID,
+    file_id: UUID,
+    body: RotateFileRequest,
+    session: DatabaseSession,
+    user: SignedInUser,
+) -> DocumentRequirementResponse:
+    requirement_id = await files.rotate_file(
+        session,
+        user=user,
+        credit_id=credit_id,
+        file_id=file_id,
+        rotation_degrees=body.rotation_degrees,
+    )
+    return await get_requirement_response(session, requirement_id=requirement_id)
+
+
 @router.delete("/credits/{credit_id}/files/{file_id}", status_code=204)
 async def remove_document_file(
     credit_id: UUID,
@@ -141,7 +160,7 @@ async def render_file_page(
     await session.commit()
     try:
         content = await adapters.document_renderer.render_page(
-            SourceFile(file.path, file.mime), page_index=page_number - 1
+            SourceFile(file.path, file.mime, file.rotation_degrees), page_index=page_number - 1
         )
     except InvalidFileError as error:
         raise build_file_error(error.problem) from error

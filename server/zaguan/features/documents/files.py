@@ -1,4 +1,4 @@
-"""Reads, moves and removes stored files."""
+"""Reads, moves, rotates and removes stored files."""
 
 from collections.abc import Iterable
 from contextlib import suppress
@@ -17,12 +17,10 @@ from zaguan.core.errors import ConflictError, NotFoundError, ServiceUnavailableE
 from zaguan.features.documents import rules
 from zaguan.features.documents.requirements import (
     get_requirement,
-    list_files,
     lock_editable_credit,
+    prepare_for_new_file,
     record_requirement_event,
     refresh_status,
-    require_applicable,
-    require_file_capacity,
 )
 from zaguan.models.credits import Credit
 from zaguan.models.documents import DocumentFile, DocumentRequirement, FileStatus, Uploader
@@ -33,6 +31,7 @@ class VisibleFile:
     path: Path
     mime: str
     page_count: int
+    rotation_degrees: int
     label: str
 
 
@@ -41,7 +40,12 @@ async def get_visible_file(
 ) -> VisibleFile:
     statement = (
         select_visible_files(user)
-        .with_only_columns(DocumentFile.mime, DocumentFile.page_count, DocumentRequirement.label)
+        .with_only_columns(
+            DocumentFile.mime,
+            DocumentFile.page_count,
+            DocumentFile.rotation_degrees,
+            DocumentRequirement.label,
+        )
         .where(DocumentFile.storage_key == storage_key)
     )
     row = (await session.execute(statement)).mappings().one_or_none()
@@ -77,17 +81,29 @@ async def move_file(
     target = await get_requirement(session, credit=credit, requirement_id=target_requirement_id)
     if target.id == source.id:
         return
-    require_applicable(target)
-    require_file_capacity(await list_files(session, requirement=target))
+    await prepare_for_new_file(session, requirement=target)
 
     file.requirement_id = target.id
-    file.status = FileStatus.PENDING
-    file.reject_reason = None
-    file.reviewed_at = None
+    rules.set_file_status([file], FileStatus.PENDING)
     await refresh_status(session, requirement=source)
     await refresh_status(session, requirement=target)
     action = f"archivo movido a {rules.format_label(target.label, target.group)}"
     record_requirement_event(session, requirement=source, action=action, by_user_id=user.id)
+
+
+async def rotate_file(
+    session: AsyncSession,
+    *,
+    user: CurrentUser,
+    credit_id: UUID,
+    file_id: UUID,
+    rotation_degrees: int,
+) -> UUID:
+    """Set the file's rotation, and return the identifier of its item."""
+    credit = await lock_editable_credit(session, user=user, credit_id=credit_id)
+    file = await _get_file(session, credit, file_id)
+    file.rotation_degrees = rotation_degrees
+    return file.requirement_id
 
 
 async def remove_file(

@@ -12,7 +12,7 @@ from zaguan.core.errors import ConflictError
 from zaguan.features.documents import rules
 from zaguan.features.history.events import record_event
 from zaguan.models.credits import Credit
-from zaguan.models.documents import DocumentFile, DocumentRequirement, RequirementStatus
+from zaguan.models.documents import DocumentFile, DocumentRequirement, FileStatus, RequirementStatus
 from zaguan.models.history import EventKind
 
 
@@ -57,6 +57,14 @@ async def refresh_status(session: AsyncSession, *, requirement: DocumentRequirem
     )
 
 
+async def prepare_for_new_file(session: AsyncSession, *, requirement: DocumentRequirement) -> None:
+    """Return the incomplete files to review, and refuse if the item cannot take another file."""
+    require_applicable(requirement)
+    files = await list_files(session, requirement=requirement)
+    rules.set_file_status([file for file in files if file.is_incomplete], FileStatus.PENDING)
+    require_file_capacity(files, added_count=1)
+
+
 def require_applicable(requirement: DocumentRequirement) -> None:
     if requirement.status is RequirementStatus.NOT_APPLICABLE:
         raise ConflictError(
@@ -66,7 +74,7 @@ def require_applicable(requirement: DocumentRequirement) -> None:
         )
 
 
-def require_file_capacity(files: Sequence[DocumentFile], *, added_count: int = 1) -> None:
+def require_file_capacity(files: Sequence[DocumentFile], *, added_count: int) -> None:
     current_count = len(rules.filter_files(files, *rules.CURRENT_FILE_STATUSES))
     if current_count + added_count > rules.MAX_FILES_PER_REQUIREMENT:
         raise ConflictError(

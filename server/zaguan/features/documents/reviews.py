@@ -6,7 +6,6 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zaguan.access.current_user import CurrentUser
-from zaguan.core.clock import get_now
 from zaguan.core.errors import ConflictError, InvalidFieldError
 from zaguan.features.documents import rules
 from zaguan.features.documents.requirements import (
@@ -84,7 +83,7 @@ def _approve_files(files: Sequence[DocumentFile], request: ReviewRequest) -> Non
         reviewed_files = rules.filter_last_rejected_files(files)
         require_file_capacity(files, added_count=len(reviewed_files))
     _require_seen(files, reviewed_files, request)
-    _mark_reviewed(reviewed_files, FileStatus.APPROVED)
+    rules.set_file_status(reviewed_files, FileStatus.APPROVED)
     _supersede_files(rules.filter_files(files, FileStatus.REJECTED))
 
 
@@ -104,8 +103,13 @@ def _reject_files(files: Sequence[DocumentFile], request: ReviewRequest) -> None
         rejected_files = [file for file in current_files if file.id in request.rejected_file_ids]
         if len(rejected_files) < len(set(request.rejected_file_ids)):
             raise _build_files_changed_error()
-        _mark_reviewed(pending_files, FileStatus.APPROVED)
-    _mark_reviewed(rejected_files, FileStatus.REJECTED, request.reject_reason)
+        rules.set_file_status(pending_files, FileStatus.APPROVED)
+    rules.set_file_status(
+        rejected_files,
+        FileStatus.REJECTED,
+        reject_reason=request.reject_reason,
+        is_incomplete=request.is_incomplete,
+    )
 
 
 def _require_seen(
@@ -131,16 +135,7 @@ def _build_files_changed_error() -> ConflictError:
     )
 
 
-def _mark_reviewed(
-    files: Iterable[DocumentFile], status: FileStatus, reject_reason: str | None = None
-) -> None:
-    reviewed_at = get_now()
-    for file in files:
-        file.status = status
-        file.reject_reason = reject_reason
-        file.reviewed_at = reviewed_at
-
-
 def _supersede_files(files: Iterable[DocumentFile]) -> None:
     for file in files:
         file.status = FileStatus.SUPERSEDED
+        file.is_incomplete = False

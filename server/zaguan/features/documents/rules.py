@@ -45,6 +45,22 @@ def filter_last_rejected_files(files: Iterable[DocumentFile]) -> list[DocumentFi
     return [file for file in rejected_files if file.reviewed_at == last_reviewed_at]
 
 
+def set_file_status(
+    files: Iterable[DocumentFile],
+    status: FileStatus,
+    *,
+    reject_reason: str | None = None,
+    is_incomplete: bool = False,
+) -> None:
+    """Replace the outcome of any earlier review of `files`."""
+    reviewed_at = None if status is FileStatus.PENDING else get_now()
+    for file in files:
+        file.status = status
+        file.reject_reason = reject_reason
+        file.is_incomplete = is_incomplete
+        file.reviewed_at = reviewed_at
+
+
 def compute_expiry_date(files: Iterable[DocumentFile], validity_days: int | None) -> date | None:
     """Count the validity from the oldest approved upload, since a late review does not renew it."""
     if validity_days is None:

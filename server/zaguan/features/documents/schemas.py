@@ -19,8 +19,10 @@ class DocumentFileResponse(ResponseModel):
     mime: str
     size_bytes: int
     page_count: int
+    rotation_degrees: int
     status: FileStatus
     reject_reason: str | None
+    is_incomplete: bool
     uploaded_by: Uploader
     uploaded_at: datetime
 
@@ -69,6 +71,9 @@ class ReviewRequest(RequestModel):
         min_length=1,
         description="Limits a rejection to these files, and approves the other pending ones.",
     )
+    is_incomplete: bool = Field(
+        default=False, description="Keeps the rejected files, to be reviewed with the next upload."
+    )
     overrides_rejection: bool = Field(
         default=False, description="Lets an approval apply to the files that were last rejected."
     )
@@ -76,6 +81,10 @@ class ReviewRequest(RequestModel):
 
 class MoveFileRequest(RequestModel):
     requirement_id: UUID
+
+
+class RotateFileRequest(RequestModel):
+    rotation_degrees: Literal[0, 90, 180, 270] = Field(description="Clockwise, from the original.")
 
 
 class UploadFields(RequestModel):

@@ -26,11 +26,9 @@ from zaguan.features.documents import rules
 from zaguan.features.documents.file_errors import build_file_error
 from zaguan.features.documents.requirements import (
     get_requirement,
-    list_files,
+    prepare_for_new_file,
     record_requirement_event,
     refresh_status,
-    require_applicable,
-    require_file_capacity,
 )
 from zaguan.features.documents.schemas import UploadFields
 from zaguan.features.documents.upload_form import read_upload_form
@@ -107,10 +105,9 @@ async def attach_upload(
 
     size_bytes = upload.staged_path.stat().st_size
     require_editable_credit(credit)
-    require_applicable(requirement)
     if uploader is Uploader.CLIENT:
         _require_not_approved(requirement)
-    require_file_capacity(await list_files(session, requirement=requirement))
+    await prepare_for_new_file(session, requirement=requirement)
     await _require_storage_capacity(session, credit, added_bytes=size_bytes)
 
     session.add(

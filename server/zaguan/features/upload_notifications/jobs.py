@@ -7,6 +7,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from zaguan.core.clock import get_now
 from zaguan.core.formatting import format_count
+from zaguan.features.documents.queries import GROUP_ORDER
+from zaguan.features.documents.rules import format_label
 from zaguan.features.outbox.content import MailContent
 from zaguan.features.outbox.service import enqueue_mail
 from zaguan.models.clients import Client
@@ -36,7 +38,13 @@ async def enqueue_upload_notifications(session: AsyncSession) -> None:
 async def _enqueue_burst_mail(session: AsyncSession, burst: UploadBurst) -> None:
     """Leave out files that were reviewed or removed since, and send nothing if none remain."""
     result = await session.execute(
-        select(User.email, Client.full_name, DocumentRequirement.label, func.count())
+        select(
+            User.email,
+            Client.full_name,
+            DocumentRequirement.label,
+            DocumentRequirement.group,
+            func.count(),
+        )
         .join_from(DocumentFile, DocumentRequirement)
         .join_from(DocumentRequirement, Credit)
         .join_from(Credit, Client)
@@ -51,21 +59,21 @@ async def _enqueue_burst_mail(session: AsyncSession, burst: UploadBurst) -> None
             User.upload_mail_enabled,
         )
         .group_by(User.id, Client.id, DocumentRequirement.id)
-        .order_by(DocumentRequirement.position)
+        .order_by(GROUP_ORDER, DocumentRequirement.position)
     )
     rows = result.all()
     if not rows:
         return
 
-    recipient, client_name, _, _ = rows[0]
+    recipient, client_name, *_ = rows[0]
     subject = f"{client_name} subió {format_count(len(rows), 'documento', 'documentos')}"
     content = MailContent(
         subject=subject,
         heading=subject,
         paragraphs=["Abre Zaguán para revisar lo que llegó:"],
         list_items=[
-            f"{label} ({format_count(file_count, 'archivo', 'archivos')})"
-            for _, _, label, file_count in rows
+            f"{format_label(label, group)} ({format_count(file_count, 'archivo', 'archivos')})"
+            for _, _, label, group, file_count in rows
         ],
         footnote="Puedes desactivar estos avisos en los Ajustes de Zaguán.",
     )

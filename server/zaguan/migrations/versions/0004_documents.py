@@ -103,8 +103,10 @@ def upgrade() -> None:
         sa.Column("mime", sa.Text(), nullable=False),
         sa.Column("size_bytes", sa.Integer(), nullable=False),
         sa.Column("page_count", sa.Integer(), nullable=False),
+        sa.Column("rotation_degrees", sa.Integer(), server_default="0", nullable=False),
         sa.Column("status", sa.String(32), nullable=False),
         sa.Column("reject_reason", sa.Text(), nullable=True),
+        sa.Column("is_incomplete", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("uploaded_by", sa.String(32), nullable=False),
         sa.Column("uploaded_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
@@ -116,6 +118,9 @@ def upgrade() -> None:
             "uploaded_by IN ('client', 'staff')", name=op.f("ck_document_files_uploaded_by")
         ),
         sa.CheckConstraint("size_bytes > 0", name=op.f("ck_document_files_size_bytes")),
+        sa.CheckConstraint(
+            "rotation_degrees IN (0, 90, 180, 270)", name=op.f("ck_document_files_rotation_degrees")
+        ),
         sa.ForeignKeyConstraint(
             ["requirement_id"],
             ["document_requirements.id"],

@@ -8,9 +8,9 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { SIZES, SPACING } from '@/constants/spacing';
 import type { OfferResponse } from '@/lib/api/generated';
-import { formatShortDate, getToday } from '@/lib/domain/dates';
+import { formatShortDate } from '@/lib/domain/dates';
 import { formatCents, formatPercent } from '@/lib/domain/money';
-import { type ComparedOffer, isExpired, isLowest } from '@/lib/domain/offers';
+import { type ComparedOffer, isLowest } from '@/lib/domain/offers';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 
 import { OfferFigure } from './OfferFigure';
@@ -19,15 +19,20 @@ const NO_VALUE = 'Sin dato';
 
 interface OfferColumnProps {
   offer: ComparedOffer<OfferResponse>;
-  /** Every offer in the comparison, to mark the figures in which this one is the lowest. */
-  offers: ComparedOffer[];
+  /** The offers that compete for the lowest figures. An expired offer is not among them. */
+  rankedOffers: ComparedOffer[];
   minWidth: number;
   onChoose: (() => void) | undefined;
 }
 
-export function OfferColumn({ offer, offers, minWidth, onChoose }: OfferColumnProps): ReactElement {
+export function OfferColumn({
+  offer,
+  rankedOffers,
+  minWidth,
+  onChoose,
+}: OfferColumnProps): ReactElement {
   const styles = useStyles();
-  const hasExpired = isExpired(offer, getToday());
+  const { hasExpired } = offer;
   const columnWidth = { minWidth };
   const nameWidth = { maxWidth: minWidth };
   return (
@@ -39,24 +44,24 @@ export function OfferColumn({ offer, offers, minWidth, onChoose }: OfferColumnPr
         label="Mensualidad"
         value={formatCents(offer.monthlyPaymentCents)}
         variant="subtitle"
-        isLowest={isLowest(offer, offers, 'monthlyPaymentCents')}
+        isLowest={isLowest(offer, rankedOffers, 'monthlyPaymentCents')}
       />
       <Divider />
       <OfferFigure label="Monto" value={formatCents(offer.authorizedCents)} />
       <OfferFigure
         label="Tasa anual"
         value={formatPercent(offer.annualRatePct)}
-        isLowest={isLowest(offer, offers, 'annualRatePct')}
+        isLowest={isLowest(offer, rankedOffers, 'annualRatePct')}
       />
       <OfferFigure
         label="CAT"
         value={offer.catPct === null ? NO_VALUE : formatPercent(offer.catPct)}
-        isLowest={isLowest(offer, offers, 'catPct')}
+        isLowest={isLowest(offer, rankedOffers, 'catPct')}
       />
       <OfferFigure
         label="Intereses totales"
         value={formatCents(offer.totalInterestCents)}
-        isLowest={isLowest(offer, offers, 'totalInterestCents')}
+        isLowest={isLowest(offer, rankedOffers, 'totalInterestCents')}
       />
       <OfferFigure
         label={hasExpired ? 'Venció' : 'Vence'}

@@ -9,6 +9,7 @@ import { useRequireOnline } from '@/components/ui/useRequireOnline';
 import { SPACING } from '@/constants/spacing';
 import type { CreditDetail, OfferResponse } from '@/lib/api/generated';
 import { useDevice } from '@/lib/device/DeviceContext';
+import { getToday } from '@/lib/domain/dates';
 import { ESTIMATE_DISCLAIMER } from '@/lib/domain/loan';
 import { compareOffers, haveSameAmount } from '@/lib/domain/offers';
 import { useChooseOffer } from '@/lib/queries/offers';
@@ -30,8 +31,10 @@ export function OfferComparison({ credit, offers }: OfferComparisonProps): React
   const chooseOffer = useChooseOffer();
   const [candidate, setCandidate] = useState<OfferResponse>();
   const [isConfirming, setIsConfirming] = useState(false);
-  const comparedOffers = credit.termYears === null ? [] : compareOffers(offers, credit.termYears);
+  const comparedOffers =
+    credit.termYears === null ? [] : compareOffers(offers, credit.termYears, getToday());
   if (comparedOffers.length === 0) return null;
+  const rankedOffers = comparedOffers.filter((offer) => !offer.hasExpired);
 
   function openDialog(offer: OfferResponse): void {
     chooseOffer.reset();
@@ -61,16 +64,16 @@ export function OfferComparison({ credit, offers }: OfferComparisonProps): React
           <OfferColumn
             key={offer.bankId}
             offer={offer}
-            offers={comparedOffers}
+            rankedOffers={rankedOffers}
             minWidth={width * COLUMN_WIDTH_RATIO}
             onChoose={credit.isEditable ? requireOnline(() => openDialog(offer)) : undefined}
           />
         ))}
       </ScrollView>
       <Text variant="caption" color="secondaryText">
-        {comparedOffers.length > 1 && 'La estrella marca lo más bajo. '}
+        {rankedOffers.length > 1 && 'La estrella marca lo más bajo. '}
         {ESTIMATE_DISCLAIMER}
-        {!haveSameAmount(comparedOffers) && ' Los montos son distintos: compara por tasa y CAT.'}
+        {!haveSameAmount(rankedOffers) && ' Los montos son distintos: compara por tasa y CAT.'}
       </Text>
       <ConfirmDialog
         isVisible={isConfirming}

@@ -15,7 +15,7 @@ export interface OfferTerms {
 }
 
 export type ComparedOffer<Offer = OfferTerms> = Offer &
-  LoanEstimate & { authorizedCents: number; annualRatePct: string };
+  LoanEstimate & { authorizedCents: number; annualRatePct: string; hasExpired: boolean };
 
 export type OfferMetric = 'monthlyPaymentCents' | 'totalInterestCents' | 'annualRatePct' | 'catPct';
 
@@ -46,20 +46,24 @@ export const offerSchema = z
     ]),
   );
 
-/** Returns the authorized offers with their estimates, from the lowest rate to the highest. */
+/** Returns the authorized offers with their estimates, by ascending rate, the expired ones last. */
 export function compareOffers<Offer extends OfferTerms>(
   offers: Offer[],
   termYears: number,
+  today: CalendarDate,
 ): ComparedOffer<Offer>[] {
   return offers
     .flatMap((offer) => {
       const { authorizedCents, annualRatePct } = offer;
       if (authorizedCents === null || annualRatePct === null) return [];
       const estimate = estimateLoan({ principalCents: authorizedCents, annualRatePct, termYears });
-      return [{ ...offer, ...estimate, authorizedCents, annualRatePct }];
+      const hasExpired = isExpired(offer, today);
+      return [{ ...offer, ...estimate, authorizedCents, annualRatePct, hasExpired }];
     })
     .sort(
-      (first, second) => new BigNumber(first.annualRatePct).comparedTo(second.annualRatePct) ?? 0,
+      (first, second) =>
+        Number(first.hasExpired) - Number(second.hasExpired) ||
+        Number(first.annualRatePct) - Number(second.annualRatePct),
     );
 }
 
@@ -75,7 +79,8 @@ export function isLowest(
 ): boolean {
   const dependsOnAmount = metric === 'monthlyPaymentCents' || metric === 'totalInterestCents';
   const value = offer[metric];
-  if (value === null || (dependsOnAmount && !haveSameAmount(offers))) return false;
+  if (value === null || !offers.includes(offer)) return false;
+  if (dependsOnAmount && !haveSameAmount(offers)) return false;
   const values = offers.flatMap((other) => other[metric] ?? []);
   return BigNumber.min(...values).isEqualTo(value) && BigNumber.max(...values).isGreaterThan(value);
 }

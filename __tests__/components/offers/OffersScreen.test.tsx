@@ -45,6 +45,17 @@ it('does not offer to choose an expired authorization', async () => {
   expect(screen.queryByRole('button', { name: 'Elegir HSBC' })).not.toBeOnTheScreen();
 });
 
+it('ranks only the offers that have not expired', async () => {
+  renderOffers([
+    buildOffer({ annualRatePct: '9', authorizedCents: 100_000_000, expiresOn: '2027-01-20' }),
+    buildOffer(),
+    buildOffer({ annualRatePct: '11' }),
+  ]);
+
+  expect(await screen.findByLabelText('Mensualidad: $46,348.01, lo más bajo')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Tasa anual: 9%')).toBeOnTheScreen();
+});
+
 it('is read-only once the credit is signed', async () => {
   renderOffers([buildOffer()], buildSignedCredit());
 

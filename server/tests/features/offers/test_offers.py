@@ -1,11 +1,13 @@
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import select
 
 from tests import factories
 from tests.support.commissions import list_event_summaries
 from zaguan.core.clock import get_today
 from zaguan.models.credits import Stage
+from zaguan.models.history import CreditEvent, EventKind
 
 SENT = {"status": "sent"}
 AUTHORIZED = {
@@ -106,6 +108,13 @@ async def test_repeated_requests_go_into_the_history_once(session, broker_api, c
 
     summaries = await list_event_summaries(session, credit=credit)
     assert summaries == ["BBVA: oferta autorizada", "BBVA: oferta elegida"]
+
+
+async def test_history_records_every_term(session, broker_api, credit, bbva):
+    await save_offer(broker_api, credit, bbva, AUTHORIZED)
+
+    note = await session.scalar(select(CreditEvent.note).where(CreditEvent.kind == EventKind.OFFER))
+    assert note == "$2,500,000 al 10.1% anual, CAT 12.4%, vence el 30 de junio de 2099"
 
 
 async def test_choosing_replaces_the_previous_choice(broker_api, credit, bbva, hsbc):

@@ -156,7 +156,12 @@ def _describe_status(offer: BankOffer, bank: Bank) -> str:
 def _describe_terms(offer: BankOffer) -> str | None:
     if offer.authorized_cents is None or offer.annual_rate_pct is None:
         return None
-    return f"{format_cents(offer.authorized_cents)} al {format_pct(offer.annual_rate_pct)} anual"
+    terms = [f"{format_cents(offer.authorized_cents)} al {format_pct(offer.annual_rate_pct)} anual"]
+    if offer.cat_pct is not None:
+        terms.append(f"CAT {format_pct(offer.cat_pct)}")
+    if offer.expires_on is not None:
+        terms.append(f"vence el {format_long_date(offer.expires_on)}")
+    return ", ".join(terms)
 
 
 def _record_change(

@@ -94,9 +94,22 @@ async def test_inactive_bank_takes_only_past_credits(preview_rows, session, agen
 
 
 async def test_preview_asks_once_for_each_unknown_broker(preview_rows):
-    rows = [OPEN_CREDIT_ROW | {"Asesor": "Pepe"}, SIGNING_ROW | {"Asesor": "Pepe"}]
+    rows = [OPEN_CREDIT_ROW | {"Asesor": "Pepe"}, SIGNING_ROW | {"Asesor": "PEPE"}]
 
     assert (await preview_rows(*rows))["unknownBrokers"] == [{"name": "Pepe", "rowCount": 2}]
+
+
+async def test_preview_shows_how_a_signing_was_read(preview_rows):
+    [row] = (await preview_rows(SIGNING_ROW))["summary"]["acceptedRows"]["items"]
+
+    assert row["detail"] == "HSBC · $2,000,000 · Firmado el 3 de abril de 2025 · Comisión 1%"
+
+
+async def test_columns_with_one_header_get_distinct_labels(post_file):
+    response = await post_file("/imports/preview", b"Nombre,Nombre\nCasas MX,Ana Ruiz")
+
+    labels = [column["header"] for column in response.json()["columns"]]
+    assert labels == ["Nombre (columna 1)", "Nombre (columna 2)"]
 
 
 async def test_preview_names_the_banks_with_a_pending_rate(preview_rows):

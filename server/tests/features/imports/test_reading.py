@@ -36,6 +36,14 @@ def create_oversized_archive():
     return output.getvalue()
 
 
+def create_workbook_with_enormous_row():
+    output = io.BytesIO()
+    with zipfile.ZipFile(output, "w", zipfile.ZIP_DEFLATED) as archive:
+        xml = b"<sheetData><row>" + b"<c/>" * 1_000_000 + b"</row></sheetData>"
+        archive.writestr("xl/worksheets/sheet1.xml", xml)
+    return output.getvalue()
+
+
 def get_refusal(content):
     with pytest.raises(ApiError) as raised:
         read_sheet(content)
@@ -59,6 +67,9 @@ def test_csv_is_read_with_each_line_ending(line_ending):
         pytest.param([["Clientes, cartera 2026"], ["Asesor:", "Todos"], [], *TABLE], id="title"),
         pytest.param([HEADERS, [], ROWS[0], [""] * 12, ROWS[1], []], id="empty rows"),
         pytest.param([HEADERS, ROWS[0], HEADERS, ROWS[1]], id="repeated header"),
+        pytest.param(
+            [HEADERS, ROWS[0], [header.upper() for header in HEADERS], ROWS[1]], id="retyped header"
+        ),
         pytest.param([*TABLE, ["", "TOTAL:", "4600000"]], id="total"),
         pytest.param([[f" {cell}\u00a0" for cell in row] for row in TABLE], id="padded cells"),
     ],
@@ -68,6 +79,17 @@ def test_csv_is_read_with_each_line_ending(line_ending):
 )
 def test_layout_around_the_data_is_ignored(table, encode):
     assert read_table(encode(table)) == TABLE
+
+
+@pytest.mark.parametrize(
+    ("table", "expected_row_number"),
+    [
+        ([["Asesor", "", "Cliente"], ["Nombre", "Tel"] * 2, ["Eva", "5555500100"] * 2], 3),
+        ([["Persona", "Contacto", "Avance"], ["Ana", "5555500142", "Prospecto"]], 2),
+    ],
+)
+def test_header_is_not_confused_with_a_neighboring_row(table, expected_row_number):
+    assert [row.number for row in read_sheet(encode_csv(table)).rows] == [expected_row_number]
 
 
 def test_row_numbers_are_those_of_the_spreadsheet():
@@ -112,6 +134,27 @@ def test_sheet_with_known_headers_is_the_default(workbook_with_cover):
     assert read_sheet(workbook_with_cover).name == "Cartera"
 
 
+def test_sheet_without_data_is_not_the_default():
+    workbook = build_workbook([HEADERS])
+    worksheet = workbook.create_sheet("Febrero")
+    worksheet.append(HEADERS[:2])
+    worksheet.append(ROWS[0][:2])
+
+    assert read_sheet(encode_workbook(workbook)).name == "Febrero"
+
+
+def test_header_of_two_rows_is_read_as_one():
+    workbook = build_workbook(
+        [["Nombre", "Celular", "Monto"], ["", "", "Solicitado", "Firmado"], ROWS[0][:2]]
+    )
+    for merged_range in ("A1:A2", "B1:B2", "C1:D1"):
+        workbook.active.merge_cells(merged_range)
+
+    sheet = read_sheet(encode_workbook(workbook))
+
+    assert sheet.headers == ["Nombre", "Celular", "Solicitado", "Firmado"]
+
+
 def test_another_sheet_can_be_chosen(workbook_with_cover):
     assert read_sheet(workbook_with_cover, sheet_name="Resumen").headers == ["Resumen", "Total"]
 
@@ -133,6 +176,18 @@ def test_header_matches_in_any_case_accents_and_punctuation(header, expected_fie
 
 def test_interest_rate_is_not_taken_for_the_commission_rate():
     assert match_columns(["Tasa", "Tasa de interés"]) == {}
+
+
+def test_commission_in_pesos_does_not_hide_the_rate():
+    assert match_columns(["Comisión", "% Comisión"]) == {ImportField.COMMISSION_RATE_PCT: 1}
+
+
+def test_collected_amount_is_not_taken_for_the_collection_date():
+    assert match_columns(["Cobro"]) == {}
+
+
+def test_header_that_two_columns_share_is_left_unmatched():
+    assert match_columns(["Nombre", "Celular", "NOMBRE"]) == {ImportField.PHONE: 1}
 
 
 def test_mobile_number_is_preferred_to_a_landline():
@@ -159,6 +214,9 @@ def test_largest_allowed_sheet_is_read():
         (lambda: b"a" * (MAX_FILE_BYTES + 1), "más de 10 MB"),
         (lambda: encode_csv([["Nombre"], *[["Ana"]] * (MAX_ROW_COUNT + 1)]), "más de 20,000 filas"),
         (lambda: encode_csv([["a"] * (MAX_COLUMN_COUNT + 1)] * 2), "más de 100 columnas"),
+        (lambda: encode_csv([HEADERS[:2], ROWS[0][:2], *TABLE]), "fila 3 empieza otra tabla"),
+        (lambda: encode_csv([*TABLE, HEADERS[::-1], ROWS[0][::-1]]), "fila 4 empieza otra tabla"),
+        (create_workbook_with_enormous_row, "más de 100 columnas"),
         (create_oversized_archive, "al abrirlo"),
     ],
 )

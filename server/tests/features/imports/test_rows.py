@@ -5,7 +5,14 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from tests.support.spreadsheets import OPEN_CREDIT_ROW, SIGNING_ROW, create_csv
+from tests.support.spreadsheets import (
+    OPEN_CREDIT_ROW,
+    SIGNING_ROW,
+    build_table,
+    build_workbook,
+    create_csv,
+    encode_workbook,
+)
 from zaguan.core.fields import MAX_AMOUNT_CENTS
 from zaguan.core.formatting import format_cents
 from zaguan.features.imports.cells import parse_cents
@@ -15,10 +22,19 @@ from zaguan.features.imports.rows import SkippedRow, ValidRow, validate_rows
 from zaguan.features.imports.sheets import Sheet, SheetRow
 from zaguan.models.credits import Product, Stage
 
+ACCENTED_NAMES = ["Iván", "José", "Díaz", "Anahí", "López", "Raúl", "Peña", "Argüello", "Ángel"]
+
 
 def validate_file(content):
     sheet = read_sheet(content)
     return validate_rows(sheet, match_columns(sheet.headers))
+
+
+def validate_workbook(*rows, merged_ranges=()):
+    workbook = build_workbook(build_table(*rows))
+    for merged_range in merged_ranges:
+        workbook.active.merge_cells(merged_range)
+    return validate_file(encode_workbook(workbook))
 
 
 def validate_row(row):
@@ -87,6 +103,37 @@ def test_one_month_first_date_makes_the_ambiguous_ones_invalid():
     assert "mes/día/año" in rows[1].message
 
 
+@pytest.mark.parametrize(
+    ("excel_date", "text_date", "expected_type"),
+    [
+        (date(2025, 3, 4), "25/04/2025", SkippedRow),
+        (date(2025, 3, 4), "04/25/2025", SkippedRow),
+        (date(2025, 3, 4), "05/04/2025", ValidRow),
+        (date(2025, 3, 14), "25/04/2025", ValidRow),
+    ],
+)
+def test_date_that_excel_may_have_swapped_is_invalid(excel_date, text_date, expected_type):
+    rows = validate_workbook(
+        *(SIGNING_ROW | {"Fecha de firma": cell} for cell in (excel_date, text_date))
+    )
+
+    assert type(rows[0]) is expected_type
+
+
+def test_merged_cell_applies_to_each_of_its_rows():
+    rows = validate_workbook(OPEN_CREDIT_ROW, OPEN_CREDIT_ROW, merged_ranges=["C2:C3", "I2:I3"])
+
+    assert (rows[1].client.broker, rows[1].credit.stage) == ("Mariana Solís", Stage.INTEGRACION)
+
+
+def test_amount_merged_over_two_clients_is_one_credit():
+    spouse_row = OPEN_CREDIT_ROW | {"Nombre": "Eva Paz Ruiz"}
+
+    rows = validate_workbook(OPEN_CREDIT_ROW, spouse_row, merged_ranges=["F2:F3"])
+
+    assert [row.credit is not None for row in rows] == [True, False]
+
+
 @pytest.mark.parametrize("text", ["1.15%", "1.15", "1,15 %"])
 def test_rate_is_read_as_a_percentage(text):
     credit = validate_row(SIGNING_ROW | {"Tasa de comisión": text}).credit
@@ -113,6 +160,31 @@ def test_name_columns_are_joined():
     assert validate_row(row).client.full_name == "Íñigo Peña Lara"
 
 
+def test_surnames_are_not_appended_to_a_name_that_has_them():
+    row = {"Cliente": "IÑIGO PEÑA LARA", "Paterno": "Peña", "Materno": "Lara", "Tel": "5555500143"}
+
+    assert validate_row(row).client.full_name == "IÑIGO PEÑA LARA"
+
+
+@pytest.mark.parametrize(
+    "name", ["Sean O\u2019Brien", "JOÃO Müller-Gonçalves", '<b>Ana</b> & "Luis"']
+)
+def test_unusual_name_is_kept(name):
+    assert validate_row(OPEN_CREDIT_ROW | {"Nombre": name}).client.full_name == name
+
+
+@pytest.mark.parametrize("name", ACCENTED_NAMES + [name.upper() for name in ACCENTED_NAMES])
+def test_name_from_a_macintosh_csv_is_invalid(name):
+    [row] = validate_file(f"Nombre,Celular\r{name},5555500142".encode("mac_roman"))
+
+    assert "acentos dañados" in row.message
+
+
+@pytest.mark.parametrize("garbled_name", ["JosÃ© Ruiz", "Ana DÃ\u00adaz", "Ana Pe?a", "Ra\ufffdl"])
+def test_name_garbled_before_saving_is_invalid(garbled_name):
+    assert "acentos dañados" in validate_row(OPEN_CREDIT_ROW | {"Nombre": garbled_name}).message
+
+
 @pytest.mark.parametrize("placeholder", ["-", "N/A", "s/d"])
 def test_placeholder_counts_as_empty(placeholder):
     assert validate_row(OPEN_CREDIT_ROW | {"Correo": placeholder}).client.email is None
@@ -120,6 +192,12 @@ def test_placeholder_counts_as_empty(placeholder):
 
 def test_zero_signed_amount_counts_as_empty():
     assert validate_row(OPEN_CREDIT_ROW | {"Monto firmado": "$0.00"}).credit.signed_cents is None
+
+
+def test_zero_property_value_counts_as_empty():
+    credit = validate_row(SIGNING_ROW | {"Valor del inmueble": "0"}).credit
+
+    assert credit.property_value_cents is None
 
 
 def test_row_without_credit_values_is_only_a_client():
@@ -142,6 +220,8 @@ def test_single_amount_column_gives_the_signed_amount():
     ("base_row", "changes", "expected_text"),
     [
         (OPEN_CREDIT_ROW, {"Nombre": ""}, "Nombre: Este dato es obligatorio."),
+        (OPEN_CREDIT_ROW, {"Nombre": "#REF!"}, "No parece un nombre"),
+        (OPEN_CREDIT_ROW, {"Nombre": "1042"}, "No parece un nombre"),
         (OPEN_CREDIT_ROW, {"Celular": "555550014"}, "«555550014»: El teléfono debe tener 10"),
         (OPEN_CREDIT_ROW, {"Celular": "5.5555E+09"}, "Excel abrevió el número"),
         (OPEN_CREDIT_ROW, {"Correo": "ana@"}, "correo válido"),
@@ -150,6 +230,8 @@ def test_single_amount_column_gives_the_signed_amount():
         (OPEN_CREDIT_ROW, {"Producto": "Auto"}, "Usa una de estas opciones: Adquisición"),
         (OPEN_CREDIT_ROW, {"Monto solicitado": "2.6M"}, "Escribe el monto completo"),
         (OPEN_CREDIT_ROW, {"Monto solicitado": "850.000"}, "Escribe el monto completo"),
+        (OPEN_CREDIT_ROW, {"Monto solicitado": "2.6"}, "en miles o en millones"),
+        (OPEN_CREDIT_ROW, {"Monto solicitado": "2,600"}, "en miles o en millones"),
         (OPEN_CREDIT_ROW, {"Monto solicitado": "0"}, "mayor que $0"),
         (OPEN_CREDIT_ROW, {"Monto solicitado": "3100000"}, "mayor que el valor del inmueble"),
         (OPEN_CREDIT_ROW, {"Plazo": "35"}, "de 5 a 30 años"),
@@ -159,6 +241,7 @@ def test_single_amount_column_gives_the_signed_amount():
         (SIGNING_ROW, {"Etapa": "Avalúo"}, "no está en Firmado"),
         (SIGNING_ROW, {"Fecha de firma": "31/02/2025"}, "Esa fecha no existe"),
         (SIGNING_ROW, {"Fecha de firma": "abril 2025"}, "como día/mes/año"),
+        (SIGNING_ROW, {"Fecha de firma": "tentativa 3/4/25"}, "como día/mes/año"),
         (SIGNING_ROW, {"Fecha de firma": "01/01/2099"}, "posterior a hoy"),
         (SIGNING_ROW, {"Fecha de cobro": "02/04/2025"}, "anterior a la firma"),
         (SIGNING_ROW, {"Tasa de comisión": "0.0115"}, "porcentaje o una fracción"),
@@ -173,6 +256,12 @@ def test_row_reports_all_its_invalid_cells():
     row = validate_row(OPEN_CREDIT_ROW | {"Celular": "1", "Plazo": "2"})
 
     assert [line.partition(" ")[0] for line in row.message.splitlines()] == ["Celular", "Plazo"]
+
+
+def test_single_amount_column_reports_its_error_once():
+    row = validate_row(SIGNING_ROW | {"Monto firmado": "2.6M"})
+
+    assert [line.partition(" «")[0] for line in row.message.splitlines()] == ["Monto firmado"]
 
 
 def test_unquoted_comma_does_not_shift_values_silently():

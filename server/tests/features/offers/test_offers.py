@@ -169,6 +169,6 @@ async def test_credit_with_several_offers_counts_once(broker_api, credit, bbva, 
     await save_offer(broker_api, credit, bbva, AUTHORIZED)
     await save_offer(broker_api, credit, hsbc, AUTHORIZED)
 
-    cells = (await broker_api.get("/reports/portfolio")).json()
+    cells = (await broker_api.get("/reports/portfolio")).json()["cells"]
 
     assert [cell["creditCount"] for cell in cells] == [1]

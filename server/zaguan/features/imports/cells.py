@@ -39,6 +39,16 @@ TERM_PATTERN = re.compile(r"([0-9]{1,3})(?: 0+)? ?(anos?|meses)?")
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"[0-9][.,][0-9]+e\+?[0-9]+", re.IGNORECASE)
 # What a number format adds to a phone: 5,555,500,142.00.
 NUMBER_FORMATTING_PATTERN = re.compile(r",(?=[0-9]{3})|(?:(?<=[0-9]{10})|(?<=,[0-9]{3}))\.0+$")
+# A smaller amount, such as 2.6 or 850, is in millions or in thousands.
+MIN_UNAMBIGUOUS_AMOUNT_CENTS = 10_000_00
+# A formula's error, such as #REF!, or a value from another column.
+NON_NAME_PATTERN = re.compile(r"#.*|[0-9\s.,/-]+")
+# What a wrong encoding makes of accents: lost characters, then UTF-8 and Mac Roman read as cp1252.
+MOJIBAKE_PATTERN = re.compile(
+    r"\ufffd|\w\?\w"
+    r"|Ã[^\sA-Z]"
+    r"|[‡ŽœŸƒ„†]|\w[\u2013\u2014\u2019](?![A-Z])|\b[çêîò]|[A-Z][çêîò](?![a-z])"
+)
 
 
 def _index_choices(names_by_choice: Mapping[ChoiceT, Iterable[str]]) -> dict[str, ChoiceT]:
@@ -51,7 +61,14 @@ PRODUCTS_BY_KEY = _index_choices(
     {product: (product, label) for product, label in PRODUCT_LABELS.items()}
 ) | _index_choices(
     {
-        Product.ADQUISICION: ("Adquisición de vivienda", "Compra", "Compra de casa"),
+        Product.ADQUISICION: (
+            "Adquisición de vivienda",
+            "Compra",
+            "Compraventa",
+            "Compra de casa",
+            "Compra de departamento",
+            "Compra de vivienda",
+        ),
         Product.TERRENO: ("Compra de terreno", "Adquisición de terreno"),
         Product.MEJORA: ("Cambio de hipoteca", "Sustitución de hipoteca", "Pago de pasivos"),
     }
@@ -85,6 +102,17 @@ def format_cell(cell: Cell) -> str:
     return cell if isinstance(cell, str) else f"{cell.normalize():f}"
 
 
+def parse_name(cell: Cell) -> str:
+    text = format_cell(cell)
+    if NON_NAME_PATTERN.fullmatch(text):
+        raise build_validation_error("No parece un nombre. Escribe el del cliente.")
+    if MOJIBAKE_PATTERN.search(text):
+        raise build_validation_error(
+            "Tiene acentos dañados. Corrígelo y guarda el archivo como .xlsx o CSV UTF-8."
+        )
+    return text
+
+
 def parse_phone(cell: Cell) -> str:
     text = format_cell(cell)
     if SCIENTIFIC_NOTATION_PATTERN.fullmatch(text):
@@ -97,6 +125,14 @@ def parse_phone(cell: Cell) -> str:
 def parse_cents(cell: Cell) -> int:
     pesos = cell if isinstance(cell, Decimal) else _parse_pesos(format_cell(cell))
     return int((pesos * 100).to_integral_value(ROUND_HALF_UP))
+
+
+def validate_amount_scale(cents: int) -> int:
+    if cents < MIN_UNAMBIGUOUS_AMOUNT_CENTS:
+        raise build_validation_error(
+            "Parece estar en miles o en millones. Escríbelo completo, como $2,600,000."
+        )
+    return cents
 
 
 def _parse_pesos(text: str) -> Decimal:
@@ -112,7 +148,9 @@ def _parse_pesos(text: str) -> Decimal:
 def parse_rate_pct(cell: Cell) -> Decimal:
     match = RATE_PATTERN.fullmatch(format_cell(cell))
     if match is None:
-        raise build_validation_error("Escribe la comisión como porcentaje, por ejemplo 1.15%.")
+        raise build_validation_error(
+            "Debe ser un porcentaje, como 1.15%. Si la columna trae pesos, quítala en «Columnas»."
+        )
     rate_pct = Decimal(match[1].replace(",", "."))
     if match[2] is None and 0 < rate_pct < MIN_UNAMBIGUOUS_RATE_PCT:
         raise build_validation_error(

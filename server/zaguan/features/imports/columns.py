@@ -1,7 +1,7 @@
 """The fields that a spreadsheet can supply, and the Spanish headers that name them."""
 
 import re
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from enum import StrEnum
 
 from zaguan.core.text import fold_text
@@ -53,6 +53,7 @@ HEADERS_BY_FIELD = {
         "Apellido paterno",
         "Primer apellido",
         "Ap. paterno",
+        "Ap. pat.",
         "A. paterno",
         "Paterno",
         "Apellidos",
@@ -62,6 +63,7 @@ HEADERS_BY_FIELD = {
         "Apellido materno",
         "Segundo apellido",
         "Ap. materno",
+        "Ap. mat.",
         "A. materno",
         "Materno",
     ),
@@ -78,6 +80,8 @@ HEADERS_BY_FIELD = {
         "Teléfono del cliente",
         "Teléfono de contacto",
         "Tel.",
+        "Celular 1",
+        "Teléfono 1",
     ),
     ImportField.EMAIL: ("Correo", "Correo electrónico", "E-mail", "Mail"),
     ImportField.CURP: ("CURP",),
@@ -91,6 +95,7 @@ HEADERS_BY_FIELD = {
         "Importe solicitado",
         "Solicitado",
         "Monto",
+        "Monto autorizado",
         "Importe",
     ),
     ImportField.PROPERTY_VALUE_CENTS: (
@@ -100,14 +105,53 @@ HEADERS_BY_FIELD = {
         "Valor de la casa",
         "Precio del inmueble",
         "Precio de venta",
+        "Valor de compraventa",
         "Valor",
     ),
     ImportField.TERM_YEARS: ("Plazo", "Plazo en años", "Plazo en meses", "Años"),
-    ImportField.STAGE: ("Etapa", "Estatus", "Status", "Fase"),
-    ImportField.SIGNED_AT: ("Fecha de firma", "Fecha de escrituración", "Firma"),
-    ImportField.SIGNED_CENTS: ("Monto firmado", "Importe firmado", "Monto escriturado"),
-    ImportField.COMMISSION_RATE_PCT: ("Tasa de comisión", "Porcentaje de comisión", "Comisión"),
-    ImportField.COLLECTED_AT: ("Fecha de cobro", "Fecha de pago de comisión", "Cobro"),
+    ImportField.STAGE: (
+        "Etapa",
+        "Etapa actual",
+        "Estatus",
+        "Estatus actual",
+        "Estatus del crédito",
+        "Estatus del trámite",
+        "Estado del crédito",
+        "Estado del trámite",
+        "Status",
+        "Situación",
+        "Fase",
+    ),
+    ImportField.SIGNED_AT: (
+        "Fecha de firma",
+        "Fecha de escrituración",
+        "Fecha de escritura",
+        "F. firma",
+        "Firma",
+    ),
+    ImportField.SIGNED_CENTS: (
+        "Monto firmado",
+        "Monto de firma",
+        "Importe firmado",
+        "Monto escriturado",
+        "Monto ejercido",
+        "Monto dispuesto",
+        "Firmado",
+    ),
+    ImportField.COMMISSION_RATE_PCT: (
+        "Tasa de comisión",
+        "Tasa de comisión %",
+        "% Comisión",
+        "Comisión %",
+        "% Com.",
+        "Comisión",
+    ),
+    # A bare "Cobro" often holds pesos, and 45,000 is also an Excel date.
+    ImportField.COLLECTED_AT: (
+        "Fecha de cobro",
+        "Fecha de cobro de comisión",
+        "Fecha de pago de comisión",
+    ),
 }
 FIELD_LABELS = {field: headers[0] for field, headers in HEADERS_BY_FIELD.items()}
 
@@ -117,7 +161,7 @@ _IGNORED_WORDS = frozenset({"a", "al", "de", "del", "el", "en", "la", "mxn", "pe
 
 def build_match_key(text: str) -> str:
     """Return `text` without case, accents, punctuation, spaces or connecting words."""
-    words = _KEY_WORD_PATTERN.findall(fold_text(text))
+    words = _KEY_WORD_PATTERN.findall(fold_text(text.replace("%", " porcentaje ")))
     return "".join(word for word in words if word not in _IGNORED_WORDS)
 
 
@@ -127,11 +171,17 @@ _KEYS_BY_FIELD = {
 }
 
 
+def count_named_fields(cells: Iterable[object]) -> int:
+    cell_keys = {build_match_key(str(cell)) for cell in cells}
+    return sum(not cell_keys.isdisjoint(keys) for keys in _KEYS_BY_FIELD.values())
+
+
 def match_columns(headers: Sequence[object]) -> ColumnMapping:
+    """A header that several columns share is ambiguous, and leaves its field unmatched."""
     header_keys = [build_match_key(str(header)) for header in headers]
     mapping: ColumnMapping = {}
     for field, keys in _KEYS_BY_FIELD.items():
         matching_key = next((key for key in keys if key in header_keys), None)
-        if matching_key is not None:
+        if matching_key is not None and header_keys.count(matching_key) == 1:
             mapping[field] = header_keys.index(matching_key)
     return mapping

@@ -2,6 +2,7 @@
 
 import calendar
 import re
+from collections.abc import Collection
 from datetime import date, timedelta
 
 from zaguan.core.formatting import MONTH_NAMES
@@ -18,11 +19,18 @@ FIRST_TWO_DIGIT_YEAR_OF_1900S = 30
 TIME_SUFFIX = r"(?:[ t][0-9]{1,2}:[0-9]{2}.*)?"
 YEAR_FIRST_PATTERN = re.compile(r"([0-9]{4})[/ ]([0-9]{1,2})[/ ]([0-9]{1,2})" + TIME_SUFFIX)
 DAY_FIRST_PATTERN = re.compile(
-    r"(?:[a-z]+ )?([0-9]{1,2})(?: de |[/ ])([0-9]{1,2}|[a-z]{3,10})(?: del? |[/ ])"
+    r"(?:(?:lun|mar|mie|jue|vie|sab|dom)[a-z]* )?"
+    r"([0-9]{1,2})(?: de |[/ ])([0-9]{1,2}|[a-z]{3,10})(?: del? |[/ ])"
     r"([0-9]{4}|[0-9]{2})" + TIME_SUFFIX
 )
 # Excel's day numbers from 1982 to 2064, which show when a date cell loses its format.
 SERIAL_DATE_PATTERN = re.compile(r"([3-5][0-9]{4})(?: [0-9]+)?")
+
+MONTH_FIRST_MESSAGE = "Este archivo tiene fechas en mes/día/año. Escríbelas como día/mes/año."
+SWAPPED_MESSAGE = (
+    "Excel pudo invertir el día y el mes, porque otras fechas quedaron como texto. "
+    "Revísalas y guárdalas todas como fecha."
+)
 
 
 def parse_date(cell: Cell) -> date:
@@ -41,16 +49,27 @@ def parse_date(cell: Cell) -> date:
     raise build_validation_error("Escribe la fecha como día/mes/año, por ejemplo 25/03/2026.")
 
 
-def is_month_first(cell: Cell) -> bool:
-    """Whether `cell` is a date only when read as month/day/year, such as 03/25/2026."""
-    numbers = _find_leading_numbers(cell)
-    return numbers is not None and numbers[0] <= MONTH_COUNT < numbers[1]
+def find_ambiguous_dates(cells: Collection[Cell]) -> dict[Cell, str]:
+    """Return a message for each date whose day and month the other `cells` put in doubt."""
+    text_dates = {cell: numbers for cell in cells if (numbers := _find_leading_numbers(cell))}
+    excel_dates = [cell for cell in cells if isinstance(cell, date)]
+    messages: dict[Cell, str] = {}
 
-
-def may_be_month_first(cell: Cell) -> bool:
-    """Whether month/day/year is a possible reading of `cell` that gives another date."""
-    numbers = _find_leading_numbers(cell)
-    return numbers is not None and numbers[0] != numbers[1] and numbers[0] <= MONTH_COUNT
+    # With 03/25/2026 in the file, 03/04/2026 may be either day.
+    if any(first <= MONTH_COUNT < second for first, second in text_dates.values()):
+        messages |= {
+            cell: MONTH_FIRST_MESSAGE
+            for cell, (first, second) in text_dates.items()
+            if first != second and first <= MONTH_COUNT
+        }
+    # An Excel set to the other order stores 03/04 swapped, and leaves only 25/04 as text.
+    if (
+        text_dates
+        and all(max(numbers) > MONTH_COUNT for numbers in text_dates.values())
+        and all(cell.day <= MONTH_COUNT for cell in excel_dates)
+    ):
+        messages |= {cell: SWAPPED_MESSAGE for cell in excel_dates if cell.day != cell.month}
+    return messages
 
 
 def _find_leading_numbers(cell: Cell) -> tuple[int, int] | None:

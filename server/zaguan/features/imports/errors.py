@@ -96,3 +96,14 @@ def build_no_header_error() -> InvalidInputError:
             "columna, como Nombre y Celular."
         ),
     )
+
+
+def build_second_table_error(*, row_number: int) -> InvalidInputError:
+    return InvalidInputError(
+        f"a header with other columns is at row_number={row_number}",
+        code="several_tables",
+        user_message=(
+            f"En la fila {row_number:,} empieza otra tabla con columnas distintas. "
+            "Pon cada tabla en su propia hoja o archivo."
+        ),
+    )

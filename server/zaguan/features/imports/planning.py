@@ -8,6 +8,7 @@ from functools import cache, partial
 from uuid import UUID
 
 from zaguan.core.tables import generate_id
+from zaguan.core.text import fold_text
 from zaguan.features.commissions.rules import calculate_gross_cents
 from zaguan.features.imports.columns import ImportField
 from zaguan.features.imports.name_matching import find_bank, find_user_id
@@ -91,6 +92,7 @@ class ImportPlanner:
         self._find_user_id = cache(partial(find_user_id, users=existing.active_users))
         self._broker_assignments = broker_assignments
         self._default_broker_user_id = default_broker_user_id
+        self._broker_names_by_folded_name: dict[str, str] = {}
         self._clients = dict(existing.clients)
         self._credit_keys = set(existing.credit_keys)
         self._plan = ImportPlan()
@@ -108,7 +110,11 @@ class ImportPlanner:
         return self._plan
 
     def _add_row(self, row: ValidRow) -> None:
-        broker_user_id = self._resolve_broker(row.client.broker)
+        # "Pepe" and "PEPE" are one broker, under the first spelling.
+        broker_name = self._broker_names_by_folded_name.setdefault(
+            fold_text(row.client.broker), row.client.broker
+        )
+        broker_user_id = self._resolve_broker(broker_name)
         client_key = build_client_key(row.client.full_name, row.client.phone)
         is_new_client = client_key not in self._clients
         client = self._clients.get(client_key) or ClientReference(generate_id(), broker_user_id)
@@ -127,8 +133,8 @@ class ImportPlanner:
             AcceptedRow(row.source.number, client, row.client, is_new_client, credit)
         )
         uses_broker = is_new_client or (credit is not None and credit.is_signed)
-        if uses_broker and self._find_user_id(row.client.broker) is None:
-            self._plan.unknown_broker_counts[row.client.broker] += 1
+        if uses_broker and self._find_user_id(broker_name) is None:
+            self._plan.unknown_broker_counts[broker_name] += 1
 
     def _add_credit(
         self, row: ValidRow, values: CreditValues, client: ClientReference, broker_user_id: UUID

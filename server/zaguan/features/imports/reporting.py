@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from zaguan.core.formatting import format_cents
+from zaguan.core.formatting import format_cents, format_long_date, format_pct
 from zaguan.core.spreadsheets import encode_csv_header, encode_csv_rows
 from zaguan.features.imports import schemas
 from zaguan.features.imports.cells import format_cell
@@ -12,7 +12,7 @@ from zaguan.features.imports.columns import (
     ColumnMapping,
     ImportField,
 )
-from zaguan.features.imports.planning import AcceptedRow, ImportPlan
+from zaguan.features.imports.planning import AcceptedRow, ImportPlan, NewCredit
 from zaguan.features.imports.rows import SkippedRow
 from zaguan.features.imports.sheets import Sheet
 from zaguan.models.credits import STAGE_LABELS
@@ -80,24 +80,35 @@ def _describe_columns(sheet: Sheet) -> list[schemas.SheetColumn]:
             columns.append(
                 schemas.SheetColumn(
                     index=index,
-                    header=header[:MAX_DISPLAY_LENGTH] or f"Columna {index + 1}",
+                    header=_label_column(sheet.headers, index),
                     sample_value=sample_value[:MAX_DISPLAY_LENGTH],
                 )
             )
     return columns
 
 
+def _label_column(headers: Sequence[str], index: int) -> str:
+    label = headers[index][:MAX_DISPLAY_LENGTH]
+    if not label:
+        return f"Columna {index + 1}"
+    return label if headers.count(headers[index]) == 1 else f"{label} (columna {index + 1})"
+
+
+def _describe_credit(credit: NewCredit) -> list[str]:
+    values = credit.values
+    details = [credit.bank.name, format_cents(values.signed_cents or values.requested_cents)]
+    if values.signed_at is None:
+        return [*details, STAGE_LABELS[values.stage]]
+    rate = (
+        "Tasa pendiente" if credit.rate_pct is None else f"Comisión {format_pct(credit.rate_pct)}"
+    )
+    return [*details, f"Firmado el {format_long_date(values.signed_at)}", rate]
+
+
 def _report_accepted_row(row: AcceptedRow) -> schemas.RowReport:
-    credit = row.credit
-    if credit is None:
-        details = ["Cliente sin crédito"]
-    else:
-        amount_cents = credit.values.signed_cents or credit.values.requested_cents
-        details = [credit.bank.name, format_cents(amount_cents), STAGE_LABELS[credit.values.stage]]
-        if credit.is_signed and credit.rate_pct is None:
-            details.append("Tasa pendiente")
-        if not row.is_new_client:
-            details.append("Otro crédito del mismo cliente")
+    details = _describe_credit(row.credit) if row.credit else ["Cliente sin crédito"]
+    if not row.is_new_client:
+        details.append("Otro crédito del mismo cliente")
     return schemas.RowReport(
         row_number=row.row_number,
         client_name=row.client_values.full_name,

@@ -1,13 +1,15 @@
 """Validates each row of a sheet with the field types of the client and credit forms."""
 
 from dataclasses import dataclass
+from itertools import permutations
 from typing import Annotated, Self
 
-from pydantic import BeforeValidator, ValidationError, model_validator
+from pydantic import AfterValidator, BeforeValidator, ValidationError, model_validator
 
 from zaguan.core import fields
 from zaguan.core.errors import InvalidFieldError
 from zaguan.core.schemas import RequestModel
+from zaguan.core.text import fold_text
 from zaguan.core.validation import build_validation_error, translate_errors
 from zaguan.features.credits.rules import validate_requested_amount
 from zaguan.features.imports import cells, dates
@@ -16,7 +18,8 @@ from zaguan.features.imports.columns import FIELD_LABELS, ColumnMapping, ImportF
 from zaguan.features.imports.sheets import Sheet, SheetRow
 from zaguan.models.credits import Product, Stage
 
-NAME_FIELDS = (ImportField.FULL_NAME, ImportField.PATERNAL_SURNAME, ImportField.MATERNAL_SURNAME)
+SURNAME_FIELDS = (ImportField.PATERNAL_SURNAME, ImportField.MATERNAL_SURNAME)
+LOAN_AMOUNT_FIELDS = (ImportField.REQUESTED_CENTS, ImportField.SIGNED_CENTS)
 DATE_FIELDS = (ImportField.SIGNED_AT, ImportField.COLLECTED_AT)
 # A row has a credit when any of these has a value.
 CREDIT_FIELDS = frozenset(
@@ -33,19 +36,22 @@ MAX_QUOTED_LENGTH = 40
 MISALIGNED_MESSAGE = (
     "Tiene más columnas que el encabezado. Si un dato lleva comas, ponlo entre comillas."
 )
-MONTH_FIRST_MESSAGE = "Este archivo tiene fechas en mes/día/año. Escríbelas como día/mes/año."
 
 CellValues = dict[ImportField, Cell]
 
 FromText = BeforeValidator(format_cell)
-Amount = Annotated[fields.AmountCents, BeforeValidator(cells.parse_cents)]
+Amount = Annotated[
+    fields.AmountCents,
+    BeforeValidator(cells.parse_cents),
+    AfterValidator(cells.validate_amount_scale),
+]
 Term = Annotated[fields.TermYears, BeforeValidator(cells.parse_term_years)]
 Rate = Annotated[fields.CommissionRatePct, BeforeValidator(cells.parse_rate_pct)]
 PastDate = Annotated[fields.PastOrPresentDate, BeforeValidator(dates.parse_date)]
 
 
 class ClientValues(RequestModel):
-    full_name: Annotated[fields.Name, FromText]
+    full_name: Annotated[fields.Name, BeforeValidator(cells.parse_name)]
     phone: Annotated[fields.Phone, BeforeValidator(cells.parse_phone)]
     email: Annotated[fields.Email, FromText] | None = None
     curp: Annotated[fields.Curp, FromText] | None = None
@@ -108,20 +114,15 @@ class SkippedRow:
 
 
 def validate_rows(sheet: Sheet, mapping: ColumnMapping) -> list[ValidRow | SkippedRow]:
-    # One month-first date means that 03/04/2026 may be either day in the same file.
-    has_month_first_dates = any(
-        dates.is_month_first(row.get_cell(mapping[field]))
-        for field in DATE_FIELDS
-        if field in mapping
-        for row in sheet.rows
+    date_indexes = [mapping[field] for field in DATE_FIELDS if field in mapping]
+    ambiguous_dates = dates.find_ambiguous_dates(
+        {row.get_cell(index) for row in sheet.rows for index in date_indexes}
     )
-    return [
-        _validate_row(row, mapping, len(sheet.headers), has_month_first_dates) for row in sheet.rows
-    ]
+    return [_validate_row(row, mapping, len(sheet.headers), ambiguous_dates) for row in sheet.rows]
 
 
 def _validate_row(
-    row: SheetRow, mapping: ColumnMapping, column_count: int, has_month_first_dates: bool
+    row: SheetRow, mapping: ColumnMapping, column_count: int, ambiguous_dates: dict[Cell, str]
 ) -> ValidRow | SkippedRow:
     values = _extract_values(row, mapping)
     client_name = format_cell(values.get(ImportField.FULL_NAME, ""))
@@ -134,18 +135,19 @@ def _validate_row(
     except ValidationError as error:
         field_errors |= translate_errors(error.errors())
     try:
-        credit = _validate_credit(values, mapping)
+        credit = None if _continues_credit(row, mapping) else _validate_credit(values, mapping)
     except ValidationError as error:
         field_errors |= translate_errors(error.errors())
-    if has_month_first_dates:
-        field_errors |= {
-            field: MONTH_FIRST_MESSAGE
-            for field in DATE_FIELDS
-            if dates.may_be_month_first(values.get(field, ""))
-        }
+    for field in DATE_FIELDS:
+        if message := ambiguous_dates.get(values.get(field, "")):
+            field_errors[field] = message
 
     if not field_errors:
         return ValidRow(row, client, credit)
+    # An amount that `_validate_credit` copied from the other column repeats that column's error.
+    for field, source_field in permutations(LOAN_AMOUNT_FIELDS):
+        if field not in values and source_field in field_errors:
+            field_errors.pop(field, None)
     messages = [_describe_error(name, message, values) for name, message in field_errors.items()]
     return SkippedRow(row, client_name, "\n".join(messages))
 
@@ -157,12 +159,26 @@ def _extract_values(row: SheetRow, mapping: ColumnMapping) -> CellValues:
         if not is_empty_cell(cell := row.get_cell(column_index))
     }
     if ImportField.FULL_NAME in values:
-        name_parts = [format_cell(values[field]) for field in NAME_FIELDS if field in values]
-        values[ImportField.FULL_NAME] = " ".join(name_parts)
-    # Sheets often hold a zero where nothing is signed yet.
-    if cells.is_zero_amount(values.get(ImportField.SIGNED_CENTS, "")):
-        del values[ImportField.SIGNED_CENTS]
+        values[ImportField.FULL_NAME] = _join_name(values)
+    # Sheets often hold a zero for an amount that is not known.
+    for field in (ImportField.SIGNED_CENTS, ImportField.PROPERTY_VALUE_CENTS):
+        if cells.is_zero_amount(values.get(field, "")):
+            del values[field]
     return values
+
+
+def _join_name(values: CellValues) -> str:
+    """Append the surname columns, unless the name column already includes them."""
+    name = format_cell(values[ImportField.FULL_NAME])
+    surnames = " ".join(format_cell(values[field]) for field in SURNAME_FIELDS if field in values)
+    if not surnames or f" {fold_text(surnames)} " in f" {fold_text(name)} ":
+        return name
+    return f"{name} {surnames}"
+
+
+def _continues_credit(row: SheetRow, mapping: ColumnMapping) -> bool:
+    """An amount merged over several rows, such as a couple's, is one credit: the first row's."""
+    return any(mapping.get(field) in row.merged_column_indexes for field in LOAN_AMOUNT_FIELDS)
 
 
 def _validate_credit(values: CellValues, mapping: ColumnMapping) -> CreditValues | None:

@@ -10,7 +10,7 @@ from itertools import islice
 from zaguan.core.body_limit import MEGABYTE
 from zaguan.features.imports import errors
 from zaguan.features.imports.cells import Cell, format_cell
-from zaguan.features.imports.columns import match_columns
+from zaguan.features.imports.columns import REQUIRED_FIELDS, count_named_fields, match_columns
 
 MAX_FILE_BYTES = 10 * MEGABYTE
 MAX_ROW_COUNT = 20_000
@@ -30,6 +30,8 @@ class SheetRow:
     # As a spreadsheet program shows it.
     number: int
     cells: list[Cell]
+    # The cells that take their value from a merged cell that starts in an earlier row.
+    merged_column_indexes: tuple[int, ...] = ()
 
     def get_cell(self, column_index: int) -> Cell:
         return self.cells[column_index] if column_index < len(self.cells) else ""
@@ -64,7 +66,8 @@ def collect_rows(records: Iterable[Sequence[object]]) -> list[SheetRow]:
 def score_header(cells: Iterable[object]) -> tuple[int, int]:
     """Rank a row as the header: by recognized headers, then by cells that are not empty."""
     values = [cell for cell in cells if cell != ""]
-    return len(match_columns(values)), len(values)
+    # In a client's row, "Prospecto" is a value.
+    return 0 if _has_phone(values) else count_named_fields(values), len(values)
 
 
 def split_header(rows: list[SheetRow]) -> tuple[list[str], list[SheetRow]]:
@@ -73,19 +76,43 @@ def split_header(rows: list[SheetRow]) -> tuple[list[str], list[SheetRow]]:
         raise errors.build_no_rows_error()
     header_row = max(rows[:HEADER_SEARCH_ROW_COUNT], key=lambda row: score_header(row.cells))
     headers = [format_cell(cell) for cell in header_row.cells]
-    if any(PHONE_DIGITS_PATTERN.search(header) for header in headers):
+    if _has_phone(headers):
         raise errors.build_no_header_error()
 
+    repeated_header_numbers = _find_repeated_headers(rows, header_row)
     data_rows = [
         row
         for row in rows
-        if row.number > header_row.number and row.cells != header_row.cells and not _is_total(row)
+        if row.number > header_row.number
+        and row.number not in repeated_header_numbers
+        and not _is_total(row)
     ]
     if not data_rows:
         raise errors.build_no_rows_error()
     if len(data_rows) > MAX_ROW_COUNT:
         raise errors.build_row_count_error(MAX_ROW_COUNT)
     return headers, data_rows
+
+
+def _find_repeated_headers(rows: list[SheetRow], header_row: SheetRow) -> set[int]:
+    """Return their row numbers. Refuses a second table, whose columns would be misread."""
+    header_mapping = match_columns(header_row.cells)
+    row_numbers = set()
+    for row in rows:
+        if _has_phone(row.cells):
+            continue
+        mapping = match_columns(row.cells)
+        is_header = all(field in mapping for field in REQUIRED_FIELDS)
+        if row.cells == header_row.cells or (is_header and mapping == header_mapping):
+            row_numbers.add(row.number)
+        # An adjacent row is the other half of a two-row header.
+        elif is_header and abs(row.number - header_row.number) > 1:
+            raise errors.build_second_table_error(row_number=max(row.number, header_row.number))
+    return row_numbers
+
+
+def _has_phone(cells: Iterable[object]) -> bool:
+    return any(PHONE_DIGITS_PATTERN.search(str(cell)) for cell in cells)
 
 
 def _is_total(row: SheetRow) -> bool:

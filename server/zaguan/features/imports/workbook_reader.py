@@ -3,16 +3,15 @@ import re
 import zipfile
 import zlib
 from collections.abc import Iterator
-from contextlib import closing
 from itertools import islice
 
-from openpyxl import load_workbook
 from openpyxl.cell import Cell, MergedCell
+from openpyxl.reader.excel import ExcelReader
 from openpyxl.worksheet.worksheet import Worksheet
 
 from zaguan.core.body_limit import MEGABYTE
 from zaguan.features.imports import errors
-from zaguan.features.imports.columns import match_columns
+from zaguan.features.imports.columns import count_named_fields
 from zaguan.features.imports.sheets import (
     HEADER_SEARCH_ROW_COUNT,
     MAX_COLUMN_COUNT,
@@ -20,6 +19,7 @@ from zaguan.features.imports.sheets import (
     collect_rows,
     split_header,
 )
+from zaguan.features.imports.worksheet_xml import fill_merged_cells, require_row_width_limit
 
 # A full sheet of 20,000 rows and 40 columns unzips to about 35 MB.
 MAX_UNZIPPED_BYTES = 60 * MEGABYTE
@@ -47,21 +47,29 @@ def read_workbook(content: bytes, sheet_name: str | None) -> Sheet:
         raise errors.build_format_error(f"unreadable workbook: {type(error).__name__}") from error
 
 
-def _load_sheet(content: bytes, sheet_name: str | None) -> Sheet:
-    with zipfile.ZipFile(io.BytesIO(content)) as archive:
-        if sum(member.file_size for member in archive.infolist()) > MAX_UNZIPPED_BYTES:
-            raise errors.build_unzipped_size_error(MAX_UNZIPPED_BYTES)
+def _require_archive_limits(archive: zipfile.ZipFile) -> None:
+    if sum(member.file_size for member in archive.infolist()) > MAX_UNZIPPED_BYTES:
+        raise errors.build_unzipped_size_error(MAX_UNZIPPED_BYTES)
+    for path in archive.namelist():
+        require_row_width_limit(archive.read(path))
 
-    workbook = load_workbook(io.BytesIO(content), read_only=True, data_only=True, keep_links=False)
-    with closing(workbook):
+
+def _load_sheet(content: bytes, sheet_name: str | None) -> Sheet:
+    # Unlike `load_workbook`, the reader also tells which member of the archive holds each sheet.
+    reader = ExcelReader(io.BytesIO(content), read_only=True, data_only=True, keep_links=False)
+    with reader.archive as archive:
+        _require_archive_limits(archive)
+        reader.read()
+        paths = {sheet.name: link.target for sheet, link in reader.parser.find_sheets()}
         worksheets = {
             worksheet.title: worksheet
-            for worksheet in workbook.worksheets
+            for worksheet in reader.wb.worksheets
             if worksheet.sheet_state == "visible"
         }
         if sheet_name not in worksheets:
             sheet_name = max(worksheets, key=lambda name: _score_worksheet(worksheets[name]))
         rows = collect_rows(_iterate_worksheet(worksheets[sheet_name]))
+        rows = fill_merged_cells(rows, archive.read(paths[sheet_name]))
 
     # A CSV row wider than its header is misaligned, but a worksheet's is only a column of notes.
     column_count = max((len(row.cells) for row in rows), default=0)
@@ -71,8 +79,10 @@ def _load_sheet(content: bytes, sheet_name: str | None) -> Sheet:
 
 
 def _score_worksheet(worksheet: Worksheet) -> int:
-    records = islice(_iterate_worksheet(worksheet), HEADER_SEARCH_ROW_COUNT)
-    return max((len(match_columns(record)) for record in records), default=0)
+    """Count the recognized headers of a row that has data below it."""
+    records = islice(_iterate_worksheet(worksheet), HEADER_SEARCH_ROW_COUNT + 1)
+    candidates = list(filter(any, records))[:-1]
+    return max(map(count_named_fields, candidates), default=0)
 
 
 def _iterate_worksheet(worksheet: Worksheet) -> Iterator[list[object]]:

@@ -14,8 +14,12 @@ function buildDatabaseUrl(): string {
   return url.href;
 }
 
+/** Every required setting, because tests also run the operator's CLI, which has no defaults. */
 export const SERVER_ENVIRONMENT = {
   DATABASE_URL: buildDatabaseUrl(),
+  SECRET_KEY: 'end-to-end-only-secret-key-0123456789',
+  SMTP_URL: `smtp://${LOOPBACK_HOST}:1025`,
+  MAIL_FROM: 'Zaguán <avisos@example.com>',
   PUBLIC_URL: API_URL,
   STORAGE_DIRECTORY: path.join(TEST_DIRECTORY, 'storage'),
   MAIL_DIRECTORY: path.join(TEST_DIRECTORY, 'mail'),

@@ -1,8 +1,7 @@
-import type { Page } from '@playwright/test';
-
 import { expect, test } from './support';
 import { signIn } from './support/auth';
 import { getItemRow, waitForPage } from './support/documents';
+import { returnToForeground } from './support/interactions';
 import {
   chooseFiles,
   createPdf,
@@ -11,14 +10,6 @@ import {
   takeSharedLink,
   uploadFiles,
 } from './support/portal';
-
-/** As when someone comes back to an app or a browser tab that they had left open. */
-async function returnToForeground(page: Page) {
-  await page.bringToFront();
-  await page.evaluate(() =>
-    document.dispatchEvent(new Event('visibilitychange', { bubbles: true })),
-  );
-}
 
 test('a broker gets a client’s INE, from sign-in to approval', async ({
   page,

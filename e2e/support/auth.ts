@@ -16,3 +16,14 @@ export async function findMailCode(recipient: string): Promise<string> {
   if (!code) throw new Error(`The message to ${recipient} has no 8-digit code: ${text}`);
   return code;
 }
+
+/** Activates the invitation sent to `email`, from the sign-in screen. */
+export async function activateAccount(page: Page, email: string) {
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Activa tu cuenta' }).click();
+  await page.getByLabel('Correo de la invitación').fill(email);
+  await page.getByLabel('Código de 8 dígitos').fill(await findMailCode(email));
+  await page.getByRole('button', { name: 'Continuar' }).click();
+  await page.getByLabel('Contraseña nueva').fill('una frase larga y nueva');
+  await page.getByRole('button', { name: 'Guardar y entrar' }).click();
+}

@@ -1,16 +1,7 @@
 /** Arranges clients and credits through the API. Each function returns the server's reply. */
+import { PIPELINE_STAGES } from '../../constants/labels';
 import { getToday } from '../../lib/domain/dates';
 import type { TestUser } from './users';
-
-const FORWARD_STAGES = [
-  'prospecto',
-  'integracion',
-  'enviado_banco',
-  'autorizado',
-  'avaluo',
-  'formalizacion',
-  'firmado',
-];
 
 export async function findBank(user: TestUser, name = 'Banorte') {
   const { items } = await user.api.get('/banks');
@@ -42,19 +33,19 @@ export async function createCredit(user: TestUser, fields: Record<string, unknow
 export async function advanceCredit(
   user: TestUser,
   creditId: string,
-  stage: string,
+  stage: (typeof PIPELINE_STAGES)[number],
   signing: { signedAt?: string; signedCents?: number } = {},
 ) {
   const path = `/credits/${creditId}`;
   const credit = await user.api.get(path);
   for (
-    let index = FORWARD_STAGES.indexOf(credit.stage);
-    index < FORWARD_STAGES.indexOf(stage);
+    let index = PIPELINE_STAGES.indexOf(credit.stage);
+    index < PIPELINE_STAGES.indexOf(stage);
     index++
   ) {
-    const toStage = FORWARD_STAGES[index + 1];
+    const toStage = PIPELINE_STAGES[index + 1];
     await user.api.post(`${path}/stage`, {
-      fromStage: FORWARD_STAGES[index],
+      fromStage: PIPELINE_STAGES[index],
       toStage,
       ...(toStage === 'firmado' && {
         signedAt: getToday(),

@@ -34,7 +34,7 @@ export function UndoCollectionButton({ creditId }: { creditId: string }): ReactE
         icon="arrow-undo-outline"
         title="¿Deshacer el cobro?"
         message="La comisión volverá a estar por cobrar, y podrás cambiar su tasa y su reparto."
-        confirmLabel="Sí, deshacer"
+        confirmLabel="Deshacer cobro"
         isPending={undoCollection.isPending}
         error={undoCollection.error}
         onCancel={() => setIsConfirming(false)}

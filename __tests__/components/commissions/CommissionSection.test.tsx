@@ -63,7 +63,7 @@ it('undoes a collection after a confirmation', async () => {
   const { server } = renderSection(collected, { user: ADMIN });
 
   await pressButton('Deshacer cobro');
-  await pressButton('Sí, deshacer');
+  await pressButton('Deshacer cobro');
 
   expect(await screen.findByText('La comisión vuelve a estar por cobrar')).toBeOnTheScreen();
   expect(server.getRequests(UNDO_ROUTE)).toHaveLength(1);

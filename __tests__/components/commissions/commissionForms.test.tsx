@@ -6,8 +6,8 @@ import { buildSignedCredit } from '@/__tests__/support/fixtures/credits';
 import { ADMIN } from '@/__tests__/support/fixtures/sessionUsers';
 import { fillField, pressButton } from '@/__tests__/support/interactions';
 import { renderScreen } from '@/__tests__/support/renderScreen';
-import { CollectionFormScreen } from '@/components/commissions/CollectionFormScreen';
-import { RateFormScreen } from '@/components/commissions/RateFormScreen';
+import { CollectionFormSheet } from '@/components/commissions/CollectionFormSheet';
+import { RateFormSheet } from '@/components/commissions/RateFormSheet';
 
 const COLLECTION_ROUTE = 'PUT /credits/:creditId/commission-collection';
 
@@ -21,15 +21,15 @@ function renderForm(form: ReactElement, commission = buildCommission()) {
   });
 }
 
-describe('RateFormScreen', () => {
+describe('RateFormSheet', () => {
   it("proposes the bank's current rate for a pending commission", async () => {
-    renderForm(<RateFormScreen />, buildCommission({ grossCents: null, bankRatePct: '1.150' }));
+    renderForm(<RateFormSheet />, buildCommission({ grossCents: null, bankRatePct: '1.150' }));
 
     expect(await screen.findByText('$23,000')).toBeOnTheScreen();
   });
 
   it('refuses a rate above 5%', async () => {
-    renderForm(<RateFormScreen />);
+    renderForm(<RateFormSheet />);
 
     await fillField('Tasa que paga el banco', '5.5');
     await pressButton('Guardar tasa');
@@ -38,9 +38,9 @@ describe('RateFormScreen', () => {
   });
 });
 
-describe('CollectionFormScreen', () => {
+describe('CollectionFormSheet', () => {
   it("saves today's date in Mexico City by default", async () => {
-    const { server } = renderForm(<CollectionFormScreen />);
+    const { server } = renderForm(<CollectionFormSheet />);
 
     await pressButton('Guardar cobro');
 
@@ -49,7 +49,7 @@ describe('CollectionFormScreen', () => {
   });
 
   it('refuses a date before the signing', async () => {
-    renderForm(<CollectionFormScreen />);
+    renderForm(<CollectionFormSheet />);
 
     await pressButton(/^Fecha de cobro/);
     fireEvent.changeText(screen.getByTestId('date-picker'), '2027-01-07');

@@ -1,1 +1,1 @@
-export { CollectionFormScreen as default } from '@/components/commissions/CollectionFormScreen';
+export { CollectionFormSheet as default } from '@/components/commissions/CollectionFormSheet';

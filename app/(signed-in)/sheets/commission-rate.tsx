@@ -1,1 +1,1 @@
-export { RateFormScreen as default } from '@/components/commissions/RateFormScreen';
+export { RateFormSheet as default } from '@/components/commissions/RateFormSheet';

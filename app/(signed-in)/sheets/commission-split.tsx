@@ -1,1 +1,1 @@
-export { CreditSplitFormScreen as default } from '@/components/commissions/CreditSplitFormScreen';
+export { CreditSplitFormSheet as default } from '@/components/commissions/CreditSplitFormSheet';

@@ -1,1 +1,1 @@
-export { DefaultSplitFormScreen as default } from '@/components/commissions/DefaultSplitFormScreen';
+export { DefaultSplitFormSheet as default } from '@/components/commissions/DefaultSplitFormSheet';

@@ -1,1 +1,1 @@
-export { OfferFormScreen as default } from '@/components/offers/OfferFormScreen';
+export { OfferFormSheet as default } from '@/components/offers/OfferFormSheet';

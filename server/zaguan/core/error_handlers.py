@@ -55,7 +55,7 @@ async def handle_http_exception(request: Request, error: HTTPException) -> JSONR
     if error.status_code == NotFoundError.status_code:
         return await handle_api_error(request, NotFoundError("no route matches the path"))
     return build_error_response(
-        error.status_code, "bad_request", "No pudimos leer la solicitud.", headers=error.headers
+        error.status_code, "bad_request", "No pudimos leer los datos.", headers=error.headers
     )
 
 

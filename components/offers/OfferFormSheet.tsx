@@ -10,7 +10,7 @@ import { OfferForm } from './OfferForm';
 
 const TITLE = 'Oferta del banco';
 
-export function OfferFormScreen(): ReactElement {
+export function OfferFormSheet(): ReactElement {
   const { creditId, bankId } = useLocalSearchParams<{ creditId: string; bankId?: string }>();
   const offersQuery = useOffers(creditId);
   const banksQuery = useBanks();

@@ -11,7 +11,7 @@ import { SplitFormSheet } from './SplitFormSheet';
 
 const TITLE = 'Reparto de comisiones';
 
-export function DefaultSplitFormScreen(): ReactElement {
+export function DefaultSplitFormSheet(): ReactElement {
   const splitQuery = useDefaultSplit();
   const usersQuery = useParticipants();
   const replaceSplit = useReplaceDefaultSplit();

@@ -15,7 +15,7 @@ import { GrossCard } from './GrossCard';
 
 const TITLE = 'Tasa de comisión';
 
-export function RateFormScreen(): ReactElement {
+export function RateFormSheet(): ReactElement {
   return (
     <CreditQuerySheet title={TITLE}>{(credit) => <RateForm credit={credit} />}</CreditQuerySheet>
   );

@@ -15,7 +15,7 @@ import { GrossCard } from './GrossCard';
 
 const TITLE = 'Cobro de la comisión';
 
-export function CollectionFormScreen(): ReactElement {
+export function CollectionFormSheet(): ReactElement {
   return (
     <CreditQuerySheet title={TITLE}>
       {(credit) => <CollectionForm credit={credit} />}

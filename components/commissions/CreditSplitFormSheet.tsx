@@ -10,7 +10,7 @@ import { SplitFormSheet } from './SplitFormSheet';
 
 const TITLE = 'Reparto de la comisión';
 
-export function CreditSplitFormScreen(): ReactElement {
+export function CreditSplitFormSheet(): ReactElement {
   const usersQuery = useParticipants();
   const replaceShares = useReplaceShares();
   return (

@@ -7,3 +7,12 @@ div:has(+ input[role='switch']) {
 input:autofill {
   background-clip: text;
 }
+
+/*
+ * A phone keeps the layout of a covered screen. The web stack hides it with `display: none`, where
+ * a virtualized list measures its rows at zero height, mounts them all and loses its position.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

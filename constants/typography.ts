@@ -5,7 +5,7 @@ export const FONT_FAMILIES = {
 } as const;
 
 /** Cairo clips accents when the line height is under 1.4 times the font size. */
-export const LINE_HEIGHT_RATIO = 1.4;
+const LINE_HEIGHT_RATIO = 1.4;
 
 /** Cairo's ascent plus its descent, as a fraction of the font size. */
 export const FONT_HEIGHT_RATIO = 1.874;

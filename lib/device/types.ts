@@ -47,7 +47,7 @@ export interface LinkingAdapter {
 export type PickResult =
   { status: 'picked'; files: LocalFile[] } | { status: 'canceled' } | { status: 'denied' };
 
-export interface PickFilesOptions {
+interface PickFilesOptions {
   mimeTypes: readonly string[];
   allowsMultiple: boolean;
 }
@@ -97,7 +97,7 @@ export interface CalendarEvent {
 }
 
 /** Android's calendar does not report whether the user saved the event, hence `unknown`. */
-export type CalendarResult = 'saved' | 'canceled' | 'denied' | 'unknown';
+type CalendarResult = 'saved' | 'canceled' | 'denied' | 'unknown';
 
 export interface CalendarAdapter {
   /** Opens the system's event editor, filled in. Nothing is written unless the user saves. */

@@ -11,7 +11,7 @@ export const useConnectivity = create<ConnectivityState>(() => ({
   isServerReachable: true,
 }));
 
-export function selectIsOnline(state: ConnectivityState): boolean {
+function selectIsOnline(state: ConnectivityState): boolean {
   return state.isDeviceConnected && state.isServerReachable;
 }
 

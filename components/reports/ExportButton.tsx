@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { showErrorToast } from '@/components/ui/toast';
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 import { useRequireOnline } from '@/components/ui/useRequireOnline';
 import { type ReportFilters, useExportReport } from '@/lib/queries/reports';
 
@@ -14,6 +15,7 @@ export function ExportButton({ filters }: { filters: ReportFilters }): ReactElem
       icon="share-outline"
       variant="secondary"
       size="small"
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       isLoading={exportReport.isPending}
       onPress={requireOnline(() => exportReport.mutate(filters, { onError: showErrorToast }))}
     />

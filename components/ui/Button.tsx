@@ -28,6 +28,8 @@ interface ButtonProps {
   disabled?: boolean;
   /** Replaces `label` as the accessible name, where several buttons have the same label. */
   'aria-label'?: string;
+  /** Limits the label's scale where the button shares a row, as in a header. */
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -40,6 +42,7 @@ export function Button({
   isLoading = false,
   disabled = false,
   'aria-label': accessibleName = label,
+  maxFontSizeMultiplier,
   style,
 }: ButtonProps): ReactElement {
   const styles = useStyles();
@@ -55,7 +58,13 @@ export function Button({
     >
       {isLoading && <ActivityIndicator color={spinnerColor} aria-hidden />}
       {!isLoading && icon && <Icon name={icon} color={labelColor} />}
-      <Text variant="bodyStrong" color={labelColor} align="center" style={styles.label}>
+      <Text
+        variant="bodyStrong"
+        color={labelColor}
+        align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

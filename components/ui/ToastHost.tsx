@@ -99,5 +99,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.inset,
     boxShadow: `0 8px 24px ${colors.shadow}`,
   },
-  message: { flex: 1, paddingVertical: SPACING.md },
+  message: { flex: 1, minWidth: 0, paddingVertical: SPACING.md },
 }));

@@ -1,6 +1,7 @@
 import { createMeeting, getFutureStart } from '../../e2e/support/meetings';
 import {
   captureScreen,
+  createClient,
   createCredit,
   expect,
   failRequests,
@@ -82,4 +83,19 @@ test('the meetings of a client', async ({ page, agency: { broker } }) => {
   await openApp(page, broker, `/clients/${clientId}`);
   await expect(page.getByText('Cancelada')).toBeVisible();
   await captureScreen(page, 'client-meetings', { height: 1000 });
+});
+
+test('a client with a long name and many meetings', async ({ page, agency: { broker } }) => {
+  const fullName = 'María Guadalupe de los Ángeles Fernández de Castro Villaseñor';
+  const { id: clientId } = await createClient(broker, { fullName });
+  for (const dayCount of [7, 14, 21, 28, 35]) {
+    await createMeeting(broker, { clientId, startsAt: getFutureStart('11:00', dayCount) });
+  }
+  await openApp(page, broker, `/clients/${clientId}`);
+  await expect(page.getByRole('button', { name: 'Ver más sesiones' })).toBeVisible();
+  await captureScreen(page, 'client-meetings-collapsed', { height: 1100 });
+
+  await page.getByText('11:00').first().click();
+  await expect(page.getByText('La sala abre')).toBeVisible();
+  await captureScreen(page, 'meeting-long-name');
 });

@@ -56,7 +56,11 @@ function BankForm({ initialBank }: { initialBank: BankResponse | undefined }): R
         name="commissionRatePct"
         label="Tasa de comisión"
         placeholder="De 0 a 5"
-        hint="Cambiarla no afecta a los créditos que ya se firmaron con tasa."
+        hint={
+          ratePct === null
+            ? 'Lo que te paga el banco sobre el monto firmado, antes de IVA.'
+            : 'Cambiarla no afecta a los créditos ya firmados.'
+        }
         autoFocus={bank !== undefined && ratePct === null}
       />
       {bank && (

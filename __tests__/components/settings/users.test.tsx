@@ -121,3 +121,11 @@ it('preselects the only possible successor', async () => {
   await screen.findByText('Desactivaste a Mariana');
   expect(server.getRequests(DEACTIVATE_ROUTE)[0]?.body).toEqual({ successorUserId: ADMIN.id });
 });
+
+it('allows two minutes for a deactivation', async () => {
+  renderDeactivation(true);
+  const createTimeout = jest.spyOn(AbortSignal, 'timeout');
+  await pressButton('Desactivar a Mariana');
+  await screen.findByText('Desactivaste a Mariana');
+  expect(createTimeout).toHaveBeenCalledWith(120_000);
+});

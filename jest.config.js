@@ -1,3 +1,6 @@
+// Every machine tests in one time zone. It is not Mexico City's, so code that uses the device's fails.
+process.env.TZ = 'UTC';
+
 /** Every test runs under both platform presets. `--selectProjects ios` runs one of them. */
 function createProject(platform) {
   return {

@@ -25,12 +25,23 @@ export interface Command {
 
 type Environment = Command['env'];
 
-export function buildApiCommand(host: string, port: number, env: Environment): Command {
+/** Prints `message` as one line, without a stack trace. */
+export function exitWithError(message: string): never {
+  console.error(message);
+  process.exit(1);
+}
+
+export function buildApiCommand(
+  appFactory: string,
+  host: string,
+  port: number,
+  env: Environment,
+): Command {
   // The access log would hold portal tokens and search text.
   const options = `--factory --host ${host} --port ${port} --no-access-log`;
   return {
     name: 'api',
-    command: `${PYTHON_PATH} -m uvicorn dev.server.api:create_dev_app ${options}`,
+    command: `${PYTHON_PATH} -m uvicorn ${appFactory} ${options}`,
     cwd: ROOT_DIRECTORY,
     env,
   };

@@ -7,6 +7,7 @@ import type { PlaywrightTestConfig } from '@playwright/test';
 import {
   buildApiCommand,
   buildWorkerCommand,
+  exitWithError,
   LOOPBACK_HOST,
   PORTS,
   PYTHON_PATH,
@@ -36,20 +37,23 @@ const CHROMIUM_ARGUMENTS = [
 
 export function findChromium(): string {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    CHROMIUM_NAMES.flatMap((name) =>
-      directories.map((directory) => path.join(directory, name)),
-    ).find(existsSync);
-  if (!executablePath) {
-    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
-  }
-  return executablePath;
+  const candidatePaths = process.env.CHROMIUM_PATH
+    ? [process.env.CHROMIUM_PATH]
+    : CHROMIUM_NAMES.flatMap((name) => directories.map((directory) => path.join(directory, name)));
+  return (
+    candidatePaths.find(existsSync) ??
+    exitWithError('Chromium was not found. Install it, or set CHROMIUM_PATH to its executable.')
+  );
 }
 
 /** Each run starts from an empty database, with the sample agencies when `isSeeded` is true. */
 export function buildPlaywrightConfig({ isSeeded }: { isSeeded: boolean }): PlaywrightTestConfig {
-  const api = buildApiCommand(LOOPBACK_HOST, PORTS.testApi, SERVER_ENVIRONMENT);
+  const api = buildApiCommand(
+    'dev.server.e2e:create_e2e_app',
+    LOOPBACK_HOST,
+    PORTS.testApi,
+    SERVER_ENVIRONMENT,
+  );
   const worker = buildWorkerCommand(SERVER_ENVIRONMENT);
   const resetFiles = 'rm -rf "$STORAGE_DIRECTORY" "$MAIL_DIRECTORY" && mkdir -p "$MAIL_DIRECTORY"';
   const resetDatabase = `${PYTHON_PATH} -m dev.server.database --reset ${isSeeded ? '' : '--no-seed'}`;

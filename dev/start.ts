@@ -13,6 +13,7 @@ import {
   buildExpoEnvironment,
   buildPreviewCommand,
   buildWorkerCommand,
+  exitWithError,
   LOOPBACK_HOST,
   PORTS,
   PYTHON_PATH,
@@ -72,7 +73,12 @@ Sent e-mail      dev/output/mail
 Ctrl-C stops everything.
 `);
 
-  const api = buildApiCommand(values.lan ? '0.0.0.0' : host, PORTS.api, serverEnvironment);
+  const api = buildApiCommand(
+    'dev.server.api:create_dev_app',
+    values.lan ? '0.0.0.0' : host,
+    PORTS.api,
+    serverEnvironment,
+  );
   const { result } = concurrently(
     [
       { ...api, command: `${api.command} --reload --reload-dir server/zaguan` },
@@ -95,7 +101,4 @@ Ctrl-C stops everything.
   await result.catch(() => process.exit(1));
 }
 
-startDevelopment().catch((error: Error) => {
-  console.error(error.message);
-  process.exit(1);
-});
+startDevelopment().catch((error: Error) => exitWithError(error.message));

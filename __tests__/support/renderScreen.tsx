@@ -18,6 +18,7 @@ import { BROKER } from './fixtures/sessionUsers';
 import { API_URL, createInMemoryServer, type Routes } from './inMemoryServer';
 
 export const SESSION_TOKEN = 'session-token';
+const DEFAULT_NOW = '2027-01-10T18:00:00Z';
 const SESSION_EXPIRY = '2100-01-01T00:00:00Z';
 
 interface RenderOptions {
@@ -45,7 +46,7 @@ export function renderScreen(screenElement: ReactElement, options: RenderOptions
   const device = createFakeDevice(server);
   const queryClient = createQueryClient();
 
-  jest.useFakeTimers({ now: now === undefined ? jest.getRealSystemTime() : new Date(now) });
+  jest.useFakeTimers({ now: new Date(now ?? DEFAULT_NOW) });
   prepareDevice?.(device);
   connectApiClient(device, { baseUrl: API_URL, fetch: server.fetch });
   useSession.setState(

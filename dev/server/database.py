@@ -11,6 +11,7 @@ from sqlalchemy import make_url
 from dev.server.seed import seed_if_empty
 from dev.server.seed.staff import TEST_LOGINS
 from dev.server.settings import DevSettings
+from zaguan.core.settings import load_settings_or_exit
 from zaguan.migrations import upgrade_database
 
 
@@ -23,9 +24,10 @@ def prepare_database(database_url: str, *, reset: bool) -> None:
         connection = psycopg.connect(
             server_url.render_as_string(hide_password=False), autocommit=True, connect_timeout=5
         )
-    except psycopg.OperationalError:
+    except psycopg.OperationalError as error:
+        reason = str(error).splitlines()[0].rpartition(": ")[2].strip()
         sys.exit(
-            f"Cannot connect to PostgreSQL at {url}. Start it, or set DATABASE_URL to "
+            f"Cannot connect to PostgreSQL at {url} ({reason}). Start it, or set DATABASE_URL to "
             "postgresql://user:password@host:port/zaguan_dev."
         )
 
@@ -35,12 +37,15 @@ def prepare_database(database_url: str, *, reset: bool) -> None:
             connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
         matches = connection.execute("SELECT FROM pg_database WHERE datname = %s", [url.database])
         if matches.rowcount == 0:
-            connection.execute(sql.SQL("CREATE DATABASE {}").format(name))
+            try:
+                connection.execute(sql.SQL("CREATE DATABASE {}").format(name))
+            except psycopg.errors.InsufficientPrivilege:
+                sys.exit(f"Cannot create {url}. Run: ALTER ROLE {connection.info.user} CREATEDB")
     upgrade_database(database_url)
 
 
 def main(reset: bool = False, seed: bool = True) -> None:
-    settings = DevSettings()
+    settings = load_settings_or_exit(DevSettings)
     prepare_database(settings.database_url, reset=reset)
     if seed:
         asyncio.run(seed_if_empty(settings))

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { runPythonModule } from './python';
+import { createApi } from './api';
 
 const DELIVERY_TIMEOUT_MS = 90_000;
 
@@ -14,8 +14,8 @@ interface Mail {
 export async function waitForMail(recipient: string, count = 1): Promise<Mail> {
   let messages: Mail[] = [];
   await expect(async () => {
-    messages = JSON.parse(await runPythonModule('dev.server.mailbox', recipient));
+    messages = await createApi().get(`/e2e/mail?${new URLSearchParams({ recipient })}`);
     expect(messages.length, `messages to ${recipient}`).toBeGreaterThanOrEqual(count);
-  }).toPass({ timeout: DELIVERY_TIMEOUT_MS, intervals: [1000] });
+  }).toPass({ timeout: DELIVERY_TIMEOUT_MS, intervals: [250] });
   return messages.at(-1)!;
 }

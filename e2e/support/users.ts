@@ -2,7 +2,6 @@ import type { Page } from '@playwright/test';
 
 import { PREVIEW_URL } from '../../dev/testEnvironment';
 import { type Api, createApi } from './api';
-import { runPythonModule } from './python';
 
 const SESSION_DURATION_MS = 30 * 24 * 60 * 60 * 1000;
 
@@ -30,12 +29,7 @@ export async function createAgency({
   seatLimit = 3,
   userCount = seatLimit,
 }: { seatLimit?: number; userCount?: number } = {}): Promise<TestAgency> {
-  const output = await runPythonModule(
-    'dev.server.empty_agency',
-    `--seat-limit=${seatLimit}`,
-    `--user-count=${userCount}`,
-  );
-  const { id, users } = JSON.parse(output);
+  const { id, users } = await createApi().post('/e2e/agencies', { seatLimit, userCount });
   const [admin, broker, otherBroker] = users.map((user: Omit<TestUser, 'api'>) => ({
     ...user,
     api: createApi(user.token),

@@ -24,7 +24,7 @@ export interface ShareValues {
   pct: string;
 }
 
-export const sharePctField = createPercentField().refine(
+const sharePctField = createPercentField().refine(
   (pct) => new BigNumber(pct).isGreaterThan(0),
   'Debe ser mayor que 0%.',
 );

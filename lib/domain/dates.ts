@@ -13,7 +13,7 @@ import { toZonedTime } from 'date-fns-tz/toZonedTime';
 import { formatCount } from './text';
 
 /** Every date and time is shown and entered in this zone, whatever the zone of the device. */
-export const TIME_ZONE = 'America/Mexico_City';
+const TIME_ZONE = 'America/Mexico_City';
 
 /** A day as YYYY-MM-DD. */
 export type CalendarDate = string;
@@ -31,7 +31,7 @@ const CALENDAR_DATE_FORMAT = 'yyyy-MM-dd';
 const MAX_RELATIVE_DAYS = 30;
 
 /** Formats `value` in Spanish with a date-fns `pattern`. */
-export function formatDatePattern(value: DateValue, pattern: string): string {
+function formatDatePattern(value: DateValue, pattern: string): string {
   return typeof value === 'string' && CALENDAR_VALUE_PATTERN.test(value)
     ? format(parseISO(value), pattern, { locale: es })
     : format(toZonedTime(value, TIME_ZONE), pattern, { locale: es });

@@ -7,11 +7,11 @@ import { formatCents, MAX_AMOUNT_CENTS, parseAmount, parsePercent } from './mone
 import { normalizePhone } from './phone';
 import { formatCount } from './text';
 
-export const MAX_NAME_LENGTH = 200;
-export const MAX_NOTE_LENGTH = 2000;
+const MAX_NAME_LENGTH = 200;
+const MAX_NOTE_LENGTH = 2000;
 export const MAX_SEARCH_LENGTH = 100;
 export const MIN_PASSWORD_LENGTH = 10;
-export const MAX_PASSWORD_LENGTH = 128;
+const MAX_PASSWORD_LENGTH = 128;
 const MAX_EMAIL_LENGTH = 254;
 
 function formatMaxLengthMessage(maxLength: number): string {

@@ -34,10 +34,17 @@ def build_database_url(database_name):
     return url.render_as_string(hide_password=False)
 
 
+def connect_to_server():
+    try:
+        return psycopg.connect(build_database_url("postgres"), autocommit=True, connect_timeout=30)
+    except psycopg.OperationalError:
+        pytest.exit(f"Cannot connect to PostgreSQL at {SERVER_URL}. Start it, or set DATABASE_URL.")
+
+
 @pytest.fixture(scope="session")
 def database_url():
     database_name = f"zaguan_test_{uuid4().hex}"
-    with psycopg.connect(build_database_url("postgres"), autocommit=True) as connection:
+    with connect_to_server() as connection:
         connection.execute(f"CREATE DATABASE {database_name}")
         try:
             upgrade_database(build_database_url(database_name))

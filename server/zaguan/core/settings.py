@@ -41,9 +41,9 @@ def describe_settings_error(error: ValidationError) -> str:
     return f"Error: invalid environment. {'; '.join(problems)}"
 
 
-def load_settings_or_exit() -> Settings:
+def load_settings_or_exit(settings_class: type[Settings] = Settings) -> Settings:
     try:
-        return Settings()
+        return settings_class()
     except ValidationError as error:
         print(describe_settings_error(error), file=sys.stderr)
         sys.exit(STARTUP_FAILURE_STATUS)

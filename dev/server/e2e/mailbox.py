@@ -1,11 +1,11 @@
-"""Prints, as JSON and oldest first, the messages in MAIL_DIRECTORY addressed to one recipient."""
-
-import json
-import os
-import sys
 from email import message_from_bytes, policy
 from email.message import EmailMessage
-from pathlib import Path
+
+from fastapi import APIRouter
+
+from dev.server.settings import DevSettings
+
+router = APIRouter()
 
 
 def get_body_text(message: EmailMessage, subtype: str) -> str:
@@ -13,7 +13,10 @@ def get_body_text(message: EmailMessage, subtype: str) -> str:
     return str(body.get_content()) if body else ""
 
 
-def read_messages(mail_directory: Path, recipient: str) -> list[dict[str, str]]:
+@router.get("/e2e/mail")
+def list_sent_mail(recipient: str) -> list[dict[str, str]]:
+    """Return the messages to `recipient` that the worker saved in MAIL_DIRECTORY, oldest first."""
+    mail_directory = DevSettings().mail_directory
     paths = sorted(mail_directory.glob("*.eml"), key=lambda path: path.stat().st_mtime_ns)
     messages = (message_from_bytes(path.read_bytes(), policy=policy.default) for path in paths)
     return [
@@ -25,7 +28,3 @@ def read_messages(mail_directory: Path, recipient: str) -> list[dict[str, str]]:
         for message in messages
         if recipient in {address.addr_spec for address in message["To"].addresses}
     ]
-
-
-if __name__ == "__main__":
-    print(json.dumps(read_messages(Path(os.environ["MAIL_DIRECTORY"]), sys.argv[1])))

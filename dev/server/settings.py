@@ -4,13 +4,13 @@ from pathlib import Path
 
 from pydantic import SecretStr
 
-from zaguan.core.settings import BaseUrl, Settings
+from zaguan.core.settings import BaseUrl, DatabaseUrl, Settings
 
 OUTPUT_DIRECTORY = Path(__file__).parents[1] / "output"
 
 
 class DevSettings(Settings):
-    database_url: str = "postgresql://postgres@127.0.0.1:5432/zaguan_dev"
+    database_url: DatabaseUrl = "postgresql://postgres@127.0.0.1:5432/zaguan_dev"
     secret_key: SecretStr = SecretStr("development-only-secret-key-0123456789")
     public_url: BaseUrl = "http://127.0.0.1:8000"
     storage_directory: Path = OUTPUT_DIRECTORY / "storage"

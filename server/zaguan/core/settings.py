@@ -11,6 +11,7 @@ MIN_SECRET_KEY_LENGTH = 32
 # With any other exit status, uvicorn's supervisor restarts a failed worker without end.
 STARTUP_FAILURE_STATUS = 3
 
+DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?(\+psycopg)?://")]
 BaseUrl = Annotated[str, Field(pattern=r"^https?://\S+$"), AfterValidator(lambda v: v.rstrip("/"))]
 
 
@@ -19,7 +20,7 @@ class DatabaseSettings(BaseSettings):
 
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
-    database_url: str = Field(pattern=r"^postgres(ql)?(\+psycopg)?://")
+    database_url: DatabaseUrl
 
 
 class Settings(DatabaseSettings):

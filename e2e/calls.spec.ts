@@ -1,13 +1,13 @@
 import type { Page, Route } from '@playwright/test';
 
 import { abortRequests, expect, test } from './support';
+import { pressButton } from './support/interactions';
 import {
   blockAudioUntilTap,
   createMeeting,
   expectRemoteVideo,
   getHeading,
   joinCall,
-  pressButton,
   refuseMedia,
 } from './support/meetings';
 

@@ -1,11 +1,11 @@
 import { addMinutes } from 'date-fns';
 
 import { expect, test } from './support';
+import { pressButton } from './support/interactions';
 import {
   createMeeting,
   getHeading,
   joinWithUnresponsivePeer,
-  pressButton,
   refuseMedia,
 } from './support/meetings';
 

@@ -2,6 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { addMinutes, startOfMinute } from 'date-fns';
 
 import { addCalendarDays, combineDateAndTime, getToday } from '../../lib/domain/dates';
+import { pressButton } from './interactions';
 import { createClient } from './records';
 import type { TestUser } from './users';
 
@@ -37,10 +38,6 @@ export async function createMeeting(
 
 export function getHeading(page: Page, name: string): Locator {
   return page.getByRole('heading', { name });
-}
-
-export function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name }).click();
 }
 
 export async function joinCall(page: Page, joinUrl: string): Promise<void> {

@@ -1,5 +1,6 @@
 /** Entry point of the meeting page while the call is open. */
 /** @import { CallOutcome } from './call.js' */
+import { setWakeLock } from '../shared/wake-lock.js';
 import { Call } from './call.js';
 import { LocalMedia } from './local-media.js';
 import {
@@ -11,7 +12,6 @@ import {
   resumePlayback,
   showScreen,
 } from './view.js';
-import { setWakeLock } from './wake-lock.js';
 
 /**
  * @typedef {object} SavedCall What a reload needs to rejoin as the user left the call.

@@ -2,7 +2,7 @@
 let wakeLockRequest = null;
 
 /**
- * Keeps the screen on, because a locked phone suspends the page and so drops a waiting call.
+ * Keeps the screen on, because a locked phone suspends the page and its connections.
  * Has no effect where the browser lacks the API or refuses the request.
  *
  * @param {boolean} isOn

@@ -5,40 +5,19 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
+from tests.support.import_rows import validate_file, validate_row, validate_workbook
 from tests.support.spreadsheets import (
     OPEN_CREDIT_ROW,
     SIGNING_ROW,
-    build_table,
-    build_workbook,
     create_csv,
-    encode_workbook,
 )
 from zaguan.core.fields import MAX_AMOUNT_CENTS
 from zaguan.core.formatting import format_cents
 from zaguan.features.imports.cells import parse_cents
 from zaguan.features.imports.columns import FIELD_LABELS, match_columns
-from zaguan.features.imports.reading import read_sheet
 from zaguan.features.imports.rows import SkippedRow, ValidRow, validate_rows
 from zaguan.features.imports.sheets import Sheet, SheetRow
 from zaguan.models.credits import Product, Stage
-
-ACCENTED_NAMES = ["Iván", "José", "Díaz", "Anahí", "López", "Raúl", "Peña", "Argüello", "Ángel"]
-
-
-def validate_file(content):
-    sheet = read_sheet(content)
-    return validate_rows(sheet, match_columns(sheet.headers))
-
-
-def validate_workbook(*rows, merged_ranges=()):
-    workbook = build_workbook(build_table(*rows))
-    for merged_range in merged_ranges:
-        workbook.active.merge_cells(merged_range)
-    return validate_file(encode_workbook(workbook))
-
-
-def validate_row(row):
-    return validate_file(create_csv(row))[0]
 
 
 @pytest.mark.parametrize(
@@ -152,37 +131,6 @@ def test_choices_match_in_any_case_and_accents():
     credit = validate_row(OPEN_CREDIT_ROW | changes).credit
 
     assert (credit.product, credit.stage) == (Product.CONSTRUCCION, Stage.ENVIADO_BANCO)
-
-
-def test_name_columns_are_joined():
-    row = {"Apellido paterno": "Peña", "Materno": "Lara", "Nombre(s)": "Íñigo", "Tel": "5555500143"}
-
-    assert validate_row(row).client.full_name == "Íñigo Peña Lara"
-
-
-def test_surnames_are_not_appended_to_a_name_that_has_them():
-    row = {"Cliente": "IÑIGO PEÑA LARA", "Paterno": "Peña", "Materno": "Lara", "Tel": "5555500143"}
-
-    assert validate_row(row).client.full_name == "IÑIGO PEÑA LARA"
-
-
-@pytest.mark.parametrize(
-    "name", ["Sean O\u2019Brien", "JOÃO Müller-Gonçalves", '<b>Ana</b> & "Luis"']
-)
-def test_unusual_name_is_kept(name):
-    assert validate_row(OPEN_CREDIT_ROW | {"Nombre": name}).client.full_name == name
-
-
-@pytest.mark.parametrize("name", ACCENTED_NAMES + [name.upper() for name in ACCENTED_NAMES])
-def test_name_from_a_macintosh_csv_is_invalid(name):
-    [row] = validate_file(f"Nombre,Celular\r{name},5555500142".encode("mac_roman"))
-
-    assert "acentos dañados" in row.message
-
-
-@pytest.mark.parametrize("garbled_name", ["JosÃ© Ruiz", "Ana DÃ\u00adaz", "Ana Pe?a", "Ra\ufffdl"])
-def test_name_garbled_before_saving_is_invalid(garbled_name):
-    assert "acentos dañados" in validate_row(OPEN_CREDIT_ROW | {"Nombre": garbled_name}).message
 
 
 @pytest.mark.parametrize("placeholder", ["-", "N/A", "s/d"])

@@ -13,7 +13,7 @@ import { useShareImportTemplate } from '@/lib/queries/imports';
 import type { SpreadsheetPicker } from './useSpreadsheetPicker';
 
 const EXPLANATIONS = [
-  { icon: 'person-outline', text: 'Cada fila es un cliente. Bastan su nombre y su celular.' },
+  { icon: 'person-outline', text: 'Cada fila es un cliente. Bastan su nombre y su teléfono.' },
   {
     icon: 'home-outline',
     text: 'Con banco, producto y montos, también se crea su crédito. Los firmados cuentan en Números.',

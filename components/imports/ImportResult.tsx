@@ -7,11 +7,19 @@ import { StackScreen } from '@/components/ui/StackScreen';
 import type { ImportSummary } from '@/lib/api/generated';
 import { formatCount, joinList } from '@/lib/domain/text';
 
+import type { ImportDraft } from './importDraft';
 import { ImportTotals } from './ImportTotals';
 import { ROW_CATEGORIES } from './RowCategories';
 import { ShareSkippedRowsButton } from './ShareSkippedRowsButton';
+import type { SpreadsheetPicker } from './useSpreadsheetPicker';
 
-export function ImportResult({ summary }: { summary: ImportSummary }): ReactElement {
+interface ImportResultProps {
+  summary: ImportSummary;
+  draft: ImportDraft;
+  picker: SpreadsheetPicker;
+}
+
+export function ImportResult({ summary, draft, picker }: ImportResultProps): ReactElement {
   const skippedCounts = ROW_CATEGORIES.filter(
     ({ name }) => name !== 'acceptedRows' && summary[name].totalCount > 0,
   ).map(({ name, singular, plural }) => formatCount(summary[name].totalCount, singular, plural));
@@ -21,7 +29,12 @@ export function ImportResult({ summary }: { summary: ImportSummary }): ReactElem
       title="Importación lista"
       footer={<Button label="Ver clientes" onPress={() => router.dismissTo('/clients')} />}
     >
-      <ImportTotals overline="Agregaste" summary={summary} />
+      {summary.acceptedRows.totalCount > 0 ? (
+        <ImportTotals overline="Agregaste" summary={summary} />
+      ) : (
+        // A retry after a lost response finds the rows that the first attempt saved.
+        <Notice tone="success" message="Estas filas ya estaban guardadas. No se duplicó ninguna." />
+      )}
       {skippedCounts.length > 0 && (
         <Notice
           title={`Omitimos ${joinList(skippedCounts)}`}
@@ -29,6 +42,17 @@ export function ImportResult({ summary }: { summary: ImportSummary }): ReactElem
         />
       )}
       <ShareSkippedRowsButton summary={summary} />
+      {draft.preview.sheetNames.length > 1 && (
+        <Button
+          variant="secondary"
+          size="small"
+          icon="albums-outline"
+          label="Importar otra hoja del libro"
+          isLoading={picker.isLoading}
+          onPress={() => picker.loadPreview(draft.request)}
+        />
+      )}
+      {picker.errorMessage && <Notice tone="danger" message={picker.errorMessage} />}
     </StackScreen>
   );
 }

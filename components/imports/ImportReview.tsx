@@ -13,11 +13,13 @@ import { formatCount, joinList } from '@/lib/domain/text';
 import { useRunImport } from '@/lib/queries/imports';
 import { useCurrentUser } from '@/lib/session/useSession';
 
+import { ImportAssumptions } from './ImportAssumptions';
 import { type ImportDraft, listUnmatchedRequiredLabels } from './importDraft';
 import { type ImportAnswers, ImportQuestions, hasOpenQuestions } from './ImportQuestions';
 import { ImportSource } from './ImportSource';
 import { ImportTotals } from './ImportTotals';
 import { RowCategories } from './RowCategories';
+import { SheetSelect } from './SheetSelect';
 import type { SpreadsheetPicker } from './useSpreadsheetPicker';
 
 interface ImportReviewProps {
@@ -49,6 +51,13 @@ export function ImportReview({ draft, picker, onImported }: ImportReviewProps): 
     );
   }
 
+  function getFooterCaption(): string {
+    if (runImport.isPending) return 'Importando. No cierres la app.';
+    return isUnanswered
+      ? 'Responde las preguntas para continuar.'
+      : 'Nada se guarda hasta que importes.';
+  }
+
   function renderMainAction(): ReactElement {
     if (unmatchedLabels.length > 0) {
       return (
@@ -67,9 +76,7 @@ export function ImportReview({ draft, picker, onImported }: ImportReviewProps): 
     return (
       <>
         <Text variant="caption" color="secondaryText" align="center">
-          {isUnanswered
-            ? 'Responde las preguntas para continuar.'
-            : 'Nada se guarda hasta que importes.'}
+          {getFooterCaption()}
         </Text>
         <Button
           label={`Importar ${formatCount(rowCount, 'fila')}`}
@@ -92,10 +99,11 @@ export function ImportReview({ draft, picker, onImported }: ImportReviewProps): 
         </>
       }
     >
+      {!runImport.isPending && <SheetSelect draft={draft} picker={picker} />}
       {unmatchedLabels.length > 0 ? (
         <Notice
           tone="warning"
-          title={`No encontramos la columna de ${joinList(unmatchedLabels)}`}
+          title={`Falta elegir la columna de ${joinList(unmatchedLabels)}`}
           message="Dinos en qué columna de tu archivo está cada dato."
         />
       ) : (
@@ -108,6 +116,7 @@ export function ImportReview({ draft, picker, onImported }: ImportReviewProps): 
               message="Todas las filas están repetidas o tienen errores. Tócalas para ver el motivo."
             />
           )}
+          <ImportAssumptions preview={preview} />
           <ImportQuestions preview={preview} answers={answers} onChange={setAnswers} />
           <RowCategories summary={preview.summary} />
         </>

@@ -1,7 +1,6 @@
 import { Redirect } from 'expo-router';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
-import type { ImportSummary } from '@/lib/api/generated';
 import { useIsAdmin } from '@/lib/session/useSession';
 
 import { setImportDraft, useImportDraft } from './importDraft';
@@ -14,20 +13,19 @@ export function ImportScreen(): ReactElement {
   const isAdmin = useIsAdmin();
   const { draft } = useImportDraft();
   const picker = useSpreadsheetPicker();
-  const [summary, setSummary] = useState<ImportSummary | null>(null);
 
   useEffect(() => () => setImportDraft(null), []);
 
   if (!isAdmin) return <Redirect href="/" />;
-  if (summary) return <ImportResult summary={summary} />;
   if (!draft) return <ImportIntroduction picker={picker} />;
+  if (draft.result) return <ImportResult summary={draft.result} draft={draft} picker={picker} />;
   return (
     <ImportReview
       // The answers about one file do not apply to another.
       key={draft.request.file.uri}
       draft={draft}
       picker={picker}
-      onImported={setSummary}
+      onImported={(result) => setImportDraft({ ...draft, result })}
     />
   );
 }

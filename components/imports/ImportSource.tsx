@@ -6,7 +6,6 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { Select } from '@/components/ui/Select';
 import type { ImportPreview } from '@/lib/api/generated';
 import { joinList } from '@/lib/domain/text';
 
@@ -32,10 +31,9 @@ function describeUnusedColumns({ columns, fieldMatches }: ImportPreview): string
   return `Sin usar: ${joinList(otherCount > 0 ? [...listedHeaders, `${otherCount} más`] : listedHeaders)}`;
 }
 
-/** The file, the sheet and the columns that the preview read, each of which can be changed. */
+/** The file and the columns that the preview read, each of which can be changed. */
 export function ImportSource({ draft, picker, disabled }: ImportSourceProps): ReactElement {
   const { file } = draft.request;
-  const { sheetName, sheetNames } = draft.preview;
   return (
     <>
       <SectionHeader title="Archivo" />
@@ -62,15 +60,6 @@ export function ImportSource({ draft, picker, disabled }: ImportSourceProps): Re
           onPress={() => router.push('/sheets/import-columns')}
         />
       </RowGroup>
-      {sheetNames.length > 1 && (
-        <Select
-          label="Hoja del libro"
-          hint="Se importa una hoja a la vez."
-          options={sheetNames.map((name) => ({ value: name, label: name }))}
-          value={sheetName ?? ''}
-          onChange={(name) => picker.loadPreview({ file, sheetName: name })}
-        />
-      )}
     </>
   );
 }

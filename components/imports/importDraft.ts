@@ -1,12 +1,14 @@
 import { create } from 'zustand';
 
-import type { ImportPreview } from '@/lib/api/generated';
+import type { ImportPreview, ImportSummary } from '@/lib/api/generated';
 import type { ImportRequest } from '@/lib/queries/imports';
 
 /** A preview with the request that gave it, which the import repeats. */
 export interface ImportDraft {
   request: ImportRequest;
   preview: ImportPreview;
+  /** Set once the request is imported. */
+  result?: ImportSummary;
 }
 
 /** Shared by the import screen, its columns sheet and its lists of rows. */

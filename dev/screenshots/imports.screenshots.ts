@@ -10,8 +10,8 @@ test('from the file to the result', async ({ page, agency }) => {
   await pickSpreadsheet(page, PORTFOLIO_LINES);
   await captureScreen(page, 'import-reading');
   await releaseRequests();
-  await expect(page.getByText('Elige a un asesor').first()).toBeVisible();
-  await captureScreen(page, 'import-review', { height: 1200 });
+  await expect(page.getByLabel(/^¿Quién atiende/)).toBeVisible();
+  await captureScreen(page, 'import-review', { height: 1350 });
 
   await page.getByRole('button', { name: '2 filas con errores' }).click();
   await expect(page.getByText('Fila 9')).toBeVisible();
@@ -35,7 +35,7 @@ test('a file that needs corrections', async ({ page, agency }) => {
   await captureScreen(page, 'import-refused');
 
   await pickSpreadsheet(page, ['Nombre,Contacto', 'Ana Ruiz,555']);
-  await expect(page.getByText('No encontramos la columna de Celular')).toBeVisible();
+  await expect(page.getByText('Falta elegir la columna de Celular')).toBeVisible();
   await captureScreen(page, 'import-unmatched');
 
   await page.getByRole('button', { name: 'Elegir columnas' }).click();
@@ -45,4 +45,20 @@ test('a file that needs corrections', async ({ page, agency }) => {
   await page.getByRole('button', { name: 'Usar estas columnas' }).click();
   await expect(page.getByText('1 fila con error')).toBeVisible();
   await captureScreen(page, 'import-nothing-new');
+});
+
+test('a workbook with several sheets', async ({ page, agency }) => {
+  await page.route('**/imports/preview', async (route) => {
+    const response = await route.fetch();
+    const sheets = { sheetName: 'Enero', sheetNames: ['Enero', 'Febrero', 'Marzo'] };
+    await route.fulfill({ response, json: { ...(await response.json()), ...sheets } });
+  });
+  await openApp(page, agency.admin, '/import');
+  await pickSpreadsheet(page, ['Nombre,Celular', 'Ana Ruiz,5555500142']);
+  await expect(page.getByText('Hoja del libro')).toBeVisible();
+  await captureScreen(page, 'import-sheets');
+
+  await page.getByRole('button', { name: 'Importar 1 fila' }).click();
+  await expect(page.getByText('Importación lista')).toBeVisible();
+  await captureScreen(page, 'import-sheets-result');
 });

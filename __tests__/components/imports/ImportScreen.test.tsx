@@ -107,6 +107,37 @@ it('imports the sheet that the admin chose', async () => {
   expect(server.getRequests(IMPORT_ROUTE)[0]?.body).toMatchObject({ sheetName: '2026' });
 });
 
+it('returns from the result to import another sheet', async () => {
+  await renderReview(buildImportPreview({ sheetName: '2025', sheetNames: ['2025', '2026'] }));
+  await pressButton('Importar 1 fila');
+
+  await pressButton('Importar otra hoja del libro');
+
+  expect(await screen.findByText('Hoja del libro')).toBeOnTheScreen();
+});
+
+it('says that a retried import had already been saved', async () => {
+  const summary = buildImportSummary({ clientCount: 0, acceptedRows: buildRowReports() });
+  await renderReview(buildImportPreview(), { [IMPORT_ROUTE]: () => summary });
+
+  await pressButton('Importar 1 fila');
+
+  expect(await screen.findByText(/ya estaban guardadas/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['stage', /entran como Prospecto/],
+  ['signedCents', /usamos el solicitado/],
+  ['commissionRatePct', /usamos la de cada banco/],
+] as const)('states the default for the unmatched field %s', async (field, expectedText) => {
+  const fieldMatches = [{ field, label: field, isRequired: false, columnIndex: null }];
+  const summary = buildImportSummary({ creditCount: 2, signedCount: 1 });
+
+  await renderReview(buildImportPreview({ fieldMatches, summary }));
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
 it('names the banks whose signings will have a pending rate', async () => {
   const summary = buildImportSummary({
     pendingRateCount: 2,

@@ -54,7 +54,7 @@ export function AgencySection(): ReactElement {
         />
         <ListRow
           leading={<IconTile icon="pie-chart-outline" />}
-          title="Reparto de comisión"
+          title="Reparto de comisiones"
           caption="El que llevan los créditos nuevos"
           onPress={() => router.push('/settings/default-split')}
         />

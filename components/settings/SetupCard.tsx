@@ -26,13 +26,6 @@ const STEPS: SetupStep[] = [
     href: '/settings/banks',
   },
   {
-    key: 'hasGoal',
-    title: 'Fija la meta del mes',
-    caption: 'Verás tu avance aquí cada día',
-    icon: 'flag-outline',
-    href: '/settings/goals',
-  },
-  {
     key: 'hasPrivacyDetails',
     title: 'Completa tu aviso de privacidad',
     caption: 'Domicilio y contacto de la agencia',
@@ -45,6 +38,13 @@ const STEPS: SetupStep[] = [
     caption: 'Cada asesor ve solo sus clientes',
     icon: 'people-outline',
     href: '/sheets/invite-user',
+  },
+  {
+    key: 'hasGoal',
+    title: 'Fija la meta del mes',
+    caption: 'Verás tu avance aquí cada día',
+    icon: 'flag-outline',
+    href: '/settings/goals',
   },
   {
     key: 'hasClient',

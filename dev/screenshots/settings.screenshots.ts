@@ -105,7 +105,7 @@ test('users while loading, failing and offline', async ({ page, sampleAdmin }) =
 test('reassignment', async ({ page, agency }) => {
   const client = await createClient(agency.broker);
   await openApp(page, agency.admin, `/sheets/reassign-client?clientId=${client.id}`);
-  await captureWhenVisible(page, 'Cancelar sus ligas', 'reassign-client');
+  await captureWhenVisible(page, 'Revocar sus ligas', 'reassign-client');
 });
 
 test('goals', async ({ page, agency: { admin, broker } }) => {

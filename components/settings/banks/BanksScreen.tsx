@@ -57,7 +57,7 @@ function BankList({ banks }: { banks: BankResponse[] }): ReactElement {
           icon="business-outline"
           title="No tienes bancos activos"
           hint="Necesitas al menos uno para registrar una solicitud."
-          action={{ label: 'Nuevo banco', onPress: openNewBankSheet }}
+          action={{ label: 'Agregar banco', onPress: openNewBankSheet }}
         />
       )}
       {inactiveBanks.length > 0 && (

@@ -83,7 +83,7 @@ function ReassignmentForm({ client, users }: ReassignmentFormProps): ReactElemen
       <RowGroup>
         <SwitchField
           name="revokePortalLinks"
-          label="Cancelar sus ligas"
+          label="Revocar sus ligas"
           hint="Las que ya recibió dejan de funcionar y habrá que enviarle una nueva."
         />
       </RowGroup>

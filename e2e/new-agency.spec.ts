@@ -124,7 +124,7 @@ test('a new agency takes one credit from the invitation to the collected commiss
 
   await test.step('the broker chooses another bank’s offer', async () => {
     await pressButton(brokerPage, 'Ofertas de bancos');
-    await pressButton(brokerPage, 'Agregar banco');
+    await pressButton(brokerPage, 'Agregar oferta');
     await brokerPage.getByLabel('Banco', { exact: true }).selectOption({ label: 'HSBC' });
     await brokerPage.getByRole('radio', { name: 'Autorizada' }).click();
     await brokerPage.getByRole('textbox', { name: 'Tasa anual' }).fill('10.10');

@@ -12,7 +12,7 @@ test('choosing the cheaper of two offers changes the bank and goes into the hist
   await openApp(page, agency.broker, `/credits/${credit.id}?section=history`);
 
   await page.getByRole('button', { name: /^Ofertas de bancos/ }).click();
-  await page.getByRole('button', { name: 'Agregar banco' }).click();
+  await page.getByRole('button', { name: 'Agregar oferta' }).click();
   await page.getByLabel('Banco', { exact: true }).selectOption({ label: 'HSBC' });
   await page.getByRole('radio', { name: 'Autorizada' }).click();
   await page.getByRole('textbox', { name: 'Tasa anual' }).fill('10.10');

@@ -46,7 +46,7 @@ export function OfferComparison({ credit, offers }: OfferComparisonProps): React
     const onSuccess = (): void => {
       setIsConfirming(false);
       haptics.play('success');
-      showToast(`El crédito sigue con ${bankName}`);
+      showToast(`Elegiste la oferta de ${bankName}`);
     };
     chooseOffer.mutate({ path: { credit_id: credit.id, bank_id: bankId } }, { onSuccess });
   }

@@ -50,7 +50,7 @@ export function OfferForm({ credit, savedOffer, availableBanks }: OfferFormProps
   return (
     <FormSheet
       form={form}
-      title={offer ? `Oferta de ${offer.bankName}` : 'Agregar banco'}
+      title={offer ? `Oferta de ${offer.bankName}` : 'Nueva oferta'}
       subtitle={credit.clientName}
       submitLabel="Guardar oferta"
     >

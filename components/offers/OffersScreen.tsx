@@ -59,7 +59,7 @@ export function OffersScreen(): ReactElement {
       onRefresh={refreshScreen}
       footer={
         creditQuery.data?.isEditable && (
-          <Button label="Agregar banco" icon="add" onPress={() => openForm()} />
+          <Button label="Agregar oferta" icon="add" onPress={() => openForm()} />
         )
       }
     >

@@ -58,7 +58,7 @@ export function SummarySection({ query, filters, brokerName }: SummarySectionPro
           <RowGroup>
             <ListRow
               title={FIGURE_LABELS.receivable}
-              caption="De la comisión bruta"
+              caption="De lo firmado en el periodo"
               aria-label={`${FIGURE_LABELS.receivable}: ${formatCents(summary.receivableCents)}`}
               leading={<IconTile icon="hourglass-outline" tone="warning" />}
               trailing={<AmountText cents={summary.receivableCents} variant="heading" />}

@@ -25,7 +25,7 @@ test('offers of a new credit', async ({ page, agency }) => {
   await expect(page.getByText('Aún no hay ofertas')).toBeVisible();
   await captureScreen(page, 'offers-empty');
 
-  await page.getByRole('button', { name: 'Agregar banco' }).click();
+  await page.getByRole('button', { name: 'Agregar oferta' }).click();
   await expect(page.getByText('Estado de la solicitud')).toBeVisible();
   await captureScreen(page, 'offer-form');
 });

@@ -34,7 +34,7 @@ it('chooses an offer after a confirmation', async () => {
   await pressButton('Elegir HSBC');
   await pressButton('Elegir oferta');
 
-  expect(await screen.findByText('El crédito sigue con HSBC')).toBeOnTheScreen();
+  expect(await screen.findByText('Elegiste la oferta de HSBC')).toBeOnTheScreen();
   expect(server.getRequests(CHOOSE_ROUTE)[0]?.params.bankId).toBe(offer.bankId);
 });
 

@@ -1,5 +1,5 @@
 import { createAgency, expect, openApp, test } from './support';
-import { findMailCode, signIn } from './support/auth';
+import { activateAccount, findMailCode, signIn } from './support/auth';
 
 const NEW_PASSWORD = 'una frase larga y nueva';
 
@@ -72,13 +72,7 @@ test('an invited user activates the account with the code from the mail', async 
   await expect(page.getByRole('button', { name: 'Paola Ibarra' })).toBeVisible();
 
   await page.evaluate(() => localStorage.clear());
-  await page.goto('/');
-  await page.getByRole('button', { name: 'Activa tu cuenta' }).click();
-  await page.getByLabel('Correo de la invitación').fill(email);
-  await page.getByLabel('Código de 8 dígitos').fill(await findMailCode(email));
-  await page.getByRole('button', { name: 'Continuar' }).click();
-  await page.getByLabel('Contraseña nueva').fill(NEW_PASSWORD);
-  await page.getByRole('button', { name: 'Guardar y entrar' }).click();
+  await activateAccount(page, email);
 
   await expect(page.getByRole('tab', { name: 'Hoy' })).toBeVisible();
   await expect(page.getByText('Hola, Paola')).toBeVisible();

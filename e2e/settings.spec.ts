@@ -21,8 +21,13 @@ test('acceptance check 4: Hoy shows 50% after signing half of the goal', async (
   await expect(page.getByRole('button', { name: broker.name })).toContainText('$5,000,000');
 
   const credit = await createCredit(broker);
-  await advanceCredit(broker, credit.id, 'firmado', { signedCents: 250_000_000 });
-  await openApp(page, broker);
+  await advanceCredit(broker, credit.id, 'formalizacion');
+  await openApp(page, broker, `/credits/${credit.id}`);
+  await page.getByRole('button', { name: 'Cambiar etapa' }).click();
+  await page.getByLabel('Monto firmado').pressSequentially('2500000');
+  await page.getByRole('button', { name: 'Registrar firma' }).click();
+  await page.getByRole('button', { name: 'Listo' }).click();
+  await page.getByRole('button', { name: 'Regresar' }).click();
 
   await expect(page.getByText('50%', { exact: true })).toBeVisible();
 });

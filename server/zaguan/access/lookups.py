@@ -21,6 +21,10 @@ from zaguan.models.users import User
 
 ModelT = TypeVar("ModelT", bound=Base)
 
+UNAVAILABLE_MESSAGE = (
+    "Ya no está disponible. Puede que se haya eliminado o que ahora lo lleve otro asesor."
+)
+
 
 async def get_one(
     session: AsyncSession, statement: Select[ModelT], *, for_update: bool = False
@@ -34,7 +38,10 @@ async def get_one(
         )
     entity = await session.scalar(statement)
     if entity is None:
-        raise NotFoundError(f"no visible {model.__name__} matches the request")
+        detail = f"no visible {model.__name__} matches the request"
+        if model in (Client, Credit):
+            raise NotFoundError(detail, user_message=UNAVAILABLE_MESSAGE)
+        raise NotFoundError(detail)
     return entity
 
 
@@ -46,10 +53,7 @@ async def get_one_row(
     """Return the single row of columns that `statement` selects."""
     row = (await session.execute(statement, parameters)).one_or_none()
     if row is None:
-        raise NotFoundError(
-            "no visible row matches the request",
-            user_message="Puede que se haya eliminado o que ahora lo lleve otro asesor.",
-        )
+        raise NotFoundError("no visible row matches the request", user_message=UNAVAILABLE_MESSAGE)
     return row
 
 

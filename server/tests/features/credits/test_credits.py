@@ -174,3 +174,10 @@ async def test_list_is_paged_newest_first(session, broker_api, client):
     pages = await fetch_all_pages(broker_api, "/credits")
 
     assert [item["id"] for page in pages for item in page] == credit_ids[::-1]
+
+
+@pytest.mark.parametrize("method", ["GET", "PATCH"])
+async def test_unavailable_credit_names_the_likely_causes(other_broker_api, credit, method):
+    response = await other_broker_api.request(method, f"/credits/{credit.id}", json={})
+
+    assert "eliminado o que ahora lo lleve otro asesor" in response.json()["message"]

@@ -7,6 +7,7 @@ from fastapi import FastAPI
 
 from zaguan.adapters.container import Adapters, create_adapters
 from zaguan.core.body_limit import BodyLimitMiddleware
+from zaguan.core.body_pacing import BodyPacingMiddleware
 from zaguan.core.database import create_database_engine, create_session_factory
 from zaguan.core.error_handlers import register_error_handlers
 from zaguan.core.request_logging import RequestLoggingMiddleware, configure_logging
@@ -40,6 +41,7 @@ def build_api() -> FastAPI:
     register_error_handlers(app)
     register_error_pages(app)
     register_web_delivery(app)
+    app.add_middleware(BodyPacingMiddleware)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLoggingMiddleware)
     for router in ROUTERS:

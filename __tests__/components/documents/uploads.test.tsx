@@ -58,6 +58,16 @@ it('uploads several files in the order in which they were picked', async () => {
   );
 });
 
+it('offers to take another photo after each one', async () => {
+  const { device, server } = renderChecklist();
+  device.filePicker.takePhoto.mockResolvedValue({ status: 'picked', files: [buildLocalFile()] });
+
+  await chooseSource(/Tomar foto/);
+  await pressButton('Tomar otra');
+
+  await waitFor(() => expect(server.getRequests(UPLOAD_ROUTE)).toHaveLength(2));
+});
+
 it('shows the progress of the running upload', async () => {
   const { device } = renderChecklist({ files: TWO_FILES, handleUpload: holdResponse });
   await chooseSource();

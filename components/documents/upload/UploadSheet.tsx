@@ -38,13 +38,18 @@ export function UploadSheet({
     files: () => filePicker.pickFiles({ mimeTypes: ACCEPTED_MIME_TYPES, allowsMultiple: true }),
   };
 
-  const pickFrom = requireOnline(async (source: Source) => {
+  const pickFrom: (source: Source) => void = requireOnline(async (source: Source) => {
     const result = await pickers[source]().catch((error: unknown) => {
       console.warn(`The ${source} picker failed`, error);
       showToast('No pudimos obtener el archivo. Prueba con otra opción.', { tone: 'danger' });
     });
     if (result?.status === 'picked') {
       uploadFiles({ creditId: credit.id, requirementId: requirement.id }, result.files);
+      if (source === 'camera') {
+        // Most documents have a second side or page.
+        const action = { label: 'Tomar otra', onPress: () => pickFrom('camera') };
+        showToast('Subiendo la foto', { tone: 'info', action });
+      }
     } else if (result?.status === 'denied') {
       setDenial({ isCamera: source === 'camera', isVisible: true });
     }

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { type ReactElement, useMemo, useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SPACING } from '@/constants/spacing';
@@ -26,7 +26,7 @@ export function PageImage({ page, label, onLoadEnd }: PageImageProps): ReactElem
 
   if (status === 'failed') {
     return (
-      <View style={styles.page}>
+      <ScrollView contentContainerStyle={styles.failure}>
         <EmptyState
           icon="cloud-offline-outline"
           tone="neutral"
@@ -34,7 +34,7 @@ export function PageImage({ page, label, onLoadEnd }: PageImageProps): ReactElem
           hint="Los documentos no se guardan en el teléfono. Revisa tu conexión."
           action={{ label: 'Reintentar', icon: 'refresh', onPress: () => setStatus('loading') }}
         />
-      </View>
+      </ScrollView>
     );
   }
   return (
@@ -67,5 +67,6 @@ export function PageImage({ page, label, onLoadEnd }: PageImageProps): ReactElem
 
 const styles = StyleSheet.create({
   page: { flex: 1, justifyContent: 'center', padding: SPACING.sm },
+  failure: { flexGrow: 1, justifyContent: 'center', padding: SPACING.sm },
   image: { flex: 1 },
 });

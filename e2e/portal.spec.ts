@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { abortRequests, API_URL, expect, setOffline, test, type TestUser } from './support';
 import {
   chooseFiles,
+  createCameraPhoto,
   createMislabeledHeic,
   createPdf,
   createPhoto,
@@ -17,9 +18,9 @@ import {
 const MEGABYTE = 1024 * 1024;
 const UPLOAD_PATH = /\/upload$/;
 
-async function countStoredFiles(broker: TestUser, creditPath: string): Promise<number> {
+async function listStoredFiles(broker: TestUser, creditPath: string) {
   const { documents } = await broker.api.get(creditPath);
-  return documents.flatMap((document: { files: unknown[] }) => document.files).length;
+  return documents.flatMap((document: { files: unknown[] }) => document.files);
 }
 
 function recordUploadRequests(page: Page): string[] {
@@ -76,6 +77,66 @@ test('both sides of the INE are photographed in a row', async ({ page, agency })
   await expect(getPortalItem(page, 'INE')).toContainText('En revisión · 2 archivos');
 });
 
+test('a camera photo is sent upright and scaled down', async ({ page, agency: { broker } }) => {
+  const { creditPath } = await openNewPortal(page, broker);
+
+  await page.getByRole('button', { name: 'Subir INE' }).click();
+  await chooseFiles(page, [createCameraPhoto()], 'Tomar foto');
+  await expect(getPortalItem(page, 'INE')).toContainText('En revisión');
+
+  const [{ storageKey }] = await listStoredFiles(broker, creditPath);
+  const response = await page.request.get(`${API_URL}/files/${storageKey}`, {
+    headers: { Authorization: `Bearer ${broker.token}` },
+  });
+  const size = await page.evaluate(
+    async (bytes) => {
+      const { width, height } = await createImageBitmap(new Blob([new Uint8Array(bytes)]));
+      return { width, height };
+    },
+    [...(await response.body())],
+  );
+  expect(size).toEqual({ width: 1920, height: 2560 });
+});
+
+test('a chosen photo is sent unchanged', async ({ page, agency: { broker } }) => {
+  const { creditPath } = await openNewPortal(page, broker);
+  const photo = createCameraPhoto();
+
+  await uploadFiles(page, 'INE', [photo]);
+  await expect(getPortalItem(page, 'INE')).toContainText('En revisión');
+
+  expect(await listStoredFiles(broker, creditPath)).toMatchObject([
+    { sizeBytes: photo.buffer.length },
+  ]);
+});
+
+test('a page discarded while the camera was open says that the photo is lost', async ({
+  page,
+  agency,
+}) => {
+  await openNewPortal(page, agency.broker);
+  await page.getByRole('button', { name: 'Subir INE' }).click();
+  await Promise.all([
+    page.waitForEvent('filechooser'),
+    page.getByRole('button', { name: 'Tomar foto' }).click(),
+  ]);
+
+  await page.reload();
+
+  await expect(page.getByRole('status')).toContainText('la foto no llegó');
+});
+
+test('one password opens every PDF that was chosen with it', async ({ page, agency }) => {
+  await openNewPortal(page, agency.broker);
+  const statement = createProtectedPdf('clave');
+  await uploadFiles(page, 'INE', [statement, statement]);
+
+  await page.getByLabel('Contraseña del PDF').fill('clave');
+  await page.keyboard.press('Enter');
+
+  await expect(getPortalItem(page, 'INE')).toContainText('En revisión · 2 archivos');
+});
+
 test('a protected PDF is stored after the right password', async ({ page, agency }) => {
   await openNewPortal(page, agency.broker);
   await uploadFiles(page, 'INE', [createProtectedPdf('clave')]);
@@ -109,7 +170,7 @@ test('a slow upload shows its progress and can be canceled', async ({ page, agen
   await page.getByRole('button', { name: 'Cancelar el envío de INE' }).click();
 
   await expect(page.getByRole('button', { name: 'Subir INE' })).toBeVisible();
-  expect(await countStoredFiles(agency.broker, creditPath)).toBe(0);
+  expect(await listStoredFiles(agency.broker, creditPath)).toEqual([]);
 });
 
 test('a failed upload is retried without choosing the file again', async ({ page, agency }) => {
@@ -120,6 +181,31 @@ test('a failed upload is retried without choosing the file again', async ({ page
 
   await restoreRequests();
   await page.getByRole('button', { name: 'Reintentar el envío de INE' }).click();
+
+  await expect(getPortalItem(page, 'INE')).toContainText('En revisión · 1 archivo');
+});
+
+test('a second document waits for the first', async ({ page, agency }) => {
+  await openNewPortal(page, agency.broker);
+  await throttleUploads(page, 100_000);
+  await uploadFiles(page, 'INE', [createPhoto(10 * MEGABYTE)]);
+  await uploadFiles(page, 'CURP', [createPdf()]);
+  await expect(getPortalItem(page, 'CURP')).toContainText('En espera');
+
+  await page.getByRole('button', { name: 'Cancelar el envío de INE' }).click();
+
+  await expect(getPortalItem(page, 'CURP')).toContainText('En revisión');
+});
+
+test('a failed upload is retried after a delay, with no tap', async ({ page, agency }) => {
+  await page.clock.install();
+  await openNewPortal(page, agency.broker);
+  const restoreRequests = await abortRequests(page, UPLOAD_PATH);
+  await uploadFiles(page, 'INE', [createPdf()]);
+  await expect(page.getByRole('alert')).toContainText('No hay conexión');
+
+  await restoreRequests();
+  await page.clock.fastForward('00:30');
 
   await expect(getPortalItem(page, 'INE')).toContainText('En revisión · 1 archivo');
 });
@@ -157,7 +243,7 @@ test('a retry after a lost response stores no second copy', async ({ page, agenc
   await page.getByRole('button', { name: 'Reintentar el envío de INE' }).click();
 
   await expect(page.getByRole('status')).toHaveText('Recibimos 1 archivo de INE');
-  expect(await countStoredFiles(agency.broker, creditPath)).toBe(1);
+  expect(await listStoredFiles(agency.broker, creditPath)).toHaveLength(1);
 });
 
 test('a link revoked while its page is open ends in the invalid-link page', async ({

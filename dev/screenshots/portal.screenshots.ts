@@ -46,6 +46,14 @@ test('the first visit', async ({ page, agency: { broker } }) => {
   await expect(page.getByRole('button', { name: 'Tomar foto' })).toBeVisible();
   await captureScreen(page, 'portal-source');
 
+  await Promise.all([
+    page.waitForEvent('filechooser'),
+    page.getByRole('button', { name: 'Tomar foto' }).click(),
+  ]);
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Cerrar aviso' })).toBeVisible();
+  await captureScreen(page, 'portal-photo-lost');
+
   await page.goto(`${url}/privacy`);
   await captureScreen(page, 'portal-privacy');
   await page.goto(`${url}0`);

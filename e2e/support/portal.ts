@@ -35,6 +35,10 @@ export const createProtectedPdf = (password: string) =>
 export const createPhoto = (sizeBytes = 50_000) =>
   generateFile('image.jpg', 'image/jpeg', `create_jpeg_of_size(${sizeBytes})`);
 
+/** 12 megapixels, 3000 wide and 4000 high once its EXIF orientation is applied. */
+export const createCameraPhoto = () =>
+  generateFile('image.jpg', 'image/jpeg', 'create_sideways_photo(size=(3000, 4000))');
+
 export const createMislabeledHeic = () => generateFile('ine.jpg', '', 'create_heic()');
 
 /** Creates a credit with a link, and opens the link in `page`. */

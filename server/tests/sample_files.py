@@ -61,11 +61,11 @@ def create_heic(size=(600, 800)):
     )
 
 
-def create_sideways_photo(image_format="JPEG"):
-    """Return `create_image()` stored sideways, with the EXIF orientation 6 that corrects it."""
+def create_sideways_photo(image_format="JPEG", size=(300, 400)):
+    """Return `create_image(size)` stored sideways, with the EXIF orientation 6 that corrects it."""
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = 6
-    sideways_image = create_image().transpose(Image.Transpose.ROTATE_90)
+    sideways_image = create_image(size).transpose(Image.Transpose.ROTATE_90)
     return encode_image(sideways_image, image_format, exif=exif.tobytes())
 
 

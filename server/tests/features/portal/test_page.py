@@ -6,6 +6,7 @@ import time_machine
 from sqlalchemy import select
 
 from tests import factories
+from tests.support.documents import add_file, reject_files
 from tests.support.portal import INVALID_LINK_MESSAGE, create_portal_url, upload_file
 from zaguan.core.clock import get_now
 from zaguan.features.portal.router import REQUESTS_PER_MINUTE
@@ -58,6 +59,18 @@ async def test_rejected_item_comes_first_with_its_reason(fetch_page, session, cr
 
     assert "Te faltan 2 documentos" in page
     assert page.index("Tiene más de 3 meses") < page.index("INE")
+
+
+@pytest.mark.parametrize("is_incomplete", [True, False])
+async def test_rejected_item_asks_only_for_the_rest_when_its_files_are_kept(
+    fetch_page, broker_api, requirement, is_incomplete
+):
+    file = await add_file(broker_api, requirement)
+    await reject_files(broker_api, requirement, [file], isIncomplete=is_incomplete)
+
+    page = await fetch_page()
+
+    assert ("Ya tenemos 1 archivo. Sube solo lo que falta." in page) is is_incomplete
 
 
 async def test_item_that_does_not_apply_is_hidden(fetch_page, session, credit):

@@ -15,10 +15,15 @@ from zaguan.features.portal import service, views
 from zaguan.features.portal.schemas import PortalUploadFields, PortalUploadResponse
 from zaguan.features.upload_notifications.service import extend_upload_burst
 from zaguan.models.documents import Uploader
-from zaguan.web.pages import render_page
+from zaguan.web.pages import STATIC_DIRECTORY, render_page
 
 # Mobile carriers put many clients behind one address.
 REQUESTS_PER_MINUTE = 300
+MODULE_PATHS = [
+    path.relative_to(STATIC_DIRECTORY).as_posix()
+    for pattern in ("portal/*.js", "shared/*.js")
+    for path in sorted(STATIC_DIRECTORY.glob(pattern))
+]
 
 # The app calls none of these routes, so they stay out of its generated client.
 router = APIRouter(
@@ -47,6 +52,7 @@ async def get_portal_page(token: str, session: DatabaseSession) -> HTMLResponse:
         "portal": await views.load_portal_view(session, access=access),
         "portal_path": f"/portal/{token}",
         "max_file_bytes": MAX_UPLOAD_BYTES,
+        "module_paths": MODULE_PATHS,
     }
     return render_page("portal/page.html", context)
 

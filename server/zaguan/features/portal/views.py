@@ -110,7 +110,11 @@ async def load_privacy_notice(session: AsyncSession, *, access: PortalAccess) ->
 
 
 def _build_item(requirement: DocumentRequirementResponse) -> ItemView:
-    files = [file for file in requirement.files if file.status in CURRENT_FILE_STATUSES]
+    files = [
+        file
+        for file in requirement.files
+        if file.status in CURRENT_FILE_STATUSES or file.is_incomplete
+    ]
     return ItemView(
         id=requirement.id,
         label=format_label(requirement.label, requirement.group),

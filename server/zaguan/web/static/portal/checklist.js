@@ -15,6 +15,8 @@ function findItem(requirementId) {
 /** @param {UploadBatch} batch */
 function describeProgress({ status, fileNumber, fileCount, progressFraction }) {
   const position = fileCount > 1 ? ` ${fileNumber} de ${fileCount}` : '';
+  if (status === 'preparing') return 'Preparando…';
+  if (status === 'waiting') return 'En espera';
   if (status === 'paused') return `Sin enviar${position && ` el archivo${position}`}`;
   if (progressFraction >= 1) return `Guardando${position}…`;
   return `Subiendo${position} · ${Math.floor(progressFraction * 100)}%`;

@@ -5,9 +5,6 @@ import { showErrors } from './messages.js';
 const passwordDialog = getElement(document, '#password-dialog', HTMLDialogElement);
 const passwordInput = getElement(passwordDialog, 'input', HTMLInputElement);
 
-/** @type {Promise<unknown>} Concurrent batches share one password dialog, so they take turns. */
-let lastPasswordPrompt = Promise.resolve();
-
 /**
  * @param {HTMLDialogElement} dialog
  * @param {string[]} messages
@@ -61,15 +58,11 @@ export function confirmRequest(dialog, sendRequest) {
  * @param {string} [errorMessage] Why the previous password failed.
  * @returns {Promise<string | undefined>} The password, or `undefined` if the client declines.
  */
-export function askPassword(fileName, errorMessage) {
-  const prompt = lastPasswordPrompt.then(async () => {
-    getElement(passwordDialog, '.dialog-subject', HTMLElement).textContent = fileName;
-    passwordInput.setAttribute('aria-invalid', String(errorMessage !== undefined));
-    showDialogErrors(passwordDialog, errorMessage ? [errorMessage] : []);
-    const password = (await showDialog(passwordDialog)) ? passwordInput.value : undefined;
-    passwordInput.value = '';
-    return password;
-  });
-  lastPasswordPrompt = prompt;
-  return prompt;
+export async function askPassword(fileName, errorMessage) {
+  getElement(passwordDialog, '.dialog-subject', HTMLElement).textContent = fileName;
+  passwordInput.setAttribute('aria-invalid', String(errorMessage !== undefined));
+  showDialogErrors(passwordDialog, errorMessage ? [errorMessage] : []);
+  const password = (await showDialog(passwordDialog)) ? passwordInput.value : undefined;
+  passwordInput.value = '';
+  return password;
 }

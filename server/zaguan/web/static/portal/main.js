@@ -2,12 +2,18 @@
 
 import { getElement } from '../shared/dom.js';
 import { PortalApi, RequestError } from './api.js';
+import { clearCameraState, openCamera } from './camera.js';
 import { content, renderBatch, replaceContent, scrollToItem, toggleFileList } from './checklist.js';
 import { askPassword, confirmRequest } from './dialogs.js';
 import { announceMessage, hideToast, showToast } from './messages.js';
 import { UploadBatch } from './upload-batch.js';
+import { batches, hasUnfinishedBatch, resumeBatches, runNextBatch } from './upload-queue.js';
 
-/** @typedef {{ requirementId: string, label: string }} Requirement */
+/** @typedef {{ requirementId: string, label: string, hint: string }} Requirement */
+
+const REFRESH_RETRY_DELAY_MS = 15_000;
+const LOST_PHOTO_MESSAGE =
+  'Tu teléfono cerró esta página y la foto no llegó. Tómala con tu app de cámara y súbela con «Elegir fotos o archivos».';
 
 const consentDialog = getElement(document, '#consent-dialog', HTMLDialogElement);
 const sourceDialog = getElement(document, '#source-dialog', HTMLDialogElement);
@@ -19,11 +25,11 @@ const api = new PortalApi(String(content.dataset.portalPath), showInvalidLinkPag
 const maxFileBytes = Number(content.dataset.maxFileBytes);
 let hasConsent = content.dataset.hasConsent === 'true';
 
-/** @type {Map<string, UploadBatch>} The latest batch of each requirement, by its identifier. */
-const batches = new Map();
 /** @type {Requirement | undefined} The requirement that the file inputs upload to. */
 let selectedRequirement;
 let latestRefreshNumber = 0;
+/** @type {number | undefined} */
+let refreshTimer;
 
 /**
  * For background requests, whose failure needs no message: the next refresh makes up for it.
@@ -42,9 +48,18 @@ function showInvalidLinkPage() {
 
 async function refreshContent() {
   const refreshNumber = ++latestRefreshNumber;
+  clearTimeout(refreshTimer);
   const page = await api.fetchPage().catch(ignoreRequestError);
-  if (page && refreshNumber === latestRefreshNumber) replaceContent(page);
+  if (refreshNumber === latestRefreshNumber) {
+    if (page) replaceContent(page);
+    else refreshTimer = setTimeout(refreshContent, REFRESH_RETRY_DELAY_MS);
+  }
   batches.forEach(renderBatch);
+}
+
+function resumeRequests() {
+  resumeBatches();
+  void refreshContent();
 }
 
 /**
@@ -53,7 +68,11 @@ async function refreshContent() {
  */
 function getRequirement(control) {
   const { dataset } = /** @type {HTMLElement} */ (control.closest('[data-requirement-id]'));
-  return { requirementId: String(dataset.requirementId), label: String(dataset.label) };
+  return {
+    requirementId: String(dataset.requirementId),
+    label: String(dataset.label),
+    hint: String(dataset.hint),
+  };
 }
 
 /** @param {Requirement} requirement */
@@ -63,6 +82,7 @@ async function chooseSource(requirement) {
   if (!hasConsent) return;
   selectedRequirement = requirement;
   getElement(sourceDialog, 'h2', HTMLElement).textContent = requirement.label;
+  getElement(sourceDialog, '.dialog-subject', HTMLElement).textContent = requirement.hint;
   sourceDialog.showModal();
 }
 
@@ -97,18 +117,27 @@ function startBatch(input) {
     maxFileBytes,
     askPassword,
     onProgress: renderBatch,
+    onWait: () => {
+      renderBatch(batch);
+      runNextBatch();
+    },
     onPause: () => {
       renderBatch(batch);
+      runNextBatch();
       // A link that is refused in the middle of a large upload looks like a dropped connection.
       void refreshContent();
     },
-    onFinish: () => showBatchResult(requirement, batch),
+    onFinish: () => {
+      runNextBatch();
+      void showBatchResult(requirement, batch);
+    },
   });
   batches.set(requirementId, batch);
   sourceDialog.close();
+  renderBatch(batch);
   scrollToItem(requirementId);
   announceMessage(`Subiendo ${label}`);
-  void batch.start(files);
+  void batch.prepare(files, { isFromCamera: input === cameraInput });
 }
 
 /** @param {HTMLElement} control */
@@ -126,10 +155,10 @@ async function removeFile(control) {
 const clickHandlers = {
   upload: (control) => chooseSource(getRequirement(control)),
   cancel: (control) => batches.get(getRequirement(control).requirementId)?.cancel(),
-  retry: (control) => batches.get(getRequirement(control).requirementId)?.run(),
+  retry: (control) => batches.get(getRequirement(control).requirementId)?.resume(),
   remove: removeFile,
   'toggle-files': toggleFileList,
-  'open-camera': () => cameraInput.click(),
+  'open-camera': () => openCamera(cameraInput),
   'open-files': () => filesInput.click(),
   'close-dialog': (control) => control.closest('dialog')?.close(),
   'close-toast': hideToast,
@@ -144,21 +173,19 @@ for (const input of [cameraInput, filesInput]) {
   input.addEventListener('change', () => startBatch(input));
 }
 
+cameraInput.addEventListener('cancel', clearCameraState);
+sourceDialog.addEventListener('close', clearCameraState);
+
+// Opening the camera or another app can drop the connection of a running upload.
 document.addEventListener('visibilitychange', () => {
-  if (document.visibilityState === 'visible') void refreshContent();
+  if (document.visibilityState === 'visible') resumeRequests();
 });
 
-window.addEventListener('online', () => {
-  for (const batch of batches.values()) {
-    if (batch.status === 'paused') void batch.run();
-  }
-  void refreshContent();
-});
+window.addEventListener('online', resumeRequests);
 
 window.addEventListener('beforeunload', (event) => {
-  if (Array.from(batches.values()).some((batch) => batch.status !== 'finished')) {
-    event.preventDefault();
-  }
+  if (hasUnfinishedBatch()) event.preventDefault();
 });
 
+if (clearCameraState()) showToast(LOST_PHOTO_MESSAGE);
 api.recordOpening().catch(ignoreRequestError);

@@ -29,8 +29,8 @@ export function announceMessage(message) {
 
 /**
  * @param {string} message
- * @param {{ requirementId: string, label: string }} [requirement] Adds a button that uploads
- *   another file to it, since its row has moved down the page.
+ * @param {import('./main.js').Requirement} [requirement] Adds a button that uploads another file
+ *   to it, since its row has moved down the page.
  */
 export function showToast(message, requirement) {
   getElement(toast, '.toast-message', HTMLElement).textContent = message;

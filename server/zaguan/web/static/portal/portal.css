@@ -78,6 +78,7 @@ html:has(#toast:not([hidden])) {
 }
 
 .upload-errors:empty,
+.dialog-subject:empty,
 .dialog-errors:empty {
   display: none;
 }
@@ -205,7 +206,6 @@ progress::-moz-progress-bar {
   max-width: 448px;
   margin-inline: auto;
   padding: 6px 4px 6px 16px;
-  border-color: var(--color-success);
   box-shadow: 0 8px 24px rgb(0 0 0 / 20%);
 }
 

@@ -1,14 +1,16 @@
 import { RequestError } from './api.js';
 import { validateFile } from './file-validation.js';
+import { compressPhoto } from './photo-compression.js';
 
-const PASSWORD_REQUIRED_CODE = 'pdf_password_required';
-const PASSWORD_INCORRECT_CODE = 'pdf_password_incorrect';
+const PASSWORD_ERROR_CODES = ['pdf_password_required', 'pdf_password_incorrect'];
+/** Few, because each attempt spends the client's mobile data. */
+const RETRY_DELAYS_MS = [10_000, 30_000, 60_000];
 
 /**
  * @typedef {object} QueuedFile
  * @property {File} file
  * @property {string} idempotencyKey Kept across retries, so a lost response stores no second copy.
- * @property {string} [password]
+ * @property {boolean} [hasPrompted] Whether the client typed a password for this file.
  */
 
 /**
@@ -18,6 +20,7 @@ const PASSWORD_INCORRECT_CODE = 'pdf_password_incorrect';
  * @property {number} maxFileBytes
  * @property {(fileName: string, errorMessage?: string) => Promise<string | undefined>} askPassword
  * @property {(batch: UploadBatch) => void} onProgress
+ * @property {() => void} onWait Called when the batch is ready for `run`.
  * @property {() => void} onPause
  * @property {() => void} onFinish
  */
@@ -30,14 +33,15 @@ function createIdempotencyKey() {
 
 /**
  * The files chosen at once for one requirement, uploaded in order. A refused file is reported and
- * skipped. A connection or server failure pauses the batch until `run` is called again.
+ * skipped. A connection or server failure pauses the batch, which resumes after each of
+ * `RETRY_DELAYS_MS` or when `resume` is called.
  */
 export class UploadBatch {
   /** @param {BatchOptions} options */
   constructor(options) {
     this.options = options;
-    /** @type {'uploading' | 'paused' | 'finished'} */
-    this.status = 'uploading';
+    /** @type {'preparing' | 'waiting' | 'uploading' | 'paused' | 'finished'} */
+    this.status = 'preparing';
     /** @type {QueuedFile[]} */
     this.queue = [];
     this.fileCount = 0;
@@ -46,6 +50,11 @@ export class UploadBatch {
     /** @type {string[]} */
     this.refusalMessages = [];
     this.pauseMessage = '';
+    this.retryCount = 0;
+    /** @type {number | undefined} */
+    this.retryTimer = undefined;
+    /** @type {string | undefined} Sent with the later files too, since statements share one. */
+    this.password = undefined;
     this.abortController = new AbortController();
   }
 
@@ -54,18 +63,30 @@ export class UploadBatch {
     return Math.min(this.fileCount, this.fileCount - this.queue.length + 1);
   }
 
-  /** @param {File[]} files */
-  async start(files) {
+  /**
+   * @param {File[]} files
+   * @param {{ isFromCamera: boolean }} options
+   */
+  async prepare(files, { isFromCamera }) {
     for (const file of files) {
       const refusal = await validateFile(file, this.options.maxFileBytes);
       if (refusal) {
         this.recordRefusal(file, refusal);
       } else {
-        this.queue.push({ file, idempotencyKey: createIdempotencyKey() });
+        this.queue.push({
+          file: isFromCamera ? await compressPhoto(file) : file,
+          idempotencyKey: createIdempotencyKey(),
+        });
       }
     }
     this.fileCount = this.queue.length;
-    await this.run();
+    if (this.status === 'finished') return;
+    if (this.fileCount === 0) this.finish();
+    else this.wait();
+  }
+
+  resume() {
+    if (this.status === 'paused') this.wait();
   }
 
   async run() {
@@ -73,21 +94,18 @@ export class UploadBatch {
     while (this.queue[0] && !this.abortController.signal.aborted) {
       const pauseMessage = await this.uploadFile(this.queue[0]);
       if (pauseMessage) {
-        this.status = 'paused';
-        this.pauseMessage = pauseMessage;
-        this.options.onPause();
+        this.pause(pauseMessage);
         return;
       }
       this.queue.shift();
+      this.retryCount = 0;
     }
     this.finish();
   }
 
   cancel() {
     this.abortController.abort();
-    if (this.status === 'paused') {
-      this.finish();
-    }
+    if (this.status !== 'uploading') this.finish();
   }
 
   /**
@@ -97,7 +115,8 @@ export class UploadBatch {
    */
   async uploadFile(queuedFile) {
     const { api, requirementId, askPassword } = this.options;
-    const { file, idempotencyKey, password } = queuedFile;
+    const { file, idempotencyKey, hasPrompted } = queuedFile;
+    const { password } = this;
     const { signal } = this.abortController;
     this.setProgress(0);
     try {
@@ -109,10 +128,10 @@ export class UploadBatch {
       if (signal.aborted) return undefined;
       if (error.isRetryable) return error.userMessage;
 
-      if (error.code === PASSWORD_REQUIRED_CODE || error.code === PASSWORD_INCORRECT_CODE) {
-        const errorMessage = error.code === PASSWORD_INCORRECT_CODE ? error.userMessage : undefined;
-        queuedFile.password = await askPassword(file.name, errorMessage);
-        if (queuedFile.password !== undefined) return this.uploadFile(queuedFile);
+      if (PASSWORD_ERROR_CODES.includes(error.code ?? '')) {
+        queuedFile.hasPrompted = true;
+        this.password = await askPassword(file.name, hasPrompted ? error.userMessage : undefined);
+        if (this.password !== undefined) return this.uploadFile(queuedFile);
         this.recordRefusal(file, 'No se subió porque necesita contraseña.');
       } else {
         this.recordRefusal(file, error.userMessage);
@@ -137,6 +156,25 @@ export class UploadBatch {
    */
   recordRefusal(file, reason) {
     this.refusalMessages.push(`${file.name}: ${reason}`);
+  }
+
+  /** @private */
+  wait() {
+    clearTimeout(this.retryTimer);
+    this.status = 'waiting';
+    this.options.onWait();
+  }
+
+  /**
+   * @private
+   * @param {string} message
+   */
+  pause(message) {
+    this.status = 'paused';
+    this.pauseMessage = message;
+    const delayMs = RETRY_DELAYS_MS[this.retryCount++];
+    if (delayMs !== undefined) this.retryTimer = setTimeout(() => this.resume(), delayMs);
+    this.options.onPause();
   }
 
   /** @private */

@@ -19,6 +19,7 @@
   <div class="stack">
     <div>
       <h2 class="heading" id="source-heading" tabindex="-1" autofocus></h2>
+      <p class="dialog-subject"></p>
       <p class="caption">JPG, PNG, HEIC o PDF de hasta {{ max_file_bytes // 1024 // 1024 }} MB. Puedes subir varios.</p>
     </div>
     <button class="button" data-action="open-camera">{{ icon("camera-outline") }} Tomar foto</button>

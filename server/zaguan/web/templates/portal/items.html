@@ -11,7 +11,8 @@
 {% endmacro %}
 
 {% macro missing_item(item) %}
-<li class="card item" data-requirement-id="{{ item.id }}" data-label="{{ item.label }}">
+<li class="card item" data-requirement-id="{{ item.id }}" data-label="{{ item.label }}"
+    data-hint="{{ item.hint or "" }}">
   <div class="item-text">
     <h3 class="item-label" id="label-{{ item.id }}" tabindex="-1">{{ item.label }}</h3>
     <p class="caption item-caption">{{ item.hint or "" }}</p>
@@ -22,12 +23,16 @@
   {{ upload_controls(item) }}
   {% if item.reject_reason %}
   <p class="error-text reject-reason">{{ icon("alert-circle") }}<span><span class="visually-hidden">Rechazado: </span>{{ item.reject_reason }}</span></p>
+  {% if item.file_count %}
+  <p class="caption reject-reason">Ya tenemos {{ item.file_count }} {{ "archivo" if item.file_count == 1 else "archivos" }}. Sube solo lo que falta.</p>
+  {% endif %}
   {% endif %}
 </li>
 {% endmacro %}
 
 {% macro received_item(item) %}
-<li class="item" data-requirement-id="{{ item.id }}" data-label="{{ item.label }}">
+<li class="item" data-requirement-id="{{ item.id }}" data-label="{{ item.label }}"
+    data-hint="{{ item.hint or "" }}">
   <span class="icon-tile{% if not item.is_approved %} tone-info{% endif %}">{{ icon("checkmark" if item.is_approved else "eye-outline") }}</span>
   <div class="item-text">
     <h3 class="item-label" id="label-{{ item.id }}" tabindex="-1">{{ item.label }}</h3>

@@ -7,6 +7,10 @@
 
 {% block head %}
 <link rel="stylesheet" href="/static/portal/portal.css">
+{# Otherwise each level of imports costs a round trip before the buttons work. #}
+{% for path in module_paths %}
+<link rel="modulepreload" href="/static/{{ path }}">
+{% endfor %}
 <script type="module" src="/static/portal/main.js"></script>
 {% endblock %}
 

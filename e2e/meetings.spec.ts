@@ -32,7 +32,7 @@ test('changing the duration keeps the link', async ({ page, agency: { broker } }
   await page.getByRole('radio', { name: '45 min' }).click();
   await page.getByRole('button', { name: 'Guardar cambios' }).click();
 
-  await expect(page.getByText('Sesión actualizada')).toBeVisible();
+  await expect(page.getByText('Cambios guardados')).toBeVisible();
   expect(await broker.api.get(`/meetings/${meeting.id}`)).toMatchObject({
     durationMin: 45,
     joinUrl: meeting.joinUrl,

@@ -63,7 +63,7 @@ function getInitialValues(meeting: MeetingResponse | undefined): MeetingFormValu
 function getSuccessMessage(saved: MeetingResponse, previous: MeetingResponse | undefined): string {
   if (!previous) return 'Sesión agendada';
   return isEqual(saved.startsAt, previous.startsAt)
-    ? 'Sesión actualizada'
+    ? 'Cambios guardados'
     : 'Sesión reagendada con la misma liga. Avísale a tu cliente.';
 }
 

@@ -113,7 +113,7 @@ it('proposes the next full hour for a meeting that has ended', async () => {
 });
 
 it.each([
-  ['17:30', 'Sesión actualizada'],
+  ['17:30', 'Cambios guardados'],
   ['19:00', 'Sesión reagendada con la misma liga. Avísale a tu cliente.'],
 ])('confirms saving a 17:30 meeting at %s with "%s"', async (time, expectedMessage) => {
   let storedMeeting = meeting;

@@ -1,16 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import { advanceCredit, createClient, createCredit, expect, openApp, test } from './support';
+import { getVisibleText } from './support/interactions';
 
 async function submitCreditForm(page: Page, requestedAmount: string) {
   await page.getByLabel('Banco', { exact: true }).selectOption({ label: 'Banorte' });
   await page.getByLabel('Valor del inmueble').pressSequentially('3000000');
   await page.getByLabel('Monto solicitado').pressSequentially(requestedAmount);
   await page.getByRole('button', { name: 'Guardar solicitud' }).click();
-}
-
-function getVisibleText(page: Page, text: string) {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
 }
 
 test('acceptance check 1: a new credit starts in prospecto and shows its amount in full', async ({

@@ -9,13 +9,12 @@ import {
   test,
   type TestUser,
 } from './support';
+import { getVisibleText } from './support/interactions';
 import { createTask } from './support/tasks';
 
 const TASK_TITLE = 'Pedir fecha de avalúo';
 const CLIENT_NAME = 'Ángela Núñez Ríos';
 
-const findVisibleText = (page: Page, text: string) =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
 const readStorage = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
 const waitUntilStored = (page: Page, text: string) =>
   expect.poll(() => readStorage(page)).toContain(text);
@@ -42,23 +41,23 @@ test('a cold start with the server unreachable shows what was opened before', as
   await abortRequests(page);
   await page.goto('/');
 
-  await expect(findVisibleText(page, 'Sin conexión')).toBeVisible();
+  await expect(getVisibleText(page, 'Sin conexión')).toBeVisible();
   await page.getByRole('button', { name: TASK_TITLE }).click();
-  await expect(findVisibleText(page, '$2,600,000')).toBeVisible();
+  await expect(getVisibleText(page, '$2,600,000')).toBeVisible();
   await page.getByRole('button', { name: 'Regresar' }).click();
   await page.getByRole('tab', { name: 'Clientes' }).click();
-  await expect(findVisibleText(page, CLIENT_NAME)).toBeVisible();
+  await expect(getVisibleText(page, CLIENT_NAME)).toBeVisible();
 });
 
 test('the cache survives a second cold start offline', async ({ page, agency: { broker } }) => {
   await openTodayWithTask(page, broker);
   await abortRequests(page);
   await page.reload();
-  await expect(findVisibleText(page, 'Sin conexión')).toBeVisible();
+  await expect(getVisibleText(page, 'Sin conexión')).toBeVisible();
 
   await page.reload();
 
-  await expect(findVisibleText(page, TASK_TITLE)).toBeVisible();
+  await expect(getVisibleText(page, TASK_TITLE)).toBeVisible();
 });
 
 test('the app refreshes by itself when the server is back', async ({
@@ -68,13 +67,13 @@ test('the app refreshes by itself when the server is back', async ({
   const credit = await openTodayWithTask(page, broker);
   const restoreRequests = await abortRequests(page);
   await page.reload();
-  await expect(findVisibleText(page, 'Sin conexión')).toBeVisible();
+  await expect(getVisibleText(page, 'Sin conexión')).toBeVisible();
   await createTask(broker, credit.id, { title: 'Llamar a la notaría' });
 
   await restoreRequests();
 
-  await expect(findVisibleText(page, 'Llamar a la notaría')).toBeVisible();
-  await expect(findVisibleText(page, 'Sin conexión')).toBeHidden();
+  await expect(getVisibleText(page, 'Llamar a la notaría')).toBeVisible();
+  await expect(getVisibleText(page, 'Sin conexión')).toBeHidden();
 });
 
 test('a stage change is refused offline with a message', async ({ page, agency: { broker } }) => {
@@ -84,7 +83,7 @@ test('a stage change is refused offline with a message', async ({ page, agency: 
   await expect(changeStageButton).toBeVisible();
 
   await setOffline(page, true);
-  await expect(findVisibleText(page, 'Sin conexión')).toBeVisible();
+  await expect(getVisibleText(page, 'Sin conexión')).toBeVisible();
   await changeStageButton.click();
 
   await expect(page.getByText('Necesitas conexión para hacer esto.')).toBeVisible();

@@ -46,7 +46,7 @@ export function ClientMenu({ client }: { client: ClientDetail }): ReactElement {
         onClose={() => setIsMenuOpen(false)}
         actions={[
           isAdmin && {
-            label: 'Cambiar de asesor',
+            label: 'Reasignar cliente',
             caption: `Hoy lo lleva ${client.ownerName}`,
             icon: 'swap-horizontal-outline',
             tone: 'info',

@@ -22,7 +22,7 @@ export function ClientsEmptyState({ searchText, onCreate }: ClientsEmptyStatePro
         icon="funnel-outline"
         tone="neutral"
         title="Sin resultados"
-        hint={`Ningún cliente coincide con ${searchText ? `“${searchText}” y ` : ''}estos filtros.`}
+        hint={`Ningún cliente coincide con ${searchText ? `«${searchText}» y ` : ''}estos filtros.`}
         action={{ label: 'Quitar filtros', onPress: clearFilters }}
       />
     );
@@ -34,7 +34,7 @@ export function ClientsEmptyState({ searchText, onCreate }: ClientsEmptyStatePro
         icon="search-outline"
         tone="neutral"
         title="Sin resultados"
-        hint={`Ningún cliente coincide con “${searchText}”.`}
+        hint={`Ningún cliente coincide con «${searchText}».`}
       >
         <Button
           variant="text"

@@ -80,7 +80,7 @@ export function CreditForm({
         isVisible={isConfirming}
         icon="swap-horizontal-outline"
         title={`¿Reasignar a ${getShortName(clientName)}?`}
-        message="El cliente pasa al asesor que elegiste, junto con sus solicitudes abiertas, tareas y sesiones."
+        message="El cliente pasa al asesor que elegiste, junto con sus créditos abiertos, tareas y sesiones."
         confirmLabel="Reasignar"
         onConfirm={() => closeDialog(true)}
         onCancel={() => closeDialog(false)}

@@ -91,7 +91,7 @@ export function TaskActions({ task, isVisible, onClose }: TaskActionsProps): Rea
         isDestructive
         icon="trash-outline"
         title="¿Eliminar la tarea?"
-        message={`“${task.title}” se borrará para siempre.`}
+        message={`«${task.title}» se borrará para siempre.`}
         confirmLabel="Eliminar tarea"
         isPending={deleteTask.isPending}
         error={deleteTask.error}

@@ -50,7 +50,7 @@ export function TaskForm({ credit, task }: TaskFormProps): ReactElement {
         ? updateTask.mutateAsync({ path: { task_id: task.id }, body })
         : createTask.mutateAsync({ path: { credit_id: credit.id }, body, headers }),
     onSuccess: () => {
-      closeWithToast(task ? 'Tarea actualizada' : 'Tarea agregada');
+      closeWithToast(task ? 'Cambios guardados' : 'Tarea agregada');
       offerReminders();
     },
   });

@@ -103,7 +103,7 @@ it('lets an admin reassign the client', async () => {
   renderClient(buildClient(), { user: ADMIN });
   await pressButton('Más opciones');
 
-  await pressButton(/Cambiar de asesor/);
+  await pressButton(/Reasignar cliente/);
 
   await waitFor(() => expect(screen).toHavePathname('/sheets/reassign-client'));
 });
@@ -113,5 +113,5 @@ it('offers no reassignment to a broker', async () => {
 
   await pressButton('Más opciones');
 
-  expect(screen.queryByText('Cambiar de asesor')).toBeNull();
+  expect(screen.queryByText('Reasignar cliente')).toBeNull();
 });

@@ -79,7 +79,7 @@ it('never shows the late reply of an earlier search', async () => {
   await fillField('Buscar clientes', 'an');
   await act(() => jest.advanceTimersByTimeAsync(1000));
   await fillField('Buscar clientes', 'angela');
-  await screen.findByText('Ningún cliente coincide con “angela”.');
+  await screen.findByText('Ningún cliente coincide con «angela».');
 
   sendLateReply();
   await act(() => jest.advanceTimersByTimeAsync(1000));

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { showErrorToast } from '@/components/ui/toast';
-import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 import { useRequireOnline } from '@/components/ui/useRequireOnline';
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 import { type ReportFilters, useExportReport } from '@/lib/queries/reports';
 
 export function ExportButton({ filters }: { filters: ReportFilters }): ReactElement {

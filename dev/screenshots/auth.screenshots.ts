@@ -12,7 +12,7 @@ import {
   test,
 } from './support';
 
-function pressButton(page: Page, name: string) {
+function pressExactButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true }).click();
 }
 
@@ -21,7 +21,7 @@ test('sign-in', async ({ page, agency }) => {
   await expect(page.getByRole('button', { name: 'Entrar' })).toBeVisible();
   await captureScreen(page, 'sign-in');
 
-  await pressButton(page, 'Entrar');
+  await pressExactButton(page, 'Entrar');
   await captureScreen(page, 'sign-in-invalid');
 
   const releaseRequests = await holdRequests(page, /^\/auth\/login/);
@@ -31,12 +31,12 @@ test('sign-in', async ({ page, agency }) => {
   await expect(page.getByText('Correo o contraseña incorrectos')).toBeVisible();
   await captureScreen(page, 'sign-in-refused');
 
-  for (let attempt = 0; attempt < 5; attempt++) await pressButton(page, 'Entrar');
+  for (let attempt = 0; attempt < 5; attempt++) await pressExactButton(page, 'Entrar');
   await expect(page.getByText(/minutos/)).toBeVisible();
   await captureScreen(page, 'sign-in-locked-out');
 
   await abortRequests(page);
-  await pressButton(page, 'Entrar');
+  await pressExactButton(page, 'Entrar');
   await expect(page.getByRole('button', { name: 'Reintentar' })).toBeVisible();
   await captureScreen(page, 'sign-in-unreachable');
 });
@@ -58,7 +58,7 @@ test('blocked accounts', async ({ page, agency: { admin, broker, otherBroker } }
   await expect(page.getByText('Cuenta desactivada por tu agencia')).toBeVisible();
   await captureScreen(page, 'sign-in-deactivated');
 
-  await pressButton(page, 'Volver al inicio');
+  await pressExactButton(page, 'Volver al inicio');
   await signIn(page, otherBroker);
   await expect(page.getByText('Tu cuenta te la da tu agencia')).toBeVisible();
   await captureScreen(page, 'sign-in-no-agency');
@@ -69,14 +69,14 @@ test('password reset', async ({ page, agency: { broker } }) => {
   await page.getByLabel('Correo de tu cuenta').fill(broker.email);
   await captureScreen(page, 'reset-email');
 
-  await pressButton(page, 'Enviar código');
+  await pressExactButton(page, 'Enviar código');
   await page.getByLabel('Código de 8 dígitos').fill('00000000');
-  await pressButton(page, 'Continuar');
+  await pressExactButton(page, 'Continuar');
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'reset-wrong-code');
 
   await page.getByLabel('Código de 8 dígitos').fill(await findMailCode(broker.email));
-  await pressButton(page, 'Continuar');
+  await pressExactButton(page, 'Continuar');
   await expect(page.getByLabel('Contraseña nueva')).toBeVisible();
   await captureScreen(page, 'reset-password');
 });
@@ -90,7 +90,7 @@ test('activation', async ({ page }) => {
   await page.getByLabel('Código de 8 dígitos').fill(await findMailCode(email));
   await captureScreen(page, 'activation-code');
 
-  await pressButton(page, 'Continuar');
+  await pressExactButton(page, 'Continuar');
   await expect(page.getByText('Hola, Paola')).toBeVisible();
   await captureScreen(page, 'activation-password');
 });
@@ -107,7 +107,7 @@ test('biometric lock', async ({ page, agency }) => {
 
 test('navigation', async ({ page, sampleBroker }) => {
   await openApp(page, sampleBroker);
-  await pressButton(page, 'Acciones rápidas');
+  await pressExactButton(page, 'Acciones rápidas');
   await captureScreen(page, 'quick-actions');
 
   await page.goto('/no-existe');

@@ -15,7 +15,7 @@ import {
 
 const LONG_NAME = 'María Guadalupe de la Concepción Villaseñor Montes de Oca Rey';
 
-function pressButton(page: Page, name: string | RegExp) {
+function pressLastButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name }).last().click();
 }
 
@@ -29,7 +29,7 @@ test('tab of an admin', async ({ page, sampleAdmin }) => {
   await expect(page.getByText(/^\d de \d$/)).toBeVisible();
   await captureScreen(page, 'settings-admin', { height: 1450 });
 
-  await pressButton(page, 'Datos de la agencia');
+  await pressLastButton(page, 'Datos de la agencia');
   await captureWhenVisible(page, 'Domicilio', 'settings-agency');
 });
 
@@ -37,16 +37,16 @@ test('tab of a broker', async ({ page, sampleBroker }) => {
   await openApp(page, sampleBroker, '/settings');
   await captureWhenVisible(page, 'Seguridad', 'settings-broker');
 
-  await pressButton(page, 'Cerrar sesión');
+  await pressLastButton(page, 'Cerrar sesión');
   await captureWhenVisible(page, '¿Cerrar sesión?', 'settings-sign-out');
-  await pressButton(page, 'Cancelar');
+  await pressLastButton(page, 'Cancelar');
 
-  await pressButton(page, 'Cambiar contraseña');
-  await pressButton(page, 'Guardar contraseña');
+  await pressLastButton(page, 'Cambiar contraseña');
+  await pressLastButton(page, 'Guardar contraseña');
   await captureWhenVisible(page, 'Escribe tu contraseña.', 'settings-password-invalid');
   await page.getByRole('button', { name: 'Cerrar', exact: true }).click();
 
-  await pressButton(page, 'Tu perfil');
+  await pressLastButton(page, 'Tu perfil');
   await captureWhenVisible(page, 'WhatsApp (opcional)', 'settings-profile');
   await page.getByLabel('Nombre', { exact: true }).fill(LONG_NAME);
   await page.getByRole('button', { name: 'Cerrar', exact: true }).click();
@@ -57,36 +57,36 @@ test('users', async ({ page }) => {
   const { id, admin, broker } = await createAgency({ seatLimit: 3, userCount: 2 });
   await createClient(broker);
   await openApp(page, admin, '/settings/users');
-  await pressButton(page, 'Invitar usuario');
+  await pressLastButton(page, 'Invitar usuario');
   await page.getByLabel('Nombre', { exact: true }).fill(LONG_NAME);
   await page.getByLabel('Correo', { exact: true }).fill(`lupita.${id.slice(-6)}@example.com`);
   await captureScreen(page, 'users-invite');
-  await pressButton(page, 'Enviar invitación');
+  await pressLastButton(page, 'Enviar invitación');
   await captureWhenVisible(page, 'Invitaciones', 'users');
 
-  await pressButton(page, LONG_NAME);
+  await pressLastButton(page, LONG_NAME);
   await captureWhenVisible(page, 'Reenviar invitación', 'users-invitation-actions');
-  await pressButton(page, 'Cerrar');
+  await pressLastButton(page, 'Cerrar');
 
-  await pressButton(page, 'Invitar usuario');
+  await pressLastButton(page, 'Invitar usuario');
   await page.getByLabel('Nombre', { exact: true }).fill('Paola Ibarra');
   await page.getByLabel('Correo', { exact: true }).fill('paola@example.com');
-  await pressButton(page, 'Enviar invitación');
+  await pressLastButton(page, 'Enviar invitación');
   await captureWhenVisible(page, 'Tu plan permite 3 usuarios', 'users-invite-refused');
 
   await page.goto('/settings/users');
-  await pressButton(page, broker.name);
-  await pressButton(page, 'Cambiar a administrador');
+  await pressLastButton(page, broker.name);
+  await pressLastButton(page, 'Cambiar a administrador');
   await captureWhenVisible(page, 'Cambiar rol', 'users-role');
-  await pressButton(page, 'Cancelar');
+  await pressLastButton(page, 'Cancelar');
 
-  await pressButton(page, broker.name);
-  await pressButton(page, 'Desactivar');
+  await pressLastButton(page, broker.name);
+  await pressLastButton(page, 'Desactivar');
   await captureWhenVisible(page, '¿Quién se queda con sus clientes?', 'users-deactivate');
 
-  await pressButton(page, 'Desactivar a Mariana');
+  await pressLastButton(page, 'Desactivar a Mariana');
   await captureWhenVisible(page, 'Desactivados', 'users-deactivated');
-  await pressButton(page, admin.name);
+  await pressLastButton(page, admin.name);
   await captureWhenVisible(page, 'Primero nombra a otro administrador', 'users-last-admin');
 });
 
@@ -114,36 +114,36 @@ test('goals', async ({ page, agency: { admin, broker } }) => {
   await openApp(page, admin, '/settings/goals');
   await captureWhenVisible(page, /^Copiar las de/, 'goals-empty');
 
-  await pressButton(page, broker.name);
+  await pressLastButton(page, broker.name);
   await page.getByLabel('Monto por firmar', { exact: true }).fill('123456789.50');
   await captureScreen(page, 'goals-form');
-  await pressButton(page, 'Guardar meta');
+  await pressLastButton(page, 'Guardar meta');
   await captureWhenVisible(page, 'Meta guardada', 'goals');
 });
 
 test('banks', async ({ page, agency }) => {
   await openApp(page, agency.admin, '/settings/banks');
-  await pressButton(page, 'Banorte');
+  await pressLastButton(page, 'Banorte');
   await page.getByLabel('Tasa de comisión').fill('1.15');
   await captureScreen(page, 'banks-form');
-  await pressButton(page, 'Guardar banco');
+  await pressLastButton(page, 'Guardar banco');
   await captureWhenVisible(page, '1.15%', 'banks');
 
-  await pressButton(page, 'Agregar banco');
+  await pressLastButton(page, 'Agregar banco');
   await page.getByLabel('Nombre del banco').fill('banorte');
-  await pressButton(page, 'Guardar banco');
+  await pressLastButton(page, 'Guardar banco');
   await captureWhenVisible(page, 'Ya tienes un banco con ese nombre.', 'banks-repeated-name');
 });
 
 test('document templates', async ({ page, sampleAdmin }) => {
   await openApp(page, sampleAdmin, '/settings/templates');
   await captureWhenVisible(page, 'Cofinavit', 'templates');
-  await pressButton(page, 'Adquisición');
+  await pressLastButton(page, 'Adquisición');
   await captureWhenVisible(page, 'Del cliente', 'template');
-  await pressButton(page, 'Ordenar');
+  await pressLastButton(page, 'Ordenar');
   await captureWhenVisible(page, 'Guardar orden', 'template-reordering');
-  await pressButton(page, 'Cancelar');
-  await pressButton(page, /^Comprobante de domicilio/);
+  await pressLastButton(page, 'Cancelar');
+  await pressLastButton(page, /^Comprobante de domicilio/);
   await captureWhenVisible(page, 'Editar documento', 'template-item');
 });
 

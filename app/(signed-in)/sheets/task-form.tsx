@@ -1,1 +1,1 @@
-export { TaskFormScreen as default } from '@/components/tasks/TaskFormScreen';
+export { TaskFormSheet as default } from '@/components/tasks/TaskFormSheet';

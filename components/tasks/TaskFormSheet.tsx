@@ -8,7 +8,7 @@ import { useTask } from '@/lib/queries/tasks';
 import { CreditPickerSheet } from './CreditPickerSheet';
 import { EDIT_TASK_TITLE, NEW_TASK_TITLE, TaskForm, type TaskFormProps } from './TaskForm';
 
-export function TaskFormScreen(): ReactElement {
+export function TaskFormSheet(): ReactElement {
   const params = useLocalSearchParams<{ creditId?: string; taskId?: string }>();
   const [creditId, setCreditId] = useState(params.creditId);
 

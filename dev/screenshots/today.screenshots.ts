@@ -37,11 +37,10 @@ test('Hoy of the agency', async ({ page, sampleAdmin }) => {
   await waitForGoal(page);
   await captureScreen(page, 'today-agency');
 
-  await page
-    .getByRole('button', { name: /^Ver todo/ })
-    .first()
-    .click();
+  // No section of the sample agency is long enough to offer "Ver todo".
+  await page.goto('/today/overdue?scope=agency');
   await expect(page.getByText('Toda la agencia')).toBeVisible();
+  await expect(page.getByRole('checkbox').first()).toBeVisible();
   await captureScreen(page, 'today-section');
 });
 

@@ -60,13 +60,13 @@ async def test_total_counts_the_pending_rates_that_it_leaves_out(
 async def test_pages_of_one_signing_date_skip_and_repeat_nothing(
     session, broker_api, client, figure
 ):
-    credits = [await create_signed_credit(session, client=client) for _ in range(52)]
+    signed_credits = [await create_signed_credit(session, client=client) for _ in range(52)]
 
     first_page = await get_page(broker_api, figure=figure)
     last_page = await get_page(broker_api, figure=figure, cursor=first_page["nextCursor"])
 
     listed_ids = [item["creditId"] for item in first_page["items"] + last_page["items"]]
-    assert listed_ids == [str(credit.id) for credit in reversed(credits)]
+    assert listed_ids == [str(credit.id) for credit in reversed(signed_credits)]
 
 
 async def test_broker_cannot_list_the_shares_of_a_label(broker_api):

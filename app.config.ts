@@ -5,6 +5,7 @@ import {
   withAndroidColors,
   withAndroidColorsNight,
   withAndroidStyles,
+  withEntitlementsPlist,
 } from 'expo/config-plugins';
 
 /** `primary` of each palette in `constants/palette.ts`. */
@@ -13,7 +14,7 @@ const ACCENT_ATTRIBUTE = 'colorAccent';
 
 /** Completes `app.json` with what static JSON cannot express. */
 export default function createConfig({ config }: ConfigContext): ExpoConfig {
-  return withAndroidAccentColor(withPortalLinks(config as ExpoConfig));
+  return withoutPushEntitlement(withAndroidAccentColor(withPortalLinks(config as ExpoConfig)));
 }
 
 /** Declares the app links that open portal links of the configured server in the app. */
@@ -39,6 +40,14 @@ function withPortalLinks(config: ExpoConfig): ExpoConfig {
       ],
     },
   };
+}
+
+/** expo-notifications requests remote push on iOS, but the app sends only local reminders. */
+function withoutPushEntitlement(config: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(config, (modConfig) => {
+    delete modConfig.modResults['aps-environment'];
+    return modConfig;
+  });
 }
 
 /** Android draws its date and time dialogs, the caret and text selection in teal by default. */

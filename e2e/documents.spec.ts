@@ -138,6 +138,23 @@ test('a misfiled file moves to another item', async ({ page, agency: { broker } 
   await expect(getItemRow(page, 'Estados de cuenta')).toContainText('Por revisar');
 });
 
+test('a rotated file is shown rotated', async ({ page, agency: { broker } }) => {
+  const itemPath = getItemPath(await createCredit(broker), 'INE');
+  await uploadSamples(broker, itemPath, 'ine-frente.jpg');
+  await openApp(page, broker, itemPath);
+  await waitForPage(page, 'INE, archivo 1, página 1');
+  const isPortrait = () =>
+    page
+      .getByRole('img', { name: 'INE, archivo 1, página 1' })
+      .evaluate((image: HTMLImageElement) => image.naturalHeight > image.naturalWidth);
+  expect(await isPortrait()).toBe(false);
+
+  await page.getByRole('button', { name: 'Opciones del documento' }).click();
+  await page.getByRole('button', { name: 'Girar a la derecha' }).click();
+
+  await expect.poll(isPortrait).toBe(true);
+});
+
 test('a double tap zooms the page, and the next page starts at its normal size', async ({
   page,
   agency: { broker },

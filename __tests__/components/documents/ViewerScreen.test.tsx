@@ -79,7 +79,7 @@ it('rotates the file on screen by 90 degrees more', async () => {
   const { server } = renderViewer([requirement], { [rotationRoute]: () => requirement });
 
   await pressButton('Página siguiente');
-  await pressButton('Girar archivo');
+  await chooseMenuAction(/Girar a la derecha/);
 
   await waitFor(() =>
     expect(server.getRequests(rotationRoute)).toMatchObject([
@@ -167,7 +167,8 @@ it('asks for an expired document again, after a confirmation', async () => {
   await screen.findByText(/Venció ayer/);
 
   await pressButton('Pedir de nuevo');
-  await pressButton('Volver a pedir');
+  const [confirmButton] = screen.getAllByRole('button', { name: 'Pedir de nuevo' });
+  fireEvent.press(confirmButton!);
 
   await screen.findByText('Se pidió de nuevo');
   expect(server.getRequests(reopenRoute)).toHaveLength(1);

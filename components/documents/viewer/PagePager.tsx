@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { SPACING } from '@/constants/spacing';
@@ -12,8 +12,6 @@ import { ZoomableView } from './ZoomableView';
 interface PagePagerProps extends Pick<ViewerPages, 'pages' | 'pageIndex' | 'showPage'> {
   label: string;
   onPageLoadEnd: () => void;
-  /** Drawn over the pages. */
-  children: ReactNode;
 }
 
 function getPageKey({ file, pageNumber }: ViewerPage): string {
@@ -27,7 +25,6 @@ export function PagePager({
   showPage,
   label,
   onPageLoadEnd,
-  children,
 }: PagePagerProps): ReactElement {
   const styles = useStyles();
   const list = useRef<FlatList<ViewerPage>>(null);
@@ -85,7 +82,6 @@ export function PagePager({
           )}
         />
       )}
-      {children}
     </View>
   );
 }

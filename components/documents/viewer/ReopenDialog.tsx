@@ -19,7 +19,7 @@ export function ReopenDialog({ isVisible, onClose, ...scope }: ReopenDialogProps
       icon="refresh"
       title={`¿Pedir de nuevo «${scope.requirement.label}»?`}
       message="Tu cliente lo verá como pendiente en su liga. Los archivos actuales se conservan, pero salen del expediente."
-      confirmLabel="Volver a pedir"
+      confirmLabel="Pedir de nuevo"
       isPending={reopen.isPending}
       error={reopen.error}
       onConfirm={() => reopen.mutate({ path: getRequirementPath(scope) })}

@@ -12,7 +12,6 @@ import { PageCaption } from './PageCaption';
 import { PagePager } from './PagePager';
 import { ReopenDialog } from './ReopenDialog';
 import { ReviewFooter } from './ReviewFooter';
-import { RotateFileButton } from './RotateFileButton';
 import { ShareFileButton } from './ShareFileButton';
 import { StatusNotice } from './StatusNotice';
 import { useViewerPages } from './useViewerPages';
@@ -66,9 +65,7 @@ export function RequirementViewer(scope: RequirementScope): ReactElement {
             {...viewerPages}
             label={requirement.label}
             onPageLoadEnd={() => setHasShownPage(true)}
-          >
-            {credit.isEditable && <RotateFileButton creditId={credit.id} file={currentPage.file} />}
-          </PagePager>
+          />
           <PageCaption {...viewerPages} currentPage={currentPage} />
         </>
       ) : (

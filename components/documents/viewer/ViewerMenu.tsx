@@ -9,6 +9,7 @@ import { useEditActions } from '../checklist/useEditActions';
 import type { RequirementScope } from '../requirementScope';
 import { MoveFileSheet } from './MoveFileSheet';
 import { RemoveFileDialog } from './RemoveFileDialog';
+import { useRotationActions } from './useRotationActions';
 import type { ViewerPage } from './useViewerPages';
 
 type OverlayName = 'menu' | 'move' | 'remove';
@@ -24,6 +25,10 @@ export function ViewerMenu({ currentPage, onUpload, ...scope }: ViewerMenuProps)
   const [openOverlay, setOpenOverlay] = useState<OverlayName | null>(null);
   // Fixed when the menu opens, so that a file that arrives meanwhile is never the one removed.
   const [fileId, setFileId] = useState<string>();
+  const rotationActions = useRotationActions(
+    scope.credit.id,
+    scope.requirement.files.find(({ id }) => id === fileId),
+  );
   const getOverlayProps = (name: OverlayName): { isVisible: boolean; onClose: () => void } => ({
     isVisible: openOverlay === name,
     onClose: () => setOpenOverlay(null),
@@ -53,6 +58,7 @@ export function ViewerMenu({ currentPage, onUpload, ...scope }: ViewerMenuProps)
             tone: 'info',
             onPress: requireOnline(() => setOpenOverlay('move')),
           },
+          ...rotationActions,
           ...editActions,
           fileId !== undefined && {
             label: 'Eliminar este archivo',

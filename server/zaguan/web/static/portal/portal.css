@@ -206,6 +206,7 @@ progress::-moz-progress-bar {
   max-width: 448px;
   margin-inline: auto;
   padding: 6px 4px 6px 16px;
+  border-color: var(--color-text-secondary);
   box-shadow: 0 8px 24px rgb(0 0 0 / 20%);
 }
 

@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { router, Stack } from 'expo-router';
@@ -34,6 +35,8 @@ interface RenderOptions {
   prepareDevice?: (device: FakeDevice) => void;
 }
 
+// AppRoot loads the icon font before the first screen, and so do the tests.
+beforeAll(() => Ionicons.loadFont());
 afterEach(() => AsyncStorage.clear());
 
 /**

@@ -21,7 +21,7 @@ from zaguan.web.pages import STATIC_DIRECTORY, render_page
 REQUESTS_PER_MINUTE = 300
 MODULE_PATHS = [
     path.relative_to(STATIC_DIRECTORY).as_posix()
-    for pattern in ("portal/*.js", "shared/*.js")
+    for pattern in ("portal/*.js", "common/*.js")
     for path in sorted(STATIC_DIRECTORY.glob(pattern))
 ]
 

@@ -14,8 +14,8 @@
     <link rel="icon" href="/static/favicon.svg" type="image/svg+xml">
     <link rel="preload" href="/static/fonts/cairo-latin-400.woff2" as="font" type="font/woff2" crossorigin>
     <link rel="preload" href="/static/fonts/cairo-latin-700.woff2" as="font" type="font/woff2" crossorigin>
-    <link rel="stylesheet" href="/static/shared/tokens.css">
-    <link rel="stylesheet" href="/static/shared/base.css">
+    <link rel="stylesheet" href="/static/common/tokens.css">
+    <link rel="stylesheet" href="/static/common/base.css">
     {% block head %}{% endblock %}
   </head>
   <body>

@@ -1,5 +1,5 @@
 /** Reloads the page of an upcoming meeting when its call opens. */
-import { getElement } from '../shared/dom.js';
+import { getElement } from '../common/dom.js';
 
 const CHECK_INTERVAL_MS = 1000;
 

@@ -1,6 +1,6 @@
 /** Entry point of the meeting page while the call is open. */
 /** @import { CallOutcome } from './call.js' */
-import { setWakeLock } from '../shared/wake-lock.js';
+import { setWakeLock } from '../common/wake-lock.js';
 import { Call } from './call.js';
 import { LocalMedia } from './local-media.js';
 import {

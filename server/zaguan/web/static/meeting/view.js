@@ -1,7 +1,7 @@
 /** @import { CallStatus } from './call.js' */
 /** @import { LocalMedia } from './local-media.js' */
 /** @import { Peer } from './signalling.js' */
-import { getElement } from '../shared/dom.js';
+import { getElement } from '../common/dom.js';
 
 /**
  * @typedef {'preview' | 'call' | 'denied' | 'unavailable' | 'insecure' | 'unsupported' | 'full'

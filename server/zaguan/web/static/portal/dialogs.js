@@ -1,4 +1,4 @@
-import { getElement } from '../shared/dom.js';
+import { getElement } from '../common/dom.js';
 import { RequestError } from './api.js';
 import { showErrors } from './messages.js';
 

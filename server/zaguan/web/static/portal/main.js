@@ -1,6 +1,6 @@
 /** Entry point of the portal page: connects its controls to uploads, dialogs and the server. */
 
-import { getElement } from '../shared/dom.js';
+import { getElement } from '../common/dom.js';
 import { PortalApi, RequestError } from './api.js';
 import { clearCameraState, openCamera } from './camera.js';
 import { content, renderBatch, replaceContent, scrollToItem, toggleFileList } from './checklist.js';

@@ -1,4 +1,4 @@
-import { getElement } from '../shared/dom.js';
+import { getElement } from '../common/dom.js';
 
 const errorTemplate = getElement(document, '#error-template', HTMLTemplateElement);
 const announcer = getElement(document, '#announcer', HTMLElement);

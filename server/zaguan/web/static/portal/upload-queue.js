@@ -1,4 +1,4 @@
-import { setWakeLock } from '../shared/wake-lock.js';
+import { setWakeLock } from '../common/wake-lock.js';
 
 /** @typedef {import('./upload-batch.js').UploadBatch} UploadBatch */
 

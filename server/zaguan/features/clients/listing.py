@@ -12,7 +12,7 @@ from zaguan.access.search import build_search_conditions
 from zaguan.core.pagination import ID_KEY, PAGE_QUERY_LIMIT, decode_cursor, split_page
 from zaguan.features.clients.schemas import ClientFilters, ClientListItem, ClientPage
 from zaguan.features.credits.schemas import CreditSummary
-from zaguan.features.credits.summaries import build_credit_conditions, select_summaries
+from zaguan.features.credits.summaries import SELECT_SUMMARIES, build_credit_conditions
 from zaguan.models.clients import Client
 from zaguan.models.credits import Credit
 
@@ -23,8 +23,9 @@ async def list_clients(
     """Return one page of clients, newest first."""
     page = select_client_page(user, filters).subquery("page")
     credit = (
-        select_summaries(select(Credit))
-        .where(Credit.client_id == page.c.client_id, *build_credit_conditions(filters))
+        SELECT_SUMMARIES.where(
+            Credit.client_id == page.c.client_id, *build_credit_conditions(filters)
+        )
         .order_by(Credit.id.desc())
         .limit(1)
         .lateral("credit")

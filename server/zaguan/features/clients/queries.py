@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import false, or_, select
+from sqlalchemy import false, or_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zaguan.access.current_user import CurrentUser
@@ -8,7 +8,7 @@ from zaguan.access.lookups import get_one_row
 from zaguan.access.scopes import select_visible_clients
 from zaguan.features.clients.rules import can_archive_client, can_delete_client
 from zaguan.features.clients.schemas import ClientDetail, DuplicateClientPage, DuplicateFilters
-from zaguan.features.credits.summaries import select_summaries
+from zaguan.features.credits.summaries import SELECT_SUMMARIES
 from zaguan.models.clients import Client
 from zaguan.models.credits import Credit
 from zaguan.models.users import User
@@ -27,9 +27,7 @@ async def get_client_detail(
         .where(Client.id == client_id),
     )
     result = await session.execute(
-        select_summaries(select(Credit))
-        .where(Credit.client_id == client_id)
-        .order_by(Credit.id.desc())
+        SELECT_SUMMARIES.where(Credit.client_id == client_id).order_by(Credit.id.desc())
     )
     credit_rows = result.all()
     credit_stages = {row.stage for row in credit_rows}

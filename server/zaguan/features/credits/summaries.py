@@ -44,6 +44,10 @@ def select_summaries(credit_statement: Select[Credit]) -> Select[*tuple[Any, ...
     )
 
 
+# Unscoped: for the credits of clients that the caller has already limited to visible ones.
+SELECT_SUMMARIES = select_summaries(select(Credit))
+
+
 def build_credit_conditions(filters: ListFilters) -> list[ColumnElement[bool]]:
     conditions = []
     if filters.stage:

@@ -9,6 +9,7 @@ from zaguan.access.current_user import CurrentUser
 from zaguan.access.lookups import get_visible_client
 from zaguan.access.scopes import select_visible_meetings
 from zaguan.core.clock import get_day_end, get_now, get_today
+from zaguan.core.database import cache_statement
 from zaguan.core.errors import NotFoundError
 from zaguan.core.pagination import (
     INSTANT_AND_ID_KEY,
@@ -37,6 +38,7 @@ def is_scheduled_between(start: datetime, end: datetime) -> ColumnElement[bool]:
     )
 
 
+@cache_statement
 def select_meeting_rows(user: CurrentUser) -> Select[*tuple[Any, ...]]:
     return (
         select_visible_meetings(user)

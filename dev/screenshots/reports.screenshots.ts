@@ -22,7 +22,7 @@ test('reports of a broker', async ({ page, sampleBroker }) => {
   await captureScreen(page, 'reports-expanded', { height: 1400 });
 
   await page.getByRole('button', { name: /^Tu parte/ }).click();
-  await expect(page.getByText(/firmados? en/)).toBeVisible();
+  await expect(page.getByText(/créditos? firmados? en/)).toBeVisible();
   await captureScreen(page, 'reports-credits');
 });
 

@@ -42,12 +42,12 @@ export function FormSheet<Values extends FormikValues>({
         subtitle={subtitle}
         footer={
           <>
-            {footer}
             {hasInvalidFields && (
               <Text variant="caption" color="danger" align="center">
                 Revisa los datos marcados.
               </Text>
             )}
+            {footer}
             <SubmitButton
               form={form}
               label={submitLabel}

@@ -9,7 +9,7 @@ import type { TodayScope } from '@/lib/api/generated';
 import { SECTION_HEADINGS, type SectionName } from './sections';
 
 /** The server stops counting just past this number. */
-const MAX_EXACT_COUNT = 99;
+const MAX_EXACT_COUNT = 50;
 
 interface SectionPreviewProps {
   section: SectionName;

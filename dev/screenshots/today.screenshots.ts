@@ -82,7 +82,7 @@ test('Hoy with the longest values', async ({ page, agency: { broker } }) => {
     goal: { signedCents: 12_345_678_950, goalCents: 10_000_000_050, progressPct: 123 },
     expiringDocuments: {
       items: [{ ...alert, itemLabel: 'Comprobante de domicilio' }],
-      count: 100,
+      count: 51,
       nextCursor: 'next',
     },
     expiringOffers: { items: [{ ...alert, itemLabel: 'Scotiabank' }], count: 1, nextCursor: null },

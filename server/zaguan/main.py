@@ -1,5 +1,6 @@
 """The API's entry point: `uvicorn zaguan.main:create_production_app --factory`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -61,4 +62,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
 def create_production_app() -> FastAPI:
     configure_logging()
     settings = load_settings_or_exit()
-    return create_app(settings, create_adapters(settings))
+    app = create_app(settings, create_adapters(settings))
+    # A full collection would otherwise scan every imported module, pausing requests for 100 ms.
+    gc.freeze()
+    return app

@@ -163,12 +163,12 @@ describe('alerts', () => {
     expect(await screen.findByText(expectedCaption)).toBeOnTheScreen();
   });
 
-  const longSection = { items: [buildAlert()], count: 100, nextCursor: 'cursor' };
+  const longSection = { items: [buildAlert()], count: 51, nextCursor: 'cursor' };
 
-  it('shows a capped count as 99+', async () => {
+  it('shows a capped count as 50+', async () => {
     renderToday({ unreviewedDocuments: longSection });
 
-    expect(await screen.findByText('99+')).toBeOnTheScreen();
+    expect(await screen.findByText('50+')).toBeOnTheScreen();
   });
 
   it('opens the whole list of a section', async () => {

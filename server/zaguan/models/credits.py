@@ -100,7 +100,7 @@ class Credit(Base):
             "ix_credits_open",
             "agency_id",
             "id",
-            postgresql_include=["broker_user_id", "stage"],
+            postgresql_include=["broker_user_id", "stage", "client_id"],
             postgresql_where=IS_OPEN,
         ),
         Index(

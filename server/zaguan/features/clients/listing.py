@@ -1,14 +1,16 @@
 """The client list: search, filters and each row's credit, in one statement."""
 
 from typing import Any
+from uuid import UUID
 
-from sqlalchemy import Row, Select, func, select, true
+from sqlalchemy import Row, Select, bindparam, func, select, true
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zaguan.access.current_user import CurrentUser
 from zaguan.access.scopes import select_visible_clients, select_visible_credits
 from zaguan.access.search import build_search_conditions
+from zaguan.core.database import cache_statement
 from zaguan.core.pagination import ID_KEY, PAGE_QUERY_LIMIT, decode_cursor, split_page
 from zaguan.features.clients.schemas import ClientFilters, ClientListItem, ClientPage
 from zaguan.features.credits.schemas import CreditSummary
@@ -16,11 +18,23 @@ from zaguan.features.credits.summaries import SELECT_SUMMARIES, build_credit_con
 from zaguan.models.clients import Client
 from zaguan.models.credits import Credit
 
+# The first page starts below this identifier, so every page runs the same statement.
+MAX_ID = UUID(int=2**128 - 1)
+
 
 async def list_clients(
     session: AsyncSession, *, user: CurrentUser, filters: ClientFilters
 ) -> ClientPage:
     """Return one page of clients, newest first."""
+    statement = select_list_rows(user, filters.model_copy(update={"cursor": None}))
+    before_id = decode_cursor(filters.cursor, ID_KEY) if filters.cursor else MAX_ID
+    result = await session.execute(statement, {"before_id": before_id})
+    rows, next_cursor = split_page(result.all(), lambda row: row.client_id)
+    return ClientPage(items=[build_list_item(row) for row in rows], next_cursor=next_cursor)
+
+
+@cache_statement
+def select_list_rows(user: CurrentUser, filters: ClientFilters) -> Select[*tuple[Any, ...]]:
     page = select_client_page(user, filters).subquery("page")
     credit = (
         SELECT_SUMMARIES.where(
@@ -31,13 +45,11 @@ async def list_clients(
         .lateral("credit")
     )
     credit_count = select(func.count()).where(Credit.client_id == page.c.client_id)
-    result = await session.execute(
+    return (
         select(page, credit, credit_count.scalar_subquery().label("credit_count"))
         .outerjoin_from(page, credit, true())
         .order_by(page.c.client_id.desc())
     )
-    rows, next_cursor = split_page(result.all(), lambda row: row.client_id)
-    return ClientPage(items=[build_list_item(row) for row in rows], next_cursor=next_cursor)
 
 
 def select_client_page(user: CurrentUser, filters: ClientFilters) -> Select[*tuple[Any, ...]]:
@@ -55,11 +67,10 @@ def select_client_page(user: CurrentUser, filters: ClientFilters) -> Select[*tup
     statement = statement.where(
         Client.archived_at.is_not(None) if filters.archived else Client.archived_at.is_(None),
         *build_search_conditions(filters.q),
+        client_id < bindparam("before_id"),
     )
     if filters.broker:
         statement = statement.where(Client.owner_user_id == filters.broker)
-    if filters.cursor:
-        statement = statement.where(client_id < decode_cursor(filters.cursor, ID_KEY))
     return (
         statement.with_only_columns(
             client_id.label("client_id"),

@@ -23,7 +23,7 @@ class ClientUpdateRequest(PatchModel):
     curp: OptionalCurp = None
 
 
-class ClientFilters(ListFilters):
+class ClientFilters(ListFilters, frozen=True):
     archived: bool = False
 
 

@@ -7,7 +7,7 @@ from collections.abc import Sequence
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import case, func, select, update
+from sqlalchemy import Uuid, bindparam, case, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zaguan.access.current_user import CurrentUser
@@ -26,6 +26,24 @@ from zaguan.models.commissions import CommissionShare, DefaultCommissionShare
 from zaguan.models.credits import FINAL_STAGES, Credit, Stage
 from zaguan.models.history import EventKind
 from zaguan.models.users import User
+
+PARTICIPANT_ID = case(
+    (CommissionShare.is_credit_broker, bindparam("broker_user_id", type_=Uuid)),
+    else_=CommissionShare.user_id,
+)
+SELECT_CREDIT_SHARES = (
+    select(
+        CommissionShare.party_label,
+        func.coalesce(User.name, CommissionShare.party_label).label("participant_name"),
+        CommissionShare.pct,
+        CommissionShare.user_id,
+        CommissionShare.is_credit_broker,
+        CommissionShare.amount_cents,
+    )
+    .outerjoin(User, User.id == PARTICIPANT_ID)
+    .where(CommissionShare.credit_id == bindparam("credit_id"))
+    .order_by(CommissionShare.position)
+)
 
 
 def build_credit_shares(
@@ -92,21 +110,8 @@ def can_edit_split(credit: Credit, user: CurrentUser) -> bool:
 
 
 async def list_credit_shares(session: AsyncSession, *, credit: Credit) -> list[CreditShareResponse]:
-    participant_id = case(
-        (CommissionShare.is_credit_broker, credit.broker_user_id), else_=CommissionShare.user_id
-    )
     rows = await session.execute(
-        select(
-            CommissionShare.party_label,
-            func.coalesce(User.name, CommissionShare.party_label).label("participant_name"),
-            CommissionShare.pct,
-            CommissionShare.user_id,
-            CommissionShare.is_credit_broker,
-            CommissionShare.amount_cents,
-        )
-        .outerjoin(User, User.id == participant_id)
-        .where(CommissionShare.credit_id == credit.id)
-        .order_by(CommissionShare.position)
+        SELECT_CREDIT_SHARES, {"credit_id": credit.id, "broker_user_id": credit.broker_user_id}
     )
     return [CreditShareResponse.model_validate(row) for row in rows]
 

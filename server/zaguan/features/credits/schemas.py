@@ -35,7 +35,7 @@ class CreditUpdateRequest(BrokerAssignment):
     term_years: TermYears | None = None
 
 
-class ListFilters(RequestModel):
+class ListFilters(RequestModel, frozen=True):
     q: SearchText = ""
     stage: Stage | None = None
     bank: UUID | None = None

@@ -2,7 +2,7 @@ from itertools import groupby
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, case, select
+from sqlalchemy import Select, bindparam, case, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle
 
@@ -25,29 +25,33 @@ SELECT_REQUIREMENTS_WITH_FILES: Select[Any, Any] = (
     .outerjoin_from(DocumentRequirement, DocumentFile)
     .order_by(GROUP_ORDER, DocumentRequirement.position, DocumentRequirement.id, DocumentFile.id)
 )
+SELECT_BY_CREDIT = SELECT_REQUIREMENTS_WITH_FILES.where(
+    DocumentRequirement.credit_id == bindparam("id")
+)
+SELECT_BY_ID = SELECT_REQUIREMENTS_WITH_FILES.where(DocumentRequirement.id == bindparam("id"))
 
 
 async def list_requirements(
     session: AsyncSession, *, credit_id: UUID
 ) -> list[DocumentRequirementResponse]:
     """Return the checklist in display order, with each item's files in upload order."""
-    return await _load_requirements(session, DocumentRequirement.credit_id == credit_id)
+    return await _load_requirements(session, SELECT_BY_CREDIT, credit_id)
 
 
 async def get_requirement_response(
     session: AsyncSession, *, requirement_id: UUID
 ) -> DocumentRequirementResponse:
-    requirements = await _load_requirements(session, DocumentRequirement.id == requirement_id)
+    requirements = await _load_requirements(session, SELECT_BY_ID, requirement_id)
     if not requirements:
         raise NotFoundError(f"requirement_id={requirement_id} does not exist")
     return requirements[0]
 
 
 async def _load_requirements(
-    session: AsyncSession, condition: ColumnElement[bool]
+    session: AsyncSession, statement: Select[Any, Any], filter_id: UUID
 ) -> list[DocumentRequirementResponse]:
     await session.flush()
-    rows = await session.execute(SELECT_REQUIREMENTS_WITH_FILES.where(condition))
+    rows = await session.execute(statement, {"id": filter_id})
     return [
         DocumentRequirementResponse(
             **item._asdict(), files=[row.file._asdict() for row in item_rows if row.file.id]

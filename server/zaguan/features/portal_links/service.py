@@ -6,7 +6,7 @@ from datetime import timedelta
 from hashlib import sha256
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zaguan.access.current_user import CurrentUser
@@ -19,6 +19,14 @@ from zaguan.models.portal_links import PortalLink
 
 TOKEN_BYTES = 32
 LINK_LIFETIME = timedelta(days=30)
+
+SELECT_LINK_STATUS = select(
+    PortalLink.id,
+    PortalLink.created_at,
+    PortalLink.expires_at,
+    (PortalLink.expires_at <= bindparam("now")).label("is_expired"),
+    PortalLink.last_opened_at,
+).where(PortalLink.credit_id == bindparam("credit_id"), ~PortalLink.revoked)
 
 
 def hash_token(token: str) -> str:
@@ -79,14 +87,6 @@ async def revoke_portal_links(session: AsyncSession, *, credit_ids: Iterable[UUI
 async def get_portal_link_status(
     session: AsyncSession, *, credit_id: UUID
 ) -> PortalLinkStatus | None:
-    result = await session.execute(
-        select(
-            PortalLink.id,
-            PortalLink.created_at,
-            PortalLink.expires_at,
-            (PortalLink.expires_at <= get_now()).label("is_expired"),
-            PortalLink.last_opened_at,
-        ).where(PortalLink.credit_id == credit_id, ~PortalLink.revoked)
-    )
+    result = await session.execute(SELECT_LINK_STATUS, {"credit_id": credit_id, "now": get_now()})
     row = result.one_or_none()
     return None if row is None else PortalLinkStatus.model_validate(row)

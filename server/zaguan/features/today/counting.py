@@ -3,8 +3,10 @@ from typing import Any
 
 from sqlalchemy import Row, Select, func, select
 
+from zaguan.core.pagination import PAGE_QUERY_LIMIT
+
 # Counting stops here, so that a section costs the same however long its backlog is.
-MAX_SECTION_COUNT = 100
+MAX_SECTION_COUNT = PAGE_QUERY_LIMIT
 
 RowStatement = Select[*tuple[Any, ...]]
 

@@ -47,13 +47,13 @@ class CreditAlert(ResponseModel):
 
 
 class TaskSection(Page[TaskResponse]):
-    """`count` is the number of rows from this page on. It stops at 100, shown as "99+"."""
+    """`count` is the number of rows from this page on. It stops at 51, shown as "50+"."""
 
     count: int
 
 
 class AlertSection(Page[CreditAlert]):
-    """`count` is the number of rows from this page on. It stops at 100, shown as "99+"."""
+    """`count` is the number of rows from this page on. It stops at 51, shown as "50+"."""
 
     count: int
 

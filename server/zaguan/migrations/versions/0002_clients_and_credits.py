@@ -139,7 +139,7 @@ def upgrade() -> None:
         "ix_credits_open",
         "credits",
         ["agency_id", "id"],
-        postgresql_include=["broker_user_id", "stage"],
+        postgresql_include=["broker_user_id", "stage", "client_id"],
         postgresql_where=sa.text(
             "deleted_at IS NULL AND stage NOT IN ('firmado', 'rechazado', 'cancelado')"
         ),

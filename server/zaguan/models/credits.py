@@ -95,7 +95,14 @@ class Credit(Base):
             postgresql_include=["bank_id", "broker_user_id", "requested_cents", "signed_cents"],
             postgresql_where=IS_NOT_DELETED,
         ),
-        Index("ix_credits_bank_filter", "bank_id", "client_id", "id"),
+        Index(
+            "ix_credits_bank_filter",
+            "bank_id",
+            "agency_id",
+            "client_id",
+            "id",
+            postgresql_include=["stage", "deleted_at"],
+        ),
         Index(
             "ix_credits_open",
             "agency_id",

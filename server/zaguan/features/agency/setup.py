@@ -1,6 +1,6 @@
 """The set-up steps that a new agency's admin sees on Hoy."""
 
-from sqlalchemy import Select, and_, exists, or_, select
+from sqlalchemy import Select, and_, exists, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from zaguan.access.current_user import CurrentUser
@@ -25,8 +25,10 @@ def select_setup_steps(user: CurrentUser) -> Select[*tuple[bool, ...]]:
         exists().where(Invitation.agency_id == agency_id),
     )
     has_privacy_details = and_(Agency.address.is_not(None), Agency.privacy_contact.is_not(None))
-    # Through the owners, because the index on the clients' agency leaves archived ones out.
-    has_client = exists().where(Client.owner_user_id == User.id, User.agency_id == agency_id)
+    # min() reads one entry of the (agency_id, phone) index. For EXISTS, PostgreSQL may instead
+    # scan other agencies' clients until it meets one of this agency's.
+    lowest_phone = select(func.min(Client.phone)).where(Client.agency_id == agency_id)
+    has_client = lowest_phone.scalar_subquery().is_not(None)
     return select(
         has_bank_rates.label("has_bank_rates"),
         has_goal.label("has_goal"),

@@ -133,7 +133,12 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_credits")),
     )
-    op.create_index("ix_credits_bank_filter", "credits", ["bank_id", "client_id", "id"])
+    op.create_index(
+        "ix_credits_bank_filter",
+        "credits",
+        ["bank_id", "agency_id", "client_id", "id"],
+        postgresql_include=["stage", "deleted_at"],
+    )
     op.create_index(op.f("ix_credits_client_id_id"), "credits", ["client_id", "id"])
     op.create_index(
         "ix_credits_open",

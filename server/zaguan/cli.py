@@ -75,9 +75,9 @@ def create_file_storage() -> FileStorage:
     return FileStorage(Settings().storage_directory)
 
 
-@app.command()
+@app.command("migrate")
 @exit_on_error()
-def migrate() -> None:
+def migrate_database() -> None:
     """Create or update the tables."""
     upgrade_database(DatabaseSettings().database_url)
 

@@ -86,7 +86,7 @@ def _list_text_values(name, schema):
             yield str(value), is_invalid
 
 
-def _describe(location, value):
+def _describe_mutation(location, value):
     return f"{location}={value!a:.60}"
 
 
@@ -106,7 +106,7 @@ def _mutate_parameters(route, records, operation):
                 path = build_request(route, records | {placeholders[name]: quote(text or " ")}).path
                 mutated = replace(request, path=path)
                 is_invalid = is_invalid and not (name == "token" and route.accepts_any_token)
-            yield Mutation(_describe(name, text), mutated, is_invalid)
+            yield Mutation(_describe_mutation(name, text), mutated, is_invalid)
 
 
 def _mutate_body(request, request_body):
@@ -118,21 +118,27 @@ def _mutate_body(request, request_body):
         return
 
     for body in INVALID_BODIES:
-        yield Mutation(_describe("body", body), replace(request, body=body), is_invalid=True)
+        yield Mutation(
+            _describe_mutation("body", body), replace(request, body=body), is_invalid=True
+        )
     for location, schema in _list_properties(media_type["schema"], request.body):
         for value, is_invalid in [*_list_values(location[-1], schema), (None, False)]:
             body = _replace_value(request.body, location, value)
-            yield Mutation(_describe(location, value), replace(request, body=body), is_invalid)
+            yield Mutation(
+                _describe_mutation(location, value), replace(request, body=body), is_invalid
+            )
 
 
 def _mutate_form(request, schema):
     for content in (b"", b"\x00" * 100):
-        yield Mutation(_describe("file", content), replace(request, file=content), is_invalid=True)
+        yield Mutation(
+            _describe_mutation("file", content), replace(request, file=content), is_invalid=True
+        )
     for name, property_schema in schema["properties"].items():
         if name != "file":
             for text, is_invalid in _list_text_values(name, property_schema):
                 mutated = replace(request, body=request.body | {name: text})
-                yield Mutation(_describe(name, text), mutated, is_invalid)
+                yield Mutation(_describe_mutation(name, text), mutated, is_invalid)
 
 
 def _list_properties(schema, value, location=()):

@@ -10,7 +10,7 @@ from zaguan.models.commissions import DefaultCommissionShare
 from zaguan.models.users import Role
 
 
-def deactivate(api, user, successor=None):
+def deactivate_user(api, user, successor=None):
     body = {"successorUserId": str(successor.id) if successor else None}
     return api.post(f"/users/{user.id}/deactivate", json=body)
 
@@ -62,7 +62,7 @@ async def test_last_admin_cannot_be_demoted(admin_api, admin):
 
 
 async def test_last_admin_cannot_be_deactivated(admin_api, admin, broker):
-    assert (await deactivate(admin_api, admin, broker)).json()["code"] == "last_admin"
+    assert (await deactivate_user(admin_api, admin, broker)).json()["code"] == "last_admin"
 
 
 @pytest.mark.commits
@@ -86,13 +86,13 @@ async def test_demoted_admins_tasks_return_to_the_owner(admin_api, session, seco
 
 
 async def test_deactivation_applies_to_the_next_request(admin_api, broker_api, broker):
-    await deactivate(admin_api, broker)
+    await deactivate_user(admin_api, broker)
 
     assert (await broker_api.get("/me")).status_code == 401
 
 
 async def test_deactivation_frees_the_seat(admin_api, broker):
-    await deactivate(admin_api, broker)
+    await deactivate_user(admin_api, broker)
 
     assert (await admin_api.get("/team")).json()["usedSeatCount"] == 1
 
@@ -100,20 +100,20 @@ async def test_deactivation_frees_the_seat(admin_api, broker):
 @pytest.mark.usefixtures("client")
 @pytest.mark.parametrize("is_own_successor", [False, True])
 async def test_user_with_clients_needs_another_successor(admin_api, broker, is_own_successor):
-    response = await deactivate(admin_api, broker, broker if is_own_successor else None)
+    response = await deactivate_user(admin_api, broker, broker if is_own_successor else None)
 
     assert list(response.json()["fieldErrors"]) == ["successorUserId"]
 
 
 @pytest.mark.usefixtures("default_share")
 async def test_user_with_a_share_needs_a_successor(admin_api, broker):
-    assert (await deactivate(admin_api, broker)).status_code == 422
+    assert (await deactivate_user(admin_api, broker)).status_code == 422
 
 
 async def test_successor_takes_every_client(admin_api, session, broker, other_broker, client):
     archived_client = await factories.create_client(session, owner=broker, archived_at=get_now())
 
-    await deactivate(admin_api, broker, other_broker)
+    await deactivate_user(admin_api, broker, other_broker)
 
     await session.refresh(client)
     await session.refresh(archived_client)
@@ -121,24 +121,26 @@ async def test_successor_takes_every_client(admin_api, session, broker, other_br
 
 
 async def test_successor_takes_the_shares(admin_api, session, broker, other_broker, default_share):
-    await deactivate(admin_api, broker, other_broker)
+    await deactivate_user(admin_api, broker, other_broker)
 
     await session.refresh(default_share)
     assert default_share.user_id == other_broker.id
 
 
 async def test_deactivated_user_cannot_be_a_successor(admin_api, broker, other_broker):
-    await deactivate(admin_api, other_broker)
+    await deactivate_user(admin_api, other_broker)
 
-    assert (await deactivate(admin_api, broker, other_broker)).json()["code"] == "user_inactive"
+    assert (await deactivate_user(admin_api, broker, other_broker)).json()[
+        "code"
+    ] == "user_inactive"
 
 
 async def test_successor_from_another_agency_is_not_found(admin_api, broker, other_agency_admin):
-    assert (await deactivate(admin_api, broker, other_agency_admin)).status_code == 404
+    assert (await deactivate_user(admin_api, broker, other_agency_admin)).status_code == 404
 
 
 async def test_reactivation_restores_no_session(admin_api, broker_api, broker):
-    await deactivate(admin_api, broker)
+    await deactivate_user(admin_api, broker)
 
     response = await admin_api.post(f"/users/{broker.id}/reactivate")
 
